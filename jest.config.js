@@ -1,0 +1,25 @@
+const untranspiledPackages = [
+  '(jest-)?react-native.*',
+  '@react-native.*',
+  '@ant-design',
+  '@bam.tech',
+  '@formatjs',
+  '@reduxjs',
+  'd3-.*',
+  'immer',
+  'internmap',
+  'intl-messageformat',
+  'react-intl',
+  'react-redux',
+  'uuid',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  testMatch: ['**/*.test.js'],
+  testPathIgnorePatterns: ['/node_modules/', '<rootDir>/build/'],
+  transformIgnorePatterns: [
+    `node_modules/(?!(${untranspiledPackages.join('|')})/)`,
+  ],
+  testTimeout: 60000,
+};
