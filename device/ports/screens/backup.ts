@@ -1,0 +1,6 @@
+import type {NoParams} from './params';
+
+export interface BackupScreenParams {
+  Recovery: NoParams;
+  BackupExport: NoParams;
+}

@@ -1,0 +1,5 @@
+import type {Id} from '../../../domain/records/common';
+
+export interface PhotosScreenParams {
+  PhotoViewer: {photoId: Id};
+}

@@ -1,0 +1,38 @@
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {toCalendarDate} from '../domain/dates';
+import type {CalendarDate} from '../domain/records/common';
+import type {AppThunk, RootState, RuntimeState} from './types';
+
+// `createAppStore` sets `today` from the device clock before any selector runs.
+const initialState: RuntimeState = {today: '', hasUnsavedChanges: false};
+
+export const runtimeSlice = createSlice({
+  name: 'runtime',
+  initialState,
+  reducers: {
+    todayChanged: (runtime, {payload}: PayloadAction<CalendarDate>) => {
+      runtime.today = payload;
+    },
+    writeFailed: runtime => {
+      runtime.hasUnsavedChanges = true;
+    },
+    writeSucceeded: runtime => {
+      runtime.hasUnsavedChanges = false;
+    },
+  },
+});
+
+export const {writeFailed, writeSucceeded} = runtimeSlice.actions;
+
+export const refreshToday =
+  (): AppThunk =>
+  (dispatch, _getState, {device}) => {
+    const today = toCalendarDate(device.clock.getNow());
+    dispatch(runtimeSlice.actions.todayChanged(today));
+  };
+
+export const selectToday = (state: RootState): CalendarDate =>
+  state.runtime.today;
+
+export const selectHasUnsavedChanges = (state: RootState): boolean =>
+  state.runtime.hasUnsavedChanges;
