@@ -34,20 +34,37 @@ export interface Rig {
 }
 
 /** Immutable. Inspections share one snapshot while the rig is unchanged. */
-export interface RigSnapshot extends BoatRecord, Rig {}
+export interface RigSnapshot extends BoatRecord, Rig {
+  /** Creation order, from the same counter as `Answer.sequence`. */
+  sequence: number;
+}
 
 /** Immutable. Inspections share one snapshot while the wording is unchanged. */
 export interface ChecklistSnapshot extends BoatRecord {
   template: ChecklistTemplate;
 }
 
-/** A rating given to one component by name. */
+/**
+ * A rating given to one component by name. It has its own `sequence`, so editing
+ * the rest of its page does not move it after a newer rating.
+ */
 export interface ComponentRating {
   componentId: Id;
   rating: Rating;
   location?: DefectLocation;
   /** Required when the rating improves on an open finding. */
   reason?: RerateReason;
+  sequence: number;
+  ratedAt: Timestamp;
+  /** The rig at `ratedAt`. It always contains the component. */
+  rigSnapshotId: Id;
+}
+
+/** A defect with no component. Completion turns it into a `BoatFinding`. */
+export interface BoatDefect {
+  rating: Rating;
+  /** Can be empty in a draft. Completion then uses the item's title. */
+  description: string;
 }
 
 export interface DiameterMeasurement {
@@ -69,8 +86,9 @@ export interface Answer {
   coversRemaining: boolean;
   /** Components left out of `coversRemaining` for having an open finding. */
   excludedComponentIds: Id[];
-  /** A defect with no component. Completion turns it into a `BoatFinding`. */
-  boatDefect?: {rating: Rating; description: string};
+  boatDefect?: BoatDefect;
+  /** A defect withdrawn before completion, unless it was entered by mistake. */
+  revision?: {previousRating: Rating; reason: RerateReason};
   diameters?: DiameterMeasurement[];
 }
 
@@ -85,15 +103,20 @@ interface InspectionBase extends BoatRecord {
 
 /** At most one per boat. Its `id` carries over to the completed inspection. */
 export interface OpenInspection extends InspectionBase {
+  /** Equal to the item count on the summary page. */
   currentItemIndex: number;
 }
+
+/** The part of an `Answer` that the rating buttons record. */
+export type AnswerRatings = Omit<Answer, 'itemId' | 'note' | 'diameters'>;
 
 /** One page of an open inspection, in its own table so a tap writes little. */
 export interface DraftAnswer extends BoatRecord {
   inspectionId: Id;
   itemId: string;
   note: string;
-  answer?: Omit<Answer, 'itemId' | 'note'>;
+  diameters?: DiameterMeasurement[];
+  answer?: AnswerRatings;
 }
 
 /** Immutable. */
@@ -103,6 +126,7 @@ export interface Inspection extends InspectionBase {
   sequence: number;
   /** The rig at `completedAt`. */
   rigSnapshotId: Id;
+  /** One per checklist item, in checklist order. */
   answers: Answer[];
 }
 
@@ -128,6 +152,8 @@ export interface LatestRating extends BoatRecord {
   location?: DefectLocation;
   /** When the current run of amber or red ratings began. */
   findingOpenedAt?: Timestamp;
+  /** The latest note written during that run. */
+  findingNote?: string;
 }
 
 /** A defect on something that has no component, such as a spreader. */
@@ -138,5 +164,11 @@ export interface BoatFinding extends BoatRecord {
   itemId: string;
   sourceName: string;
   openedAt: Timestamp;
-  resolution?: {reason: RerateReason; note: string; resolvedAt: Timestamp};
+  resolution?: {
+    reason: RerateReason;
+    note: string;
+    resolvedAt: Timestamp;
+    /** From the same counter as `Inspection.sequence`. */
+    sequence: number;
+  };
 }
