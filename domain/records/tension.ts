@@ -4,11 +4,14 @@ export const TENSION_UNITS = ['gauge', 'kg', 'lbf'] as const;
 export type TensionUnit = (typeof TENSION_UNITS)[number];
 export type ForceUnit = Exclude<TensionUnit, 'gauge'>;
 
-export interface TensionReading extends BoatRecord {
-  componentId: Id;
+export interface Tension {
   /** As entered, in `unit`. */
   value: number;
   unit: TensionUnit;
+}
+
+export interface TensionReading extends BoatRecord, Tension {
+  componentId: Id;
   takenAt: Timestamp;
   gaugeName?: string;
   /** Starts a new baseline for drift. */
