@@ -1,4 +1,4 @@
-import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
+import {millisecondsInDay} from 'date-fns/constants';
 import {formatRFC3339} from 'date-fns/formatRFC3339';
 import {parseISO} from 'date-fns/parseISO';
 import type {CalendarDate, Timestamp} from './records/common';
@@ -17,10 +17,13 @@ export const toCalendarDate = (date: Date): CalendarDate =>
 export const toLocalDate = (value: CalendarDate | Timestamp): Date =>
   parseISO(getCalendarDate(value));
 
+/** Date-only strings parse as UTC, so daylight saving cannot skew the count. */
 export const countDaysBetween = (
   start: CalendarDate | Timestamp,
   end: CalendarDate | Timestamp,
-): number => differenceInCalendarDays(toLocalDate(end), toLocalDate(start));
+): number =>
+  (Date.parse(getCalendarDate(end)) - Date.parse(getCalendarDate(start))) /
+  millisecondsInDay;
 
 /** Ascending order. Timestamps have differing offsets, so text order is wrong. */
 export const compareTimestamps = (left: Timestamp, right: Timestamp): number =>

@@ -1,0 +1,70 @@
+import type {FC, ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {createThemedStyles, MIN_TARGET_SIZE, SPACING, useColors} from '../helpers/theme';
+import {Icon} from './icons/Icon';
+import {Touchable} from './Touchable';
+import {Typography} from './Typography';
+
+const useThemedStyles = createThemedStyles(colors => ({
+  row: {
+    alignItems: 'center',
+    borderBottomColor: colors.divider,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    flexDirection: 'row',
+  },
+  content: {
+    alignItems: 'center',
+    flex: 1,
+    flexDirection: 'row',
+    gap: SPACING.md,
+    minHeight: MIN_TARGET_SIZE,
+    paddingVertical: SPACING.md,
+  },
+  text: {flex: 1, gap: 2},
+  trailing: {alignItems: 'flex-end', maxWidth: '45%'},
+}));
+
+interface ListRowProps {
+  title: string;
+  description?: string;
+  onPress?: () => void;
+  /** Replaces the accessible name, which is otherwise all the row's text. */
+  accessibilityLabel?: string;
+  leading?: ReactNode;
+  /** Content inside the tap target, such as a badge. */
+  trailing?: ReactNode;
+  /** Buttons beside the tap target. They replace the chevron. */
+  actions?: ReactNode;
+  /** Content under the description. */
+  children?: ReactNode;
+}
+
+export const ListRow: FC<ListRowProps> = ({title, description, onPress, accessibilityLabel, leading, trailing, actions, children}) => {
+  const styles = useThemedStyles();
+  const colors = useColors();
+  const content = (
+    <>
+      {leading}
+      <View style={styles.text}>
+        <Typography variant="strong">{title}</Typography>
+        {description ? <Typography variant="secondary">{description}</Typography> : null}
+        {children}
+      </View>
+      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+    </>
+  );
+
+  return (
+    <View style={styles.row}>
+      {onPress ? (
+        <Touchable aria-label={accessibilityLabel} onPress={() => onPress()} style={styles.content}>
+          {content}
+          {!actions && <Icon name="right" size={14} color={colors.secondaryText} />}
+        </Touchable>
+      ) : (
+        <View style={styles.content}>{content}</View>
+      )}
+      {actions}
+    </View>
+  );
+};

@@ -1,0 +1,55 @@
+import type {Life} from '../domain/age';
+import type {LatestRating} from '../domain/records/inspection';
+import type {ComponentStatus} from '../domain/rigStatus';
+import {createMessages} from './createMessages';
+import type {Formatter} from './formatter';
+import {conditionMessages, ratingMessages} from './vocabulary';
+
+const messages = createMessages('status', {
+  years: '{years} years',
+  yearsLeft: '{years} years left',
+  overdueNow: 'Overdue: {years} years left',
+  overdueBy: 'Overdue by {years} years',
+  ageUnknown: 'Age unknown',
+  overdue: 'Overdue',
+  ratingWithSource: '{rating}, {source}, {date}',
+});
+
+export const formatYears = (formatter: Formatter, years: number): string =>
+  formatter.formatText(messages.years, {years: formatter.formatNumber(years, 1)});
+
+export const formatLife = ({formatText, formatNumber}: Formatter, life: Life): string => {
+  if (life.state === 'unknown') {
+    return formatText(messages.ageUnknown);
+  }
+  const years = formatNumber(Math.abs(life.remainingYears), 1);
+  if (life.remainingYears === 0) {
+    return formatText(messages.overdueNow, {years});
+  }
+  return formatText(life.state === 'overdue' ? messages.overdueBy : messages.yearsLeft, {years});
+};
+
+/** `Good, Pre-Sail Quick Check, 3 May 2027`, or `Not rated`. */
+export const formatLatestRating = (
+  {formatText, formatDate}: Formatter,
+  latestRating: Pick<LatestRating, 'rating' | 'sourceName' | 'ratedAt'> | undefined,
+): string =>
+  latestRating
+    ? formatText(messages.ratingWithSource, {
+        rating: formatText(ratingMessages[latestRating.rating]),
+        source: latestRating.sourceName,
+        date: formatDate(latestRating.ratedAt),
+      })
+    : formatText(conditionMessages.unrated);
+
+/** The word beside a component's color: its rating, or why age made it red. */
+export const formatStatusWord = (
+  {formatText}: Formatter,
+  {life, latestRating}: ComponentStatus,
+): string => {
+  const rating = latestRating?.rating;
+  if (life.state === 'overdue' && rating !== 'poor' && rating !== 'fail') {
+    return formatText(messages.overdue);
+  }
+  return formatText(rating ? ratingMessages[rating] : conditionMessages.unrated);
+};

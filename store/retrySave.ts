@@ -1,0 +1,7 @@
+import type {AppThunk} from './types';
+
+/** Never rejects: a failure shows as `runtime.hasUnsavedChanges`. */
+export const retrySave =
+  (): AppThunk<Promise<void>> =>
+  (_dispatch, _getState, {saveChanges}) =>
+    saveChanges().catch(() => undefined);
