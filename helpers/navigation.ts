@@ -1,10 +1,20 @@
-import {createContext, useContext, useEffect, useMemo, useRef, useSyncExternalStore} from 'react';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useMemo,
+  useRef,
+  useSyncExternalStore,
+} from 'react';
 import type {NavigationPort} from '../device/ports/navigation';
 import {useDevice} from './services';
 
 export const ScreenIdContext = createContext('');
 
-export interface ScreenNavigation extends Pick<NavigationPort, 'openScreen' | 'openTab'> {
+export interface ScreenNavigation extends Pick<
+  NavigationPort,
+  'openScreen' | 'openTab'
+> {
   /** Closes the calling screen, bypassing its back interceptor. */
   closeScreen: () => Promise<void>;
   /** Back from the new screen skips the calling screen. */
@@ -18,7 +28,9 @@ export const useNavigation = (): ScreenNavigation => {
   return useMemo(() => {
     // A double tap must not open or close two screens.
     let isNavigating = false;
-    const runExclusively = async (navigate: () => Promise<void>): Promise<void> => {
+    const runExclusively = async (
+      navigate: () => Promise<void>,
+    ): Promise<void> => {
       if (isNavigating) {
         return;
       }
@@ -31,7 +43,8 @@ export const useNavigation = (): ScreenNavigation => {
     };
 
     return {
-      openScreen: (name, params) => runExclusively(() => navigation.openScreen(name, params)),
+      openScreen: (name, params) =>
+        runExclusively(() => navigation.openScreen(name, params)),
       openTab: name => runExclusively(() => navigation.openTab(name)),
       closeScreen: () => runExclusively(() => navigation.closeScreen(screenId)),
       replaceScreen: (name, params) =>
@@ -60,7 +73,10 @@ export const useIsScreenVisible = (): boolean => {
 };
 
 /** While `isEnabled`, Back calls `onBack` instead of closing the screen. */
-export const useBackInterceptor = (isEnabled: boolean, onBack: () => void): void => {
+export const useBackInterceptor = (
+  isEnabled: boolean,
+  onBack: () => void,
+): void => {
   const {navigation} = useDevice();
   const screenId = useContext(ScreenIdContext);
   const onBackRef = useRef(onBack);
@@ -68,7 +84,10 @@ export const useBackInterceptor = (isEnabled: boolean, onBack: () => void): void
     onBackRef.current = onBack;
   });
   useEffect(
-    () => (isEnabled ? navigation.interceptBack(screenId, () => onBackRef.current()) : undefined),
+    () =>
+      isEnabled
+        ? navigation.interceptBack(screenId, () => onBackRef.current())
+        : undefined,
     [navigation, screenId, isEnabled],
   );
 };

@@ -40,7 +40,9 @@ const shadeCondition = (solid: string, background: string): ConditionColors => {
   const contrastColor = tinycolor(background).isDark() ? '#ffffff' : '#000000';
   return {
     solid,
-    onSolid: tinycolor.mostReadable(solid, ['#ffffff', '#000000']).toHexString(),
+    onSolid: tinycolor
+      .mostReadable(solid, ['#ffffff', '#000000'])
+      .toHexString(),
     tint: tinycolor.mix(background, solid, 15).toHexString(),
     text: tinycolor.mix(solid, contrastColor, 33).toHexString(),
   };

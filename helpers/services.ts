@@ -14,7 +14,9 @@ export const ServicesContext = createContext<Services | undefined>(undefined);
 export const useServices = (): Services => {
   const services = useContext(ServicesContext);
   if (!services) {
-    throw new Error('useServices was called outside a ServicesContext provider.');
+    throw new Error(
+      'useServices was called outside a ServicesContext provider.',
+    );
   }
   return services;
 };
@@ -23,4 +25,5 @@ export const useDevice = (): Device => useServices().device;
 
 export const useFormatter = (): Formatter => useServices().formatter;
 
-export const useShowToast = (): ((toast: Toast) => void) => useServices().toasts.setToast;
+export const useShowToast = (): ((toast: Toast) => void) =>
+  useServices().toasts.setToast;

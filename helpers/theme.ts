@@ -21,13 +21,18 @@ export const ColorsContext = createContext(LIGHT_COLORS);
 export const useColors = (): Colors => useContext(ColorsContext);
 
 /** Returns a hook. The styles are built once per theme, not per instance. */
-export const createThemedStyles = <TStyles extends StyleSheet.NamedStyles<TStyles>>(
-  buildStyles: (colors: Colors) => TStyles & StyleSheet.NamedStyles<Record<string, unknown>>,
+export const createThemedStyles = <
+  TStyles extends StyleSheet.NamedStyles<TStyles>,
+>(
+  buildStyles: (
+    colors: Colors,
+  ) => TStyles & StyleSheet.NamedStyles<Record<string, unknown>>,
 ): (() => TStyles) => {
   const stylesByColors = new Map<Colors, TStyles>();
   return function useThemedStyles() {
     const colors = useColors();
-    const styles = stylesByColors.get(colors) ?? StyleSheet.create(buildStyles(colors));
+    const styles =
+      stylesByColors.get(colors) ?? StyleSheet.create(buildStyles(colors));
     stylesByColors.set(colors, styles);
     return styles;
   };

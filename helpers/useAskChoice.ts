@@ -21,10 +21,16 @@ export const useAskChoice = (): AskChoice => {
       isOpenRef.current = true;
       Keyboard.dismiss();
       try {
-        const optionIndex = await new Promise<number | undefined>((resolve, reject) => {
-          navigation.openScreen('ChoiceSheet', {...request, onResult: resolve}).catch(reject);
-        });
-        return optionIndex === undefined ? undefined : request.options[optionIndex]?.value;
+        const optionIndex = await new Promise<number | undefined>(
+          (resolve, reject) => {
+            navigation
+              .openScreen('ChoiceSheet', {...request, onResult: resolve})
+              .catch(reject);
+          },
+        );
+        return optionIndex === undefined
+          ? undefined
+          : request.options[optionIndex]?.value;
       } finally {
         isOpenRef.current = false;
       }

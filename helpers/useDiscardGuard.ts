@@ -20,7 +20,13 @@ export const useDiscardGuard = (hasChanges: boolean): (() => Promise<void>) => {
     const choice = await askChoice({
       title: formatText(messages.title),
       message: formatText(messages.message),
-      options: [{value: 'discard', label: formatText(commonMessages.discard), variant: 'destructive'}],
+      options: [
+        {
+          value: 'discard',
+          label: formatText(commonMessages.discard),
+          variant: 'destructive',
+        },
+      ],
       cancelLabel: formatText(messages.keepEditing),
     });
     return choice === 'discard';

@@ -5,6 +5,8 @@ import {useDevice} from './services';
 
 export const useUnitSystem = (): UnitSystem => {
   const {region} = useDevice();
-  const unitSystem = useStoreSelector(state => selectSetting(state, 'unitSystem'));
+  const unitSystem = useStoreSelector(state =>
+    selectSetting(state, 'unitSystem'),
+  );
   return unitSystem ?? (region.usesMetricSystem ? 'metric' : 'imperial');
 };

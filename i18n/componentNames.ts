@@ -17,8 +17,13 @@ const mastMessages = createMessages('mast', {
   other: 'Mast {number}',
 });
 
-export const formatMastName = (formatter: Formatter, mast: Pick<Mast, 'position' | 'sortIndex'>): string =>
-  formatter.formatText(mastMessages[mast.position], {number: mast.sortIndex + 1});
+export const formatMastName = (
+  formatter: Formatter,
+  mast: Pick<Mast, 'position' | 'sortIndex'>,
+): string =>
+  formatter.formatText(mastMessages[mast.position], {
+    number: mast.sortIndex + 1,
+  });
 
 const formatPlainWords = (
   {formatText}: Formatter,
@@ -27,7 +32,9 @@ const formatPlainWords = (
   if (!['stayFitting', 'customStay', 'customPart'].includes(role)) {
     return formatText(roleMessages[role]).toLowerCase();
   }
-  return kind === 'other' ? undefined : formatText(kindMessages[kind]).toLowerCase();
+  return kind === 'other'
+    ? undefined
+    : formatText(kindMessages[kind]).toLowerCase();
 };
 
 const formatLabel = (
@@ -40,7 +47,11 @@ const formatLabel = (
   if (lowercaseLabel === plainWords) {
     return plainWords;
   }
-  if (length === 'short' || !plainWords || lowercaseLabel.includes(plainWords)) {
+  if (
+    length === 'short' ||
+    !plainWords ||
+    lowercaseLabel.includes(plainWords)
+  ) {
     return component.label;
   }
   return `${component.label} (${plainWords})`;

@@ -30,14 +30,20 @@ const getDatePattern = ({countryCode}: Region): string => {
   if (MONTH_FIRST_COUNTRIES.includes(countryCode)) {
     return 'MMM d, yyyy';
   }
-  return YEAR_FIRST_COUNTRIES.includes(countryCode) ? 'yyyy-MM-dd' : 'd MMM yyyy';
+  return YEAR_FIRST_COUNTRIES.includes(countryCode)
+    ? 'yyyy-MM-dd'
+    : 'd MMM yyyy';
 };
 
 export const createFormatter = (region: Region): Formatter => {
   const cache = createIntlCache();
   const textIntl = createIntl({locale: 'en', defaultLocale: 'en'}, cache);
   const regionIntl = createIntl({locale: region.localeTag}, cache);
-  const datePatterns = {day: getDatePattern(region), month: 'MMM yyyy', year: 'yyyy'};
+  const datePatterns = {
+    day: getDatePattern(region),
+    month: 'MMM yyyy',
+    year: 'yyyy',
+  };
 
   return {
     region,

@@ -16,9 +16,14 @@ const messages = createMessages('status', {
 });
 
 export const formatYears = (formatter: Formatter, years: number): string =>
-  formatter.formatText(messages.years, {years: formatter.formatNumber(years, 1)});
+  formatter.formatText(messages.years, {
+    years: formatter.formatNumber(years, 1),
+  });
 
-export const formatLife = ({formatText, formatNumber}: Formatter, life: Life): string => {
+export const formatLife = (
+  {formatText, formatNumber}: Formatter,
+  life: Life,
+): string => {
   if (life.state === 'unknown') {
     return formatText(messages.ageUnknown);
   }
@@ -26,13 +31,17 @@ export const formatLife = ({formatText, formatNumber}: Formatter, life: Life): s
   if (life.remainingYears === 0) {
     return formatText(messages.overdueNow, {years});
   }
-  return formatText(life.state === 'overdue' ? messages.overdueBy : messages.yearsLeft, {years});
+  return formatText(
+    life.state === 'overdue' ? messages.overdueBy : messages.yearsLeft,
+    {years},
+  );
 };
 
 /** `Good, Pre-Sail Quick Check, 3 May 2027`, or `Not rated`. */
 export const formatLatestRating = (
   {formatText, formatDate}: Formatter,
-  latestRating: Pick<LatestRating, 'rating' | 'sourceName' | 'ratedAt'> | undefined,
+  latestRating:
+    Pick<LatestRating, 'rating' | 'sourceName' | 'ratedAt'> | undefined,
 ): string =>
   latestRating
     ? formatText(messages.ratingWithSource, {
@@ -51,5 +60,7 @@ export const formatStatusWord = (
   if (life.state === 'overdue' && rating !== 'poor' && rating !== 'fail') {
     return formatText(messages.overdue);
   }
-  return formatText(rating ? ratingMessages[rating] : conditionMessages.unrated);
+  return formatText(
+    rating ? ratingMessages[rating] : conditionMessages.unrated,
+  );
 };

@@ -1,7 +1,17 @@
 import type {Condition} from '../domain/condition';
 import type {RigType} from '../domain/records/boat';
-import type {ComponentKind, ComponentRole, Material, Side} from '../domain/records/component';
-import type {DefectLocation, InspectionMethod, ItemRating, RerateReason} from '../domain/records/inspection';
+import type {
+  ComponentKind,
+  ComponentRole,
+  Material,
+  Side,
+} from '../domain/records/component';
+import type {
+  DefectLocation,
+  InspectionMethod,
+  ItemRating,
+  RerateReason,
+} from '../domain/records/inspection';
 import type {TensionUnit} from '../domain/records/tension';
 import {createMessages} from './createMessages';
 

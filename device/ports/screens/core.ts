@@ -1,7 +1,9 @@
 import type {Id} from '../../../domain/records/common';
+import type {ChoiceSheetParams} from './choice';
 import type {NoParams} from './params';
 
 export interface CoreScreenParams {
+  ChoiceSheet: ChoiceSheetParams;
   Rig: NoParams;
   Settings: NoParams;
   About: NoParams;
