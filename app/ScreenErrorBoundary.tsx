@@ -1,4 +1,9 @@
-import {Component, type FC, type PropsWithChildren, type ReactNode} from 'react';
+import {
+  Component,
+  type FC,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
 import {SafeAreaView} from 'react-native-safe-area-context';
 import {Button} from '../components/Button';
 import {EmptyState} from '../components/EmptyState';
@@ -18,7 +23,10 @@ interface BoundaryProps {
   isSheet: boolean;
 }
 
-const CrashFallback: FC<BoundaryProps & {onRetry: () => void}> = ({isSheet, onRetry}) => {
+const CrashFallback: FC<BoundaryProps & {onRetry: () => void}> = ({
+  isSheet,
+  onRetry,
+}) => {
   const styles = useThemedStyles();
   const {formatText} = useFormatter();
   const {openScreen, closeScreen} = useNavigation();
@@ -31,15 +39,28 @@ const CrashFallback: FC<BoundaryProps & {onRetry: () => void}> = ({isSheet, onRe
           text={formatText(messages.crashText)}
           action={{label: formatText(commonMessages.retry), onPress: onRetry}}
         />
-        <Button variant="secondary" label={formatText(commonMessages.exportBackup)} onPress={() => openScreen('BackupExport', {})} />
-        {isSheet && <Button variant="link" label={formatText(commonMessages.close)} onPress={closeScreen} />}
+        <Button
+          variant="secondary"
+          label={formatText(commonMessages.exportBackup)}
+          onPress={() => openScreen('BackupExport', {})}
+        />
+        {isSheet && (
+          <Button
+            variant="link"
+            label={formatText(commonMessages.close)}
+            onPress={closeScreen}
+          />
+        )}
       </PageScroll>
     </SafeAreaView>
   );
 };
 
 /** Confines a render error to one screen. */
-export class ScreenErrorBoundary extends Component<PropsWithChildren<BoundaryProps>, {hasError: boolean}> {
+export class ScreenErrorBoundary extends Component<
+  PropsWithChildren<BoundaryProps>,
+  {hasError: boolean}
+> {
   state = {hasError: false};
 
   static getDerivedStateFromError(): {hasError: boolean} {
@@ -50,6 +71,11 @@ export class ScreenErrorBoundary extends Component<PropsWithChildren<BoundaryPro
     if (!this.state.hasError) {
       return this.props.children;
     }
-    return <CrashFallback isSheet={this.props.isSheet} onRetry={() => this.setState({hasError: false})} />;
+    return (
+      <CrashFallback
+        isSheet={this.props.isSheet}
+        onRetry={() => this.setState({hasError: false})}
+      />
+    );
   }
 }

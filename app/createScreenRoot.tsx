@@ -1,7 +1,10 @@
 import type {ComponentType, FC, PropsWithChildren} from 'react';
 import {useColorScheme} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
-import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
 import {Provider as StoreProvider} from 'react-redux';
 import type {Presentation, ScreenRootProps} from '../device/ports/navigation';
 import {ScreenIdContext} from '../helpers/navigation';
@@ -27,7 +30,12 @@ interface ScreenRootOptions {
 
 /** Every screen is its own React root, so each gets the same providers. */
 export const createScreenRoot =
-  ({Content, presentation, store, services}: ScreenRootOptions): FC<ScreenRootProps> =>
+  ({
+    Content,
+    presentation,
+    store,
+    services,
+  }: ScreenRootOptions): FC<ScreenRootProps> =>
   ({screenId, params}) => (
     <StoreProvider store={store}>
       <ServicesContext value={services}>

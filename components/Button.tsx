@@ -2,7 +2,12 @@ import type {FC} from 'react';
 import {StyleSheet, type StyleProp, type ViewStyle} from 'react-native';
 import UiButton from 'react-native-ui-lib/button';
 import type {Colors} from '../helpers/palette';
-import {CORNER_RADIUS, MIN_TARGET_SIZE, SPACING, useColors} from '../helpers/theme';
+import {
+  CORNER_RADIUS,
+  MIN_TARGET_SIZE,
+  SPACING,
+  useColors,
+} from '../helpers/theme';
 import {Icon, type IconName} from './icons/Icon';
 import {Typography} from './Typography';
 
@@ -25,10 +30,24 @@ interface ButtonColors {
   content: string;
 }
 
-const getButtonColors = (colors: Colors): Record<ButtonVariant, ButtonColors> => ({
-  primary: {fill: colors.action, border: colors.action, content: colors.onAction},
-  secondary: {fill: 'transparent', border: colors.action, content: colors.action},
-  destructive: {fill: 'transparent', border: colors.alert, content: colors.alert},
+const getButtonColors = (
+  colors: Colors,
+): Record<ButtonVariant, ButtonColors> => ({
+  primary: {
+    fill: colors.action,
+    border: colors.action,
+    content: colors.onAction,
+  },
+  secondary: {
+    fill: 'transparent',
+    border: colors.action,
+    content: colors.action,
+  },
+  destructive: {
+    fill: 'transparent',
+    border: colors.alert,
+    content: colors.alert,
+  },
   link: {fill: 'transparent', border: 'transparent', content: colors.action},
 });
 
@@ -45,7 +64,15 @@ const styles = StyleSheet.create({
   label: {flexShrink: 1, textAlign: 'center'},
 });
 
-export const Button: FC<ButtonProps> = ({label, onPress, variant = 'primary', icon, disabled, accessibilityLabel, style}) => {
+export const Button: FC<ButtonProps> = ({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  disabled,
+  accessibilityLabel,
+  style,
+}) => {
   const {fill, border, content} = getButtonColors(useColors())[variant];
   return (
     <UiButton
@@ -54,7 +81,12 @@ export const Button: FC<ButtonProps> = ({label, onPress, variant = 'primary', ic
       disabled={disabled}
       hitSlop={0}
       onPress={() => onPress()}
-      style={[styles.button, {backgroundColor: fill, borderColor: border}, disabled && styles.disabled, style]}>
+      style={[
+        styles.button,
+        {backgroundColor: fill, borderColor: border},
+        disabled && styles.disabled,
+        style,
+      ]}>
       {icon && <Icon name={icon} size={18} color={content} />}
       <Typography variant="strong" color={content} style={styles.label}>
         {label}

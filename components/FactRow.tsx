@@ -20,7 +20,9 @@ export const FactRow: FC<{label: string; value: string}> = ({label, value}) => {
   const styles = useThemedStyles();
   return (
     <View accessible style={styles.row}>
-      <Typography variant="secondary" style={styles.label}>{label}</Typography>
+      <Typography variant="secondary" style={styles.label}>
+        {label}
+      </Typography>
       <Typography style={styles.value}>{value}</Typography>
     </View>
   );

@@ -1,6 +1,11 @@
 import type {FC, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {createThemedStyles, MIN_TARGET_SIZE, SPACING, useColors} from '../helpers/theme';
+import {
+  createThemedStyles,
+  MIN_TARGET_SIZE,
+  SPACING,
+  useColors,
+} from '../helpers/theme';
 import {Icon} from './icons/Icon';
 import {Touchable} from './Touchable';
 import {Typography} from './Typography';
@@ -39,7 +44,16 @@ interface ListRowProps {
   children?: ReactNode;
 }
 
-export const ListRow: FC<ListRowProps> = ({title, description, onPress, accessibilityLabel, leading, trailing, actions, children}) => {
+export const ListRow: FC<ListRowProps> = ({
+  title,
+  description,
+  onPress,
+  accessibilityLabel,
+  leading,
+  trailing,
+  actions,
+  children,
+}) => {
   const styles = useThemedStyles();
   const colors = useColors();
   const content = (
@@ -47,7 +61,9 @@ export const ListRow: FC<ListRowProps> = ({title, description, onPress, accessib
       {leading}
       <View style={styles.text}>
         <Typography variant="strong">{title}</Typography>
-        {description ? <Typography variant="secondary">{description}</Typography> : null}
+        {description ? (
+          <Typography variant="secondary">{description}</Typography>
+        ) : null}
         {children}
       </View>
       {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
@@ -57,9 +73,14 @@ export const ListRow: FC<ListRowProps> = ({title, description, onPress, accessib
   return (
     <View style={styles.row}>
       {onPress ? (
-        <Touchable aria-label={accessibilityLabel} onPress={() => onPress()} style={styles.content}>
+        <Touchable
+          aria-label={accessibilityLabel}
+          onPress={() => onPress()}
+          style={styles.content}>
           {content}
-          {!actions && <Icon name="right" size={14} color={colors.secondaryText} />}
+          {!actions && (
+            <Icon name="right" size={14} color={colors.secondaryText} />
+          )}
         </Touchable>
       ) : (
         <View style={styles.content}>{content}</View>

@@ -5,7 +5,12 @@ import {Icon} from './icons/Icon';
 import {Typography} from './Typography';
 
 const styles = StyleSheet.create({
-  notice: {borderRadius: CORNER_RADIUS, flexDirection: 'row', gap: SPACING.md, padding: SPACING.md},
+  notice: {
+    borderRadius: CORNER_RADIUS,
+    flexDirection: 'row',
+    gap: SPACING.md,
+    padding: SPACING.md,
+  },
   content: {flex: 1, gap: SPACING.xs},
 });
 
@@ -16,14 +21,25 @@ interface NoticeProps {
   children?: ReactNode;
 }
 
-export const Notice: FC<NoticeProps> = ({text, title, tone = 'info', children}) => {
+export const Notice: FC<NoticeProps> = ({
+  text,
+  title,
+  tone = 'info',
+  children,
+}) => {
   const colors = useColors();
   const isAlert = tone === 'alert';
   return (
     <View
       role={isAlert ? 'alert' : undefined}
-      style={[styles.notice, {backgroundColor: isAlert ? colors.alertTint : colors.actionTint}]}>
-      <Icon name={isAlert ? 'exclamation-circle' : 'info-circle'} color={isAlert ? colors.alert : colors.action} />
+      style={[
+        styles.notice,
+        {backgroundColor: isAlert ? colors.alertTint : colors.actionTint},
+      ]}>
+      <Icon
+        name={isAlert ? 'exclamation-circle' : 'info-circle'}
+        color={isAlert ? colors.alert : colors.action}
+      />
       <View style={styles.content}>
         {title ? <Typography variant="strong">{title}</Typography> : null}
         <Typography>{text}</Typography>

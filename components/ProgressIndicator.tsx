@@ -14,14 +14,27 @@ interface ProgressIndicatorProps {
   label: string;
 }
 
-export const ProgressIndicator: FC<ProgressIndicatorProps> = ({fraction, label}) => {
+export const ProgressIndicator: FC<ProgressIndicatorProps> = ({
+  fraction,
+  label,
+}) => {
   const styles = useThemedStyles();
   const colors = useColors();
   const percent = Math.round(fraction * 100);
   return (
-    <View accessible role="progressbar" aria-label={label} aria-valuemin={0} aria-valuemax={100} aria-valuenow={percent}>
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}>
       <View aria-hidden>
-        <UiProgressBar progress={percent} progressColor={colors.action} style={styles.track} />
+        <UiProgressBar
+          progress={percent}
+          progressColor={colors.action}
+          style={styles.track}
+        />
       </View>
     </View>
   );

@@ -6,7 +6,12 @@ import {Touchable} from './Touchable';
 import {Typography} from './Typography';
 
 const useThemedStyles = createThemedStyles(colors => ({
-  list: {borderBottomColor: colors.divider, borderBottomWidth: StyleSheet.hairlineWidth, flexDirection: 'row', flexWrap: 'wrap'},
+  list: {
+    borderBottomColor: colors.divider,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+  },
   tab: {
     alignItems: 'center',
     borderBottomColor: 'transparent',
@@ -25,7 +30,11 @@ interface SegmentedTabsProps<TValue> {
 }
 
 /** Switches between views inside one screen. */
-export const SegmentedTabs = <TValue extends string>({options, value, onChange}: SegmentedTabsProps<TValue>): ReactElement => {
+export const SegmentedTabs = <TValue extends string>({
+  options,
+  value,
+  onChange,
+}: SegmentedTabsProps<TValue>): ReactElement => {
   const styles = useThemedStyles();
   const colors = useColors();
   return (
@@ -39,7 +48,9 @@ export const SegmentedTabs = <TValue extends string>({options, value, onChange}:
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
             style={[styles.tab, isSelected && styles.selectedTab]}>
-            <Typography variant="strong" color={isSelected ? colors.action : colors.secondaryText}>
+            <Typography
+              variant="strong"
+              color={isSelected ? colors.action : colors.secondaryText}>
               {option.label}
             </Typography>
           </Touchable>

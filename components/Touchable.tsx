@@ -1,5 +1,11 @@
 import type {FC} from 'react';
-import {Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle} from 'react-native';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import {MIN_TARGET_SIZE} from '../helpers/theme';
 
 const styles = StyleSheet.create({
@@ -16,7 +22,12 @@ interface TouchableProps extends Omit<PressableProps, 'style'> {
 export const Touchable: FC<TouchableProps> = ({style, ...pressableProps}) => (
   <Pressable
     role="button"
-    style={({pressed}) => [styles.target, style, pressed && styles.pressed, pressableProps.disabled && styles.disabled]}
+    style={({pressed}) => [
+      styles.target,
+      style,
+      pressed && styles.pressed,
+      pressableProps.disabled && styles.disabled,
+    ]}
     {...pressableProps}
   />
 );

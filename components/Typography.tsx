@@ -4,11 +4,21 @@ import {createThemedStyles} from '../helpers/theme';
 
 const useThemedStyles = createThemedStyles(colors => ({
   title: {color: colors.text, fontSize: 22, fontWeight: '700', lineHeight: 28},
-  heading: {color: colors.text, fontSize: 18, fontWeight: '700', lineHeight: 24},
+  heading: {
+    color: colors.text,
+    fontSize: 18,
+    fontWeight: '700',
+    lineHeight: 24,
+  },
   strong: {color: colors.text, fontSize: 16, fontWeight: '600', lineHeight: 22},
   body: {color: colors.text, fontSize: 16, lineHeight: 23},
   secondary: {color: colors.secondaryText, fontSize: 14, lineHeight: 20},
-  label: {color: colors.secondaryText, fontSize: 14, fontWeight: '600', lineHeight: 20},
+  label: {
+    color: colors.secondaryText,
+    fontSize: 14,
+    fontWeight: '600',
+    lineHeight: 20,
+  },
 }));
 
 interface TypographyProps extends TextProps {
@@ -16,7 +26,12 @@ interface TypographyProps extends TextProps {
   color?: string;
 }
 
-export const Typography: FC<TypographyProps> = ({variant = 'body', color, style, ...textProps}) => {
+export const Typography: FC<TypographyProps> = ({
+  variant = 'body',
+  color,
+  style,
+  ...textProps
+}) => {
   const styles = useThemedStyles();
   const isHeading = variant === 'title' || variant === 'heading';
   return (

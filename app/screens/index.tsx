@@ -14,7 +14,13 @@ import {tensionScreens} from './tension';
 const EmptyContent = (): null => null;
 
 const emptyTabs: Partial<ScreenDefinitions> = Object.fromEntries(
-  TAB_NAMES.map(tab => [tab, {component: () => <BoatTabScreen tab={tab} Content={EmptyContent} />, presentation: 'tab'}]),
+  TAB_NAMES.map(tab => [
+    tab,
+    {
+      component: () => <BoatTabScreen tab={tab} Content={EmptyContent} />,
+      presentation: 'tab',
+    },
+  ]),
 );
 
 export const screens: Partial<ScreenDefinitions> = {

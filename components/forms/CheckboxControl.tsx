@@ -6,8 +6,21 @@ import {Touchable} from '../Touchable';
 import {Typography} from '../Typography';
 
 const useThemedStyles = createThemedStyles(colors => ({
-  row: {alignItems: 'center', flexDirection: 'row', gap: SPACING.md, paddingVertical: SPACING.xs},
-  box: {alignItems: 'center', borderColor: colors.outline, borderRadius: 4, borderWidth: 2, height: 24, justifyContent: 'center', width: 24},
+  row: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: SPACING.md,
+    paddingVertical: SPACING.xs,
+  },
+  box: {
+    alignItems: 'center',
+    borderColor: colors.outline,
+    borderRadius: 4,
+    borderWidth: 2,
+    height: 24,
+    justifyContent: 'center',
+    width: 24,
+  },
   checkedBox: {backgroundColor: colors.action, borderColor: colors.action},
   text: {flex: 1},
 }));
@@ -22,17 +35,31 @@ export interface CheckboxControlProps {
 }
 
 /** The whole row is the target. Inside a form, use `CheckboxField`. */
-export const CheckboxControl: FC<CheckboxControlProps> = ({label, description, accessibilityLabel, checked, onChange, trailing}) => {
+export const CheckboxControl: FC<CheckboxControlProps> = ({
+  label,
+  description,
+  accessibilityLabel,
+  checked,
+  onChange,
+  trailing,
+}) => {
   const styles = useThemedStyles();
   const colors = useColors();
   return (
-    <Touchable role="checkbox" aria-checked={checked} aria-label={accessibilityLabel} onPress={() => onChange(!checked)} style={styles.row}>
+    <Touchable
+      role="checkbox"
+      aria-checked={checked}
+      aria-label={accessibilityLabel}
+      onPress={() => onChange(!checked)}
+      style={styles.row}>
       <View style={[styles.box, checked && styles.checkedBox]}>
         {checked && <Icon name="check" size={17} color={colors.onAction} />}
       </View>
       <View style={styles.text}>
         <Typography>{label}</Typography>
-        {description ? <Typography variant="secondary">{description}</Typography> : null}
+        {description ? (
+          <Typography variant="secondary">{description}</Typography>
+        ) : null}
       </View>
       {trailing ? <View>{trailing}</View> : null}
     </Touchable>

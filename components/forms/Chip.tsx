@@ -1,5 +1,10 @@
 import type {FC} from 'react';
-import {CORNER_RADIUS, createThemedStyles, SPACING, useColors} from '../../helpers/theme';
+import {
+  CORNER_RADIUS,
+  createThemedStyles,
+  SPACING,
+  useColors,
+} from '../../helpers/theme';
 import {Touchable} from '../Touchable';
 import {Typography} from '../Typography';
 
@@ -26,12 +31,25 @@ interface ChipProps {
   accessibilityLabel?: string;
 }
 
-export const Chip: FC<ChipProps> = ({label, role, checked, onPress, accessibilityLabel}) => {
+export const Chip: FC<ChipProps> = ({
+  label,
+  role,
+  checked,
+  onPress,
+  accessibilityLabel,
+}) => {
   const styles = useThemedStyles();
   const colors = useColors();
   return (
-    <Touchable role={role} aria-checked={checked} aria-label={accessibilityLabel} onPress={() => onPress()} style={[styles.chip, checked && styles.checked]}>
-      <Typography color={checked ? colors.onAction : colors.text}>{label}</Typography>
+    <Touchable
+      role={role}
+      aria-checked={checked}
+      aria-label={accessibilityLabel}
+      onPress={() => onPress()}
+      style={[styles.chip, checked && styles.checked]}>
+      <Typography color={checked ? colors.onAction : colors.text}>
+        {label}
+      </Typography>
     </Touchable>
   );
 };

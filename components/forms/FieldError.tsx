@@ -14,7 +14,9 @@ export const FieldError: FC<{text: string}> = ({text}) => {
   return (
     <View role="alert" aria-live="polite" style={styles.error}>
       <Icon name="exclamation-circle" size={15} color={colors.alert} />
-      <Typography variant="label" color={colors.alert} style={styles.text}>{text}</Typography>
+      <Typography variant="label" color={colors.alert} style={styles.text}>
+        {text}
+      </Typography>
     </View>
   );
 };

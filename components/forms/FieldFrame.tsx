@@ -13,11 +13,22 @@ export interface FieldFrameProps {
   error?: string;
 }
 
-export const FieldFrame: FC<PropsWithChildren<FieldFrameProps>> = ({label, isLabelHidden, required, hint, error, children}) => (
+export const FieldFrame: FC<PropsWithChildren<FieldFrameProps>> = ({
+  label,
+  isLabelHidden,
+  required,
+  hint,
+  error,
+  children,
+}) => (
   <Stack gap="xs">
-    {!isLabelHidden && <Typography variant="label">{required ? `${label} *` : label}</Typography>}
+    {!isLabelHidden && (
+      <Typography variant="label">{required ? `${label} *` : label}</Typography>
+    )}
     {children}
     {error ? <FieldError text={error} /> : null}
-    {hint && !error ? <Typography variant="secondary">{hint}</Typography> : null}
+    {hint && !error ? (
+      <Typography variant="secondary">{hint}</Typography>
+    ) : null}
   </Stack>
 );

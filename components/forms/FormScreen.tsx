@@ -1,4 +1,9 @@
-import {FormikProvider, useFormik, type FormikHelpers, type FormikValues} from 'formik';
+import {
+  FormikProvider,
+  useFormik,
+  type FormikHelpers,
+  type FormikValues,
+} from 'formik';
 import {useRef, type ReactElement, type ReactNode} from 'react';
 import type {AnyObjectSchema} from 'yup';
 import {useFormatter} from '../../helpers/services';
@@ -24,7 +29,16 @@ interface FormScreenProps<TValues> {
 }
 
 /** A page with Cancel and Save. Back and Cancel ask before losing changes. */
-export const FormScreen = <TValues extends FormikValues>({title, subtitle, initialValues, schema, onSubmit, submitLabel, hasList, children}: FormScreenProps<TValues>): ReactElement => {
+export const FormScreen = <TValues extends FormikValues>({
+  title,
+  subtitle,
+  initialValues,
+  schema,
+  onSubmit,
+  submitLabel,
+  hasList,
+  children,
+}: FormScreenProps<TValues>): ReactElement => {
   const {formatText} = useFormatter();
   const form = useFormik({initialValues, validationSchema: schema, onSubmit});
   const requestClose = useDiscardGuard(form.dirty);
@@ -45,11 +59,16 @@ export const FormScreen = <TValues extends FormikValues>({title, subtitle, initi
 
   const footer = (
     <>
-      {form.submitCount > 0 && !form.isValid && <FieldError text={formatText(formMessages.hasErrors)} />}
+      {form.submitCount > 0 && !form.isValid && (
+        <FieldError text={formatText(formMessages.hasErrors)} />
+      )}
       <ActionBar
         actions={[
           {label: formatText(commonMessages.cancel), onPress: requestClose},
-          {label: submitLabel ?? formatText(commonMessages.save), onPress: submitOnce},
+          {
+            label: submitLabel ?? formatText(commonMessages.save),
+            onPress: submitOnce,
+          },
         ]}
       />
     </>

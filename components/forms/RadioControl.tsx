@@ -11,11 +11,22 @@ export interface RadioControlProps<TValue> extends FieldFrameProps {
 }
 
 /** A single choice outside a form. Inside one, use `RadioField`. */
-export const RadioControl = <TValue extends string | number | boolean>({options, value, onChange, ...frameProps}: RadioControlProps<TValue>): ReactElement => (
+export const RadioControl = <TValue extends string | number | boolean>({
+  options,
+  value,
+  onChange,
+  ...frameProps
+}: RadioControlProps<TValue>): ReactElement => (
   <FieldFrame {...frameProps}>
     <WrapRow role="radiogroup" aria-label={frameProps.label}>
       {options.map(option => (
-        <Chip key={String(option.value)} role="radio" label={option.label} checked={option.value === value} onPress={() => onChange(option.value)} />
+        <Chip
+          key={String(option.value)}
+          role="radio"
+          label={option.label}
+          checked={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
       ))}
     </WrapRow>
   </FieldFrame>

@@ -8,7 +8,12 @@ import {formMessages} from './formMessages';
 import {TextControl} from './TextControl';
 
 const styles = StyleSheet.create({
-  row: {alignItems: 'center', flexDirection: 'row', gap: SPACING.sm, minHeight: 56},
+  row: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: SPACING.sm,
+    minHeight: 56,
+  },
   input: {flex: 1},
 });
 
@@ -18,7 +23,11 @@ interface SearchControlProps {
   onChangeText: (text: string) => void;
 }
 
-export const SearchControl: FC<SearchControlProps> = ({label, value, onChangeText}) => {
+export const SearchControl: FC<SearchControlProps> = ({
+  label,
+  value,
+  onChangeText,
+}) => {
   const {formatText} = useFormatter();
   return (
     <View style={styles.row}>
@@ -35,7 +44,13 @@ export const SearchControl: FC<SearchControlProps> = ({label, value, onChangeTex
           enterKeyHint="search"
         />
       </View>
-      {value !== '' && <IconButton icon="close" label={formatText(formMessages.clearSearch)} onPress={() => onChangeText('')} />}
+      {value !== '' && (
+        <IconButton
+          icon="close"
+          label={formatText(formMessages.clearSearch)}
+          onPress={() => onChangeText('')}
+        />
+      )}
     </View>
   );
 };

@@ -28,7 +28,18 @@ export interface TextControlProps extends FieldFrameProps, TextInputProps {
 }
 
 /** A labelled text input outside a form. Inside one, use `TextField`. */
-export const TextControl: FC<TextControlProps> = ({label, isLabelHidden, required, hint, error, inputRef, onFocus, onBlur, style, ...inputProps}) => {
+export const TextControl: FC<TextControlProps> = ({
+  label,
+  isLabelHidden,
+  required,
+  hint,
+  error,
+  inputRef,
+  onFocus,
+  onBlur,
+  style,
+  ...inputProps
+}) => {
   const styles = useThemedStyles();
   const colors = useColors();
   const {formatText} = useFormatter();
@@ -51,7 +62,13 @@ export const TextControl: FC<TextControlProps> = ({label, isLabelHidden, require
           setIsFocused(false);
           onBlur?.(event);
         }}
-        style={[styles.input, inputProps.multiline && styles.multiline, isFocused && styles.focused, error !== undefined && styles.invalid, style]}
+        style={[
+          styles.input,
+          inputProps.multiline && styles.multiline,
+          isFocused && styles.focused,
+          error !== undefined && styles.invalid,
+          style,
+        ]}
         {...inputProps}
       />
     </FieldFrame>

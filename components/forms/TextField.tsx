@@ -16,8 +16,15 @@ const listErrorPaths = (errors: object): string[] =>
     return error ? [key] : [];
   });
 
-export const TextField: FC<TextFieldProps> = ({name, inputRef, onChangeText, onBlur, ...controlProps}) => {
-  const [{value}, {error, touched}, {setValue, setTouched}] = useField<string>(name);
+export const TextField: FC<TextFieldProps> = ({
+  name,
+  inputRef,
+  onChangeText,
+  onBlur,
+  ...controlProps
+}) => {
+  const [{value}, {error, touched}, {setValue, setTouched}] =
+    useField<string>(name);
   const {errors, isSubmitting, submitCount} = useFormikContext();
   const defaultRef = useRef<TextInput>(null);
   const ref = inputRef ?? defaultRef;

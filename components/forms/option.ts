@@ -10,4 +10,5 @@ export const createOptions = <TValue extends string>(
   {formatText}: Formatter,
   values: readonly TValue[],
   labels: Record<NoInfer<TValue>, Message>,
-): Option<TValue>[] => values.map(value => ({value, label: formatText(labels[value])}));
+): Option<TValue>[] =>
+  values.map(value => ({value, label: formatText(labels[value])}));

@@ -6,15 +6,27 @@ import {formMessages} from './formMessages';
 type TextLimitName = keyof typeof TEXT_LIMITS;
 
 /** Reports excess text instead of truncating it, as `maxLength` would. */
-export const createTextSchema = ({formatText}: Formatter, limitName: TextLimitName): StringSchema => {
+export const createTextSchema = (
+  {formatText}: Formatter,
+  limitName: TextLimitName,
+): StringSchema => {
   const limit = TEXT_LIMITS[limitName];
   return string()
     .trim()
-    .max(limit, ({value}: {value: string}) => formatText(formMessages.textTooLong, {count: value.length, limit}));
+    .max(limit, ({value}: {value: string}) =>
+      formatText(formMessages.textTooLong, {count: value.length, limit}),
+    );
 };
 
-export const createRequiredTextSchema = (formatter: Formatter, limitName: TextLimitName): StringSchema<string> =>
-  createTextSchema(formatter, limitName).required(formatter.formatText(formMessages.textMissing));
+export const createRequiredTextSchema = (
+  formatter: Formatter,
+  limitName: TextLimitName,
+): StringSchema<string> =>
+  createTextSchema(formatter, limitName).required(
+    formatter.formatText(formMessages.textMissing),
+  );
 
-export const createRequiredChoiceSchema = ({formatText}: Formatter): StringSchema<string> =>
+export const createRequiredChoiceSchema = ({
+  formatText,
+}: Formatter): StringSchema<string> =>
   string().required(formatText(formMessages.choiceMissing));

@@ -1,4 +1,7 @@
-import {IconOutline, type OutlineGlyphMapType} from '@ant-design/icons-react-native';
+import {
+  IconOutline,
+  type OutlineGlyphMapType,
+} from '@ant-design/icons-react-native';
 import type {FC} from 'react';
 import {useColors} from '../../helpers/theme';
 
@@ -13,5 +16,13 @@ interface IconProps {
 /** Decorative: screen readers skip it. */
 export const Icon: FC<IconProps> = ({name, size = 20, color}) => {
   const colors = useColors();
-  return <IconOutline aria-hidden allowFontScaling={false} name={name} size={size} color={color ?? colors.text} />;
+  return (
+    <IconOutline
+      aria-hidden
+      allowFontScaling={false}
+      name={name}
+      size={size}
+      color={color ?? colors.text}
+    />
+  );
 };

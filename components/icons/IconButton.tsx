@@ -17,10 +17,20 @@ interface IconButtonProps {
   color?: string;
 }
 
-export const IconButton: FC<IconButtonProps> = ({icon, label, onPress, disabled, color}) => {
+export const IconButton: FC<IconButtonProps> = ({
+  icon,
+  label,
+  onPress,
+  disabled,
+  color,
+}) => {
   const colors = useColors();
   return (
-    <Touchable aria-label={label} onPress={() => onPress()} disabled={disabled} style={styles.button}>
+    <Touchable
+      aria-label={label}
+      onPress={() => onPress()}
+      disabled={disabled}
+      style={styles.button}>
       <Icon name={icon} size={22} color={color ?? colors.action} />
     </Touchable>
   );

@@ -1,6 +1,15 @@
 import type {FC, PropsWithChildren} from 'react';
-import {KeyboardAvoidingView, Platform, StyleSheet, useWindowDimensions, View} from 'react-native';
-import {useSafeAreaFrame, useSafeAreaInsets} from 'react-native-safe-area-context';
+import {
+  KeyboardAvoidingView,
+  Platform,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
 
 const styles = StyleSheet.create({fill: {flex: 1}});
 
@@ -10,7 +19,11 @@ export const KeyboardSafeArea: FC<PropsWithChildren> = ({children}) => {
   // The React root starts below the native top bar.
   const rootOffset = useWindowDimensions().height - useSafeAreaFrame().height;
   return (
-    <View style={[styles.fill, {paddingBottom: bottom, paddingLeft: left, paddingRight: right}]}>
+    <View
+      style={[
+        styles.fill,
+        {paddingBottom: bottom, paddingLeft: left, paddingRight: right},
+      ]}>
       <KeyboardAvoidingView
         // On Android the navigation library applies the keyboard inset itself.
         behavior={Platform.OS === 'ios' ? 'padding' : undefined}

@@ -9,7 +9,9 @@ import {PageScroll} from './PageScroll';
 export const NoBoatPrompt: FC = () => {
   const {formatText} = useFormatter();
   const {openScreen} = useNavigation();
-  const hasArchivedBoats = useStoreSelector(state => Object.values(state.boats).some(boat => boat.archived));
+  const hasArchivedBoats = useStoreSelector(state =>
+    Object.values(state.boats).some(boat => boat.archived),
+  );
 
   return (
     <PageScroll>
@@ -18,14 +20,20 @@ export const NoBoatPrompt: FC = () => {
           icon="inbox"
           title={formatText(messages.archivedTitle)}
           text={formatText(messages.archivedText)}
-          action={{label: formatText(messages.showBoats), onPress: () => openScreen('BoatSwitcher', {})}}
+          action={{
+            label: formatText(messages.showBoats),
+            onPress: () => openScreen('BoatSwitcher', {}),
+          }}
         />
       ) : (
         <EmptyState
           icon="compass"
           title={formatText(messages.noBoatTitle)}
           text={formatText(messages.noBoatText)}
-          action={{label: formatText(messages.addFirstBoat), onPress: () => openScreen('BoatSetup', {})}}
+          action={{
+            label: formatText(messages.addFirstBoat),
+            onPress: () => openScreen('BoatSetup', {}),
+          }}
         />
       )}
     </PageScroll>

@@ -11,7 +11,12 @@ import {Typography} from '../Typography';
 import {messages} from './messages';
 
 const useThemedStyles = createThemedStyles(colors => ({
-  banner: {alignItems: 'center', backgroundColor: colors.alertTint, flexDirection: 'row', paddingLeft: SPACING.lg},
+  banner: {
+    alignItems: 'center',
+    backgroundColor: colors.alertTint,
+    flexDirection: 'row',
+    paddingLeft: SPACING.lg,
+  },
   text: {color: colors.alert, flex: 1, paddingVertical: SPACING.sm},
 }));
 
@@ -25,8 +30,14 @@ export const NotSavedBanner: FC = () => {
   }
   return (
     <View role="alert" style={styles.banner}>
-      <Typography variant="label" style={styles.text}>{formatText(messages.notSaved)}</Typography>
-      <Button variant="link" label={formatText(commonMessages.retry)} onPress={() => dispatch(retrySave())} />
+      <Typography variant="label" style={styles.text}>
+        {formatText(messages.notSaved)}
+      </Typography>
+      <Button
+        variant="link"
+        label={formatText(commonMessages.retry)}
+        onPress={() => dispatch(retrySave())}
+      />
     </View>
   );
 };

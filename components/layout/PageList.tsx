@@ -8,16 +8,26 @@ interface PageListProps<TItem> extends FlatListProps<TItem> {
 }
 
 /** A screen's virtualized list. */
-export const PageList = <TItem,>({listRef, contentContainerStyle, ...listProps}: PageListProps<TItem>): ReactElement => {
+export const PageList = <TItem,>({
+  listRef,
+  contentContainerStyle,
+  ...listProps
+}: PageListProps<TItem>): ReactElement => {
   const defaultRef = useRef<FlatList<TItem>>(null);
   const ref = listRef ?? defaultRef;
-  const keyboardProps = useKeyboardScrollProps(offset => ref.current?.scrollToOffset({offset}));
+  const keyboardProps = useKeyboardScrollProps(offset =>
+    ref.current?.scrollToOffset({offset}),
+  );
   return (
     <FlatList
       ref={ref}
       tabIndex={0}
       windowSize={5}
-      contentContainerStyle={[contentStyles.column, contentStyles.scrollContent, contentContainerStyle]}
+      contentContainerStyle={[
+        contentStyles.column,
+        contentStyles.scrollContent,
+        contentContainerStyle,
+      ]}
       {...keyboardProps}
       {...listProps}
     />

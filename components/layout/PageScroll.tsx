@@ -9,12 +9,18 @@ const styles = StyleSheet.create({content: {gap: SPACING.lg}});
 /** A screen's scrolling content. A new `key` resets it to the top. */
 export const PageScroll: FC<PropsWithChildren> = ({children}) => {
   const scrollRef = useRef<ScrollView>(null);
-  const keyboardProps = useKeyboardScrollProps(y => scrollRef.current?.scrollTo({y}));
+  const keyboardProps = useKeyboardScrollProps(y =>
+    scrollRef.current?.scrollTo({y}),
+  );
   return (
     <ScrollView
       ref={scrollRef}
       tabIndex={0}
-      contentContainerStyle={[contentStyles.column, contentStyles.scrollContent, styles.content]}
+      contentContainerStyle={[
+        contentStyles.column,
+        contentStyles.scrollContent,
+        styles.content,
+      ]}
       {...keyboardProps}>
       {children}
     </ScrollView>

@@ -20,10 +20,17 @@ interface PageSectionProps {
   children?: ReactNode;
 }
 
-export const PageSection: FC<PageSectionProps> = ({title, action, gap = 'none', children}) => (
+export const PageSection: FC<PageSectionProps> = ({
+  title,
+  action,
+  gap = 'none',
+  children,
+}) => (
   <Stack gap={action ? 'none' : 'sm'}>
     <WrapRow style={styles.header}>
-      <Typography variant="heading" style={styles.title}>{title}</Typography>
+      <Typography variant="heading" style={styles.title}>
+        {title}
+      </Typography>
       {action && <Button variant="link" style={styles.action} {...action} />}
     </WrapRow>
     <Stack gap={gap}>{children}</Stack>

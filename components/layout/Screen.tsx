@@ -10,7 +10,10 @@ import {ToastHost} from './ToastHost';
 const useThemedStyles = createThemedStyles(colors => ({
   screen: {backgroundColor: colors.background, flex: 1},
   body: {flex: 1},
-  footer: {borderTopColor: colors.divider, borderTopWidth: StyleSheet.hairlineWidth},
+  footer: {
+    borderTopColor: colors.divider,
+    borderTopWidth: StyleSheet.hairlineWidth,
+  },
   footerContent: {gap: SPACING.sm, paddingVertical: SPACING.sm},
 }));
 
@@ -23,7 +26,12 @@ export interface ScreenProps {
 }
 
 /** The root of every tab and page. */
-export const Screen: FC<ScreenProps> = ({title, subtitle, footer, children}) => {
+export const Screen: FC<ScreenProps> = ({
+  title,
+  subtitle,
+  footer,
+  children,
+}) => {
   const styles = useThemedStyles();
   useScreenTitle(title, subtitle);
   return (
@@ -36,7 +44,9 @@ export const Screen: FC<ScreenProps> = ({title, subtitle, footer, children}) => 
         </View>
         {footer ? (
           <View style={styles.footer}>
-            <View style={[contentStyles.column, styles.footerContent]}>{footer}</View>
+            <View style={[contentStyles.column, styles.footerContent]}>
+              {footer}
+            </View>
           </View>
         ) : null}
       </KeyboardSafeArea>

@@ -1,9 +1,19 @@
 import type {FC, ReactNode} from 'react';
-import {KeyboardAvoidingView, Platform, Pressable, ScrollView, View} from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Platform,
+  Pressable,
+  ScrollView,
+  View,
+} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useNavigation} from '../../helpers/navigation';
 import {useFormatter} from '../../helpers/services';
-import {createThemedStyles, MIN_TARGET_SIZE, SPACING} from '../../helpers/theme';
+import {
+  createThemedStyles,
+  MIN_TARGET_SIZE,
+  SPACING,
+} from '../../helpers/theme';
 import {commonMessages} from '../../i18n/commonMessages';
 import {IconButton} from '../icons/IconButton';
 import {Typography} from '../Typography';
@@ -20,7 +30,13 @@ const useThemedStyles = createThemedStyles(colors => ({
     maxWidth: 560,
     width: '100%',
   },
-  header: {alignItems: 'center', flexDirection: 'row', paddingLeft: SPACING.lg, paddingRight: SPACING.xs, paddingTop: SPACING.sm},
+  header: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.xs,
+    paddingTop: SPACING.sm,
+  },
   title: {flex: 1, paddingVertical: SPACING.sm},
   content: {gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.xs},
 }));
@@ -35,7 +51,12 @@ interface SheetProps {
 }
 
 /** The root of every screen whose presentation is `sheet`. */
-export const Sheet: FC<SheetProps> = ({title, footer, onRequestClose, children}) => {
+export const Sheet: FC<SheetProps> = ({
+  title,
+  footer,
+  onRequestClose,
+  children,
+}) => {
   const styles = useThemedStyles();
   const insets = useSafeAreaInsets();
   const {formatText} = useFormatter();
@@ -43,7 +64,9 @@ export const Sheet: FC<SheetProps> = ({title, footer, onRequestClose, children})
   const requestClose = onRequestClose ?? closeScreen;
 
   return (
-    <KeyboardAvoidingView behavior={Platform.OS === 'ios' ? 'padding' : undefined} style={styles.backdrop}>
+    <KeyboardAvoidingView
+      behavior={Platform.OS === 'ios' ? 'padding' : undefined}
+      style={styles.backdrop}>
       <Pressable
         accessible={false}
         tabIndex={-1}
@@ -57,10 +80,18 @@ export const Sheet: FC<SheetProps> = ({title, footer, onRequestClose, children})
         onAccessibilityEscape={requestClose}
         style={[styles.panel, {paddingBottom: insets.bottom}]}>
         <View style={styles.header}>
-          <Typography variant="heading" style={styles.title}>{title}</Typography>
-          <IconButton icon="close" label={formatText(commonMessages.close)} onPress={requestClose} />
+          <Typography variant="heading" style={styles.title}>
+            {title}
+          </Typography>
+          <IconButton
+            icon="close"
+            label={formatText(commonMessages.close)}
+            onPress={requestClose}
+          />
         </View>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}>
           {children}
         </ScrollView>
         {footer ? <View style={styles.content}>{footer}</View> : null}

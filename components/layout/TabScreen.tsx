@@ -13,5 +13,11 @@ interface TabScreenProps extends Pick<ScreenProps, 'footer' | 'children'> {
 export const TabScreen: FC<TabScreenProps> = ({tab, ...screenProps}) => {
   const {formatText} = useFormatter();
   const boatName = useStoreSelector(state => selectCurrentBoat(state)?.name);
-  return <Screen title={formatText(tabMessages[tab])} subtitle={boatName} {...screenProps} />;
+  return (
+    <Screen
+      title={formatText(tabMessages[tab])}
+      subtitle={boatName}
+      {...screenProps}
+    />
+  );
 };

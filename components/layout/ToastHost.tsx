@@ -2,7 +2,13 @@ import {useEffect, useSyncExternalStore, type FC} from 'react';
 import {AccessibilityInfo, View} from 'react-native';
 import {useIsScreenVisible} from '../../helpers/navigation';
 import {useServices} from '../../helpers/services';
-import {CORNER_RADIUS, createThemedStyles, MAX_CONTENT_WIDTH, SPACING, useColors} from '../../helpers/theme';
+import {
+  CORNER_RADIUS,
+  createThemedStyles,
+  MAX_CONTENT_WIDTH,
+  SPACING,
+  useColors,
+} from '../../helpers/theme';
 import {IconButton} from '../icons/IconButton';
 import {Touchable} from '../Touchable';
 import {Typography} from '../Typography';
@@ -11,7 +17,14 @@ import {messages} from './messages';
 const TOAST_DURATION_MS = 8000;
 
 const useThemedStyles = createThemedStyles(colors => ({
-  container: {alignItems: 'center', bottom: SPACING.sm, left: SPACING.sm, pointerEvents: 'box-none', position: 'absolute', right: SPACING.sm},
+  container: {
+    alignItems: 'center',
+    bottom: SPACING.sm,
+    left: SPACING.sm,
+    pointerEvents: 'box-none',
+    position: 'absolute',
+    right: SPACING.sm,
+  },
   toast: {
     alignItems: 'center',
     backgroundColor: colors.text,
@@ -32,14 +45,19 @@ export const ToastHost: FC = () => {
   const colors = useColors();
   const {toasts, formatter} = useServices();
   const isVisible = useIsScreenVisible();
-  const toast = useSyncExternalStore(toasts.subscribe, () => (isVisible ? toasts.getToast() : undefined));
+  const toast = useSyncExternalStore(toasts.subscribe, () =>
+    isVisible ? toasts.getToast() : undefined,
+  );
 
   useEffect(() => {
     if (!toast) {
       return undefined;
     }
     AccessibilityInfo.announceForAccessibility(toast.text);
-    const timer = setTimeout(() => toasts.setToast(undefined), TOAST_DURATION_MS);
+    const timer = setTimeout(
+      () => toasts.setToast(undefined),
+      TOAST_DURATION_MS,
+    );
     return () => clearTimeout(timer);
   }, [toast, toasts]);
 
@@ -59,10 +77,17 @@ export const ToastHost: FC = () => {
         <Typography style={styles.text}>{toast.text}</Typography>
         {toast.action && (
           <Touchable onPress={runAction} style={styles.action}>
-            <Typography variant="strong" style={styles.actionLabel}>{toast.action.label}</Typography>
+            <Typography variant="strong" style={styles.actionLabel}>
+              {toast.action.label}
+            </Typography>
           </Touchable>
         )}
-        <IconButton icon="close" label={formatter.formatText(messages.dismiss)} color={colors.background} onPress={hideToast} />
+        <IconButton
+          icon="close"
+          label={formatter.formatText(messages.dismiss)}
+          color={colors.background}
+          onPress={hideToast}
+        />
       </View>
     </View>
   );

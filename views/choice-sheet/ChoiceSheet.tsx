@@ -8,7 +8,13 @@ import {useNavigation} from '../../helpers/navigation';
 import {useFormatter} from '../../helpers/services';
 import {commonMessages} from '../../i18n/commonMessages';
 
-export const ChoiceSheet: FC<ChoiceSheetParams> = ({title, message, options, cancelLabel, onResult}) => {
+export const ChoiceSheet: FC<ChoiceSheetParams> = ({
+  title,
+  message,
+  options,
+  cancelLabel,
+  onResult,
+}) => {
   const {formatText} = useFormatter();
   const {closeScreen} = useNavigation();
   const hasChosenRef = useRef(false);
@@ -38,9 +44,18 @@ export const ChoiceSheet: FC<ChoiceSheetParams> = ({title, message, options, can
       {message ? <Typography>{message}</Typography> : null}
       <Stack gap="sm">
         {options.map((option, index) => (
-          <Button key={option.value} label={option.label} variant={option.variant ?? 'secondary'} onPress={() => chooseOption(index)} />
+          <Button
+            key={option.value}
+            label={option.label}
+            variant={option.variant ?? 'secondary'}
+            onPress={() => chooseOption(index)}
+          />
         ))}
-        <Button variant="link" label={cancelLabel ?? formatText(commonMessages.cancel)} onPress={closeScreen} />
+        <Button
+          variant="link"
+          label={cancelLabel ?? formatText(commonMessages.cancel)}
+          onPress={closeScreen}
+        />
       </Stack>
     </Sheet>
   );

@@ -1,0 +1,118 @@
+import type {ComponentType} from 'react';
+import {Appearance, AppState} from 'react-native';
+import type {Device} from '../device/ports/device';
+import type {ScreenName} from '../device/ports/screens';
+import type {Services} from '../helpers/services';
+import {resolveColors} from '../helpers/theme';
+import {createToastStore} from '../helpers/toasts';
+import {createFormatter} from '../i18n/formatter';
+import {retrySave} from '../store/retrySave';
+import {refreshToday, selectHasUnsavedChanges} from '../store/runtime';
+import {selectSetting} from '../store/settings';
+import {createAppStore, type AppStore} from '../store/store';
+import type {RootState} from '../store/types';
+import {createScreenRoot} from './createScreenRoot';
+import {messages} from './messages';
+import {
+  getNavigationAppearance,
+  getNavigationLabels,
+} from './navigationAppearance';
+import {screens} from './screens';
+
+type Store = AppStore['store'];
+
+const subscribeToValue = <TValue,>(
+  store: Store,
+  selectValue: (state: RootState) => TValue,
+  onChange: (value: TValue) => void,
+): void => {
+  let previousValue = selectValue(store.getState());
+  store.subscribe(() => {
+    const value = selectValue(store.getState());
+    if (value !== previousValue) {
+      previousValue = value;
+      onChange(value);
+    }
+  });
+};
+
+const registerScreens = (store: Store, services: Services): void => {
+  const {navigation} = services.device;
+  const registrations = Object.entries(screens).map(
+    ([name, {component, presentation}]) => ({
+      name: name as ScreenName,
+      presentation,
+      // `ScreenDefinitions` and `openScreen` check each screen's params.
+      Root: createScreenRoot({
+        Content: component as ComponentType<object>,
+        presentation,
+        store,
+        services,
+      }),
+    }),
+  );
+  navigation.registerScreens(
+    registrations,
+    getNavigationLabels(services.formatter),
+  );
+  navigation.addTabButtonListener(buttonId =>
+    navigation.openScreen(
+      buttonId === 'settings' ? 'Settings' : 'BoatSwitcher',
+      {},
+    ),
+  );
+};
+
+const syncAppearance = (store: Store, {navigation}: Device): void => {
+  const applyAppearance = (): void => {
+    const colors = resolveColors(
+      selectSetting(store.getState(), 'theme'),
+      Appearance.getColorScheme(),
+    );
+    navigation.setAppearance(getNavigationAppearance(colors));
+  };
+  applyAppearance();
+  Appearance.addChangeListener(applyAppearance);
+  subscribeToValue(
+    store,
+    state => selectSetting(state, 'theme'),
+    applyAppearance,
+  );
+};
+
+const reportWriteFailures = (
+  store: Store,
+  {toasts, formatter}: Services,
+): void =>
+  subscribeToValue(store, selectHasUnsavedChanges, hasUnsavedChanges =>
+    toasts.setToast(
+      hasUnsavedChanges
+        ? {text: formatter.formatText(messages.writeFailed)}
+        : undefined,
+    ),
+  );
+
+/** Starts the app on `device`. Both entry points call it once. */
+export const startApp = (device: Device): void => {
+  const {store, loadDatabase} = createAppStore(device);
+  const services: Services = {
+    device,
+    formatter: createFormatter(device.region),
+    toasts: createToastStore(),
+  };
+
+  registerScreens(store, services);
+  syncAppearance(store, device);
+  reportWriteFailures(store, services);
+  AppState.addEventListener('change', appState => {
+    store.dispatch(appState === 'active' ? refreshToday() : retrySave());
+  });
+
+  const loading = loadDatabase();
+  device.navigation.addLaunchListener(async () => {
+    const result = await loading;
+    await (result.ok
+      ? device.navigation.setTabsRoot()
+      : device.navigation.setRecoveryRoot());
+  });
+};
