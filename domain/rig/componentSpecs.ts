@@ -1,0 +1,48 @@
+import {DEFAULT_LIFESPAN_YEARS} from '../age';
+import {isStay} from '../componentKinds';
+import type {Component, InstallDate} from '../records/component';
+import {isStayedMast} from './layout';
+import type {BoatPlan, ComponentSpec} from './plan';
+import type {Slot} from './slots';
+
+const getHardwareInstallDate = (
+  {stayKey, kind}: Slot,
+  plan: BoatPlan,
+): InstallDate | undefined => {
+  if (kind === 'chainplate' && plan.chainplateInstallDate !== 'sameAsStay') {
+    return plan.chainplateInstallDate;
+  }
+  if (stayKey !== undefined) {
+    return (plan.specsByKey[stayKey] ?? plan.defaultStaySpec).installDate;
+  }
+  // New wire says nothing about a mast's own fittings. Only on an unstayed rig
+  // does the default date describe them.
+  return plan.masts.some(isStayedMast)
+    ? undefined
+    : plan.defaultStaySpec.installDate;
+};
+
+export const getComponentSpec = (slot: Slot, plan: BoatPlan): ComponentSpec =>
+  plan.specsByKey[slot.key] ??
+  (isStay(slot)
+    ? plan.defaultStaySpec
+    : {
+        material: 'stainlessHardware',
+        installDate: getHardwareInstallDate(slot, plan),
+      });
+
+export const getSpecLifespan = ({
+  material,
+  lifespanYears,
+}: ComponentSpec): Pick<Component, 'lifespanYears' | 'hasCustomLifespan'> => {
+  if (material !== 'other') {
+    return {
+      lifespanYears: DEFAULT_LIFESPAN_YEARS[material],
+      hasCustomLifespan: false,
+    };
+  }
+  if (lifespanYears === undefined) {
+    throw new Error('lifespanYears is required when material is "other"');
+  }
+  return {lifespanYears, hasCustomLifespan: true};
+};
