@@ -1,5 +1,10 @@
 import {combineReducers, type Reducer} from '@reduxjs/toolkit';
-import {databaseReplaced, transactionCommitted} from './databaseActions';
+import {omitBoat} from '../domain/tables';
+import {
+  boatDeleted,
+  databaseReplaced,
+  transactionCommitted,
+} from './databaseActions';
 import {boatFindingsSlice} from './boatFindings';
 import {boatsSlice} from './boats';
 import {checklistSnapshotsSlice} from './checklistSnapshots';
@@ -51,6 +56,9 @@ export const rootReducer: Reducer<RootState> = (state, action) => {
   const nextState: RootState = reduceSlices(state, action);
   if (transactionCommitted.match(action)) {
     return action.payload.reduce<RootState>(rootReducer, nextState);
+  }
+  if (boatDeleted.match(action)) {
+    return {...nextState, ...omitBoat(nextState, action.payload)};
   }
   if (databaseReplaced.match(action)) {
     return {...nextState, ...action.payload};

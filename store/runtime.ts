@@ -1,10 +1,14 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {toCalendarDate} from '../domain/dates';
 import type {CalendarDate} from '../domain/records/common';
-import type {AppThunk, RootState, RuntimeState} from './types';
+import type {AppThunk, LoadProblem, RootState, RuntimeState} from './types';
 
 // `createAppStore` sets `today` from the device clock before any selector runs.
-const initialState: RuntimeState = {today: '', hasUnsavedChanges: false};
+const initialState: RuntimeState = {
+  today: '',
+  hasUnsavedChanges: false,
+  isDatabaseLoaded: false,
+};
 
 export const runtimeSlice = createSlice({
   name: 'runtime',
@@ -12,6 +16,13 @@ export const runtimeSlice = createSlice({
   reducers: {
     todayChanged: (runtime, {payload}: PayloadAction<CalendarDate>) => {
       runtime.today = payload;
+    },
+    loadFailed: (runtime, {payload}: PayloadAction<LoadProblem>) => {
+      runtime.loadProblem = payload;
+    },
+    loadSucceeded: runtime => {
+      runtime.isDatabaseLoaded = true;
+      runtime.loadProblem = undefined;
     },
     writeFailed: runtime => {
       runtime.hasUnsavedChanges = true;
@@ -22,7 +33,8 @@ export const runtimeSlice = createSlice({
   },
 });
 
-export const {writeFailed, writeSucceeded} = runtimeSlice.actions;
+export const {loadFailed, loadSucceeded, writeFailed, writeSucceeded} =
+  runtimeSlice.actions;
 
 export const refreshToday =
   (): AppThunk =>
@@ -36,3 +48,9 @@ export const selectToday = (state: RootState): CalendarDate =>
 
 export const selectHasUnsavedChanges = (state: RootState): boolean =>
   state.runtime.hasUnsavedChanges;
+
+export const selectIsDatabaseLoaded = (state: RootState): boolean =>
+  state.runtime.isDatabaseLoaded;
+
+export const selectLoadProblem = (state: RootState): LoadProblem | undefined =>
+  state.runtime.loadProblem;

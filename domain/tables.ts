@@ -1,0 +1,72 @@
+import {indexById} from './collections';
+import type {Id, Table} from './records/common';
+import type {Database, TableName} from './records/database';
+import {listPhotoFileNames} from './records/photo';
+
+/** The fields that code working across all tables can rely on. */
+export interface AnyRecord {
+  id: Id;
+  boatId?: Id;
+}
+
+export const EMPTY_DATABASE: Database = {
+  boats: {},
+  masts: {},
+  components: {},
+  openInspections: {},
+  draftAnswers: {},
+  inspections: {},
+  rigSnapshots: {},
+  checklistSnapshots: {},
+  corrections: {},
+  latestRatings: {},
+  boatFindings: {},
+  insurerForms: {},
+  tensionReadings: {},
+  tensionDrafts: {},
+  gaugeCalibrations: {},
+  photos: {},
+  parts: {},
+  quotes: {},
+  settings: {},
+  counters: {},
+};
+
+export const TABLE_NAMES = Object.keys(EMPTY_DATABASE) as TableName[];
+
+export const mapTables = <TValue>(
+  getValue: (tableName: TableName) => TValue,
+): Record<TableName, TValue> =>
+  Object.fromEntries(
+    TABLE_NAMES.map(tableName => [tableName, getValue(tableName)]),
+  ) as Record<TableName, TValue>;
+
+export const listRecords = (
+  database: Database,
+  tableName: TableName,
+): AnyRecord[] => Object.values<AnyRecord>(database[tableName]);
+
+/**
+ * `getRecords` must return the record type of `tableName`. Tables are frozen
+ * shallowly, or Immer would deep-freeze every record on the first write.
+ */
+export const createDatabase = (
+  getRecords: (tableName: TableName) => readonly AnyRecord[],
+): Database =>
+  mapTables<Table<AnyRecord>>(tableName =>
+    Object.freeze(indexById(getRecords(tableName))),
+  ) as Database;
+
+/** Compares tables by reference. */
+export const isSameDatabase = (left: Database, right: Database): boolean =>
+  TABLE_NAMES.every(tableName => left[tableName] === right[tableName]);
+
+export const omitBoat = (database: Database, boatId: Id): Database =>
+  createDatabase(tableName =>
+    listRecords(database, tableName).filter(
+      record => (tableName === 'boats' ? record.id : record.boatId) !== boatId,
+    ),
+  );
+
+export const collectPhotoFileNames = (database: Database): Set<string> =>
+  new Set(Object.values(database.photos).flatMap(listPhotoFileNames));
