@@ -126,6 +126,8 @@ export interface Inspection extends InspectionBase {
   sequence: number;
   /** The rig at `completedAt`. */
   rigSnapshotId: Id;
+  /** The warning threshold at `completedAt`, so the report never changes. */
+  warningYears: number;
   /** One per checklist item, in checklist order. */
   answers: Answer[];
 }

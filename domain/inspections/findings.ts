@@ -1,0 +1,111 @@
+import {isDefect} from '../condition';
+import {compareTimestamps} from '../dates';
+import type {Id, Table, Timestamp} from '../records/common';
+import type {Component} from '../records/component';
+import type {
+  BoatFinding,
+  DefectLocation,
+  Inspection,
+  LatestRating,
+  Rating,
+} from '../records/inspection';
+import {compareRatings} from './ratings';
+
+interface FindingBase {
+  /** The id of the component or of the `BoatFinding`. */
+  id: Id;
+  rating: Rating;
+  note: string;
+  openedAt: Timestamp;
+  /** With `sourceName`, `inspectionId` and `itemId`: the latest rating. */
+  ratedAt: Timestamp;
+  sourceName: string;
+  inspectionId: Id;
+  itemId: string;
+}
+
+export interface OpenComponentFinding extends FindingBase {
+  type: 'component';
+  component: Component;
+  location?: DefectLocation;
+}
+
+export interface OpenBoatFinding extends FindingBase {
+  type: 'boat';
+  description: string;
+}
+
+export type OpenFinding = OpenComponentFinding | OpenBoatFinding;
+
+const toComponentFinding = (
+  component: Component,
+  latest: LatestRating,
+): OpenComponentFinding => ({
+  type: 'component',
+  id: component.id,
+  component,
+  location: latest.location,
+  rating: latest.rating,
+  note: latest.findingNote ?? '',
+  openedAt: latest.findingOpenedAt ?? latest.ratedAt,
+  ratedAt: latest.ratedAt,
+  sourceName: latest.sourceName,
+  inspectionId: latest.inspectionId,
+  itemId: latest.itemId,
+});
+
+export const getBoatFindingNote = (
+  finding: BoatFinding,
+  inspections: Table<Inspection>,
+): string =>
+  inspections[finding.inspectionId]?.answers.find(
+    ({itemId}) => itemId === finding.itemId,
+  )?.note ?? '';
+
+const toBoatFinding = (
+  finding: BoatFinding,
+  inspections: Table<Inspection>,
+): OpenBoatFinding => ({
+  type: 'boat',
+  id: finding.id,
+  description: finding.description,
+  rating: finding.rating,
+  note: getBoatFindingNote(finding, inspections),
+  openedAt: finding.openedAt,
+  ratedAt: finding.openedAt,
+  sourceName: finding.sourceName,
+  inspectionId: finding.inspectionId,
+  itemId: finding.itemId,
+});
+
+interface FindingSources {
+  activeComponents: readonly Component[];
+  latestRatings: Table<LatestRating>;
+  unresolvedBoatFindings: readonly BoatFinding[];
+  inspections: Table<Inspection>;
+}
+
+/** Red before amber. Within each: components in rig order, then the boat's. */
+export const listOpenFindings = ({
+  activeComponents,
+  latestRatings,
+  unresolvedBoatFindings,
+  inspections,
+}: FindingSources): OpenFinding[] => {
+  const componentFindings = activeComponents.flatMap(component => {
+    const latest = latestRatings[component.id];
+    return latest && isDefect(latest.rating)
+      ? toComponentFinding(component, latest)
+      : [];
+  });
+  const boatFindings = unresolvedBoatFindings
+    .map(finding => toBoatFinding(finding, inspections))
+    .sort(
+      (left, right) =>
+        compareTimestamps(left.openedAt, right.openedAt) ||
+        (left.id < right.id ? -1 : 1),
+    );
+  return [...componentFindings, ...boatFindings].sort((left, right) =>
+    compareRatings(left.rating, right.rating),
+  );
+};

@@ -1,0 +1,119 @@
+import {createSelector} from '@reduxjs/toolkit';
+import {shallowEqual} from 'react-redux';
+import {isDefect} from '../domain/condition';
+import {
+  listOpenFindings,
+  type OpenFinding,
+} from '../domain/inspections/findings';
+import {
+  buildLatestRatings,
+  isNewerThan,
+} from '../domain/inspections/latestRatings';
+import {
+  listNamedResults,
+  listWorstResults,
+  type ComponentResult,
+} from '../domain/inspections/results';
+import type {Id} from '../domain/records/common';
+import type {Answer} from '../domain/records/inspection';
+import {selectOpenAnswers} from './draftAnswers';
+import {selectInspection, selectSnapshots} from './inspections';
+import {selectBoatOpenInspection} from './openInspections';
+import {selectRig} from './rig';
+import type {RootState} from './types';
+
+/** The boat's open findings: its active components' and its own. */
+export const selectOpenFindings = createSelector(
+  [
+    selectRig,
+    (state: RootState) => state.latestRatings,
+    (state: RootState) => state.boatFindings,
+    (state: RootState) => state.inspections,
+  ],
+  (rig, latestRatings, boatFindings, inspections): OpenFinding[] =>
+    listOpenFindings({
+      activeComponents: rig?.components ?? [],
+      latestRatings,
+      unresolvedBoatFindings: Object.values(boatFindings).filter(
+        ({boatId, resolution}) => boatId === rig?.boat.id && !resolution,
+      ),
+      inspections,
+    }),
+);
+
+/**
+ * The findings that were open just after an inspection was completed. It reads
+ * only immutable records, so its result never changes.
+ */
+export const selectFindingsAtCompletion = createSelector(
+  [
+    selectInspection,
+    (state: RootState) => state.inspections,
+    (state: RootState) => state.boatFindings,
+    selectSnapshots,
+  ],
+  (inspection, inspections, boatFindings, snapshots): OpenFinding[] => {
+    if (!inspection) {
+      return [];
+    }
+    const {boatId, sequence, rigSnapshotId} = inspection;
+    // Only a rating by name or a boat defect opens or closes a finding.
+    const sources = Object.values(inspections).filter(
+      source =>
+        source.boatId === boatId &&
+        source.sequence <= sequence &&
+        source.answers.some(
+          answer => answer.componentRatings.length > 0 || answer.boatDefect,
+        ),
+    );
+    const sourceIds = new Set(sources.map(({id}) => id));
+    return listOpenFindings({
+      activeComponents: snapshots.rigSnapshots[rigSnapshotId]?.components ?? [],
+      latestRatings: buildLatestRatings(
+        sources.map(source => ({
+          ...source,
+          answers: source.answers.filter(
+            answer => answer.componentRatings.length > 0,
+          ),
+        })),
+        snapshots,
+      ),
+      unresolvedBoatFindings: Object.values(boatFindings).filter(
+        ({inspectionId, resolution}) =>
+          sourceIds.has(inspectionId) &&
+          (!resolution || resolution.sequence > sequence),
+      ),
+      inspections,
+    });
+  },
+);
+
+const selectBoatOpenAnswers = (
+  state: RootState,
+  boatId: Id,
+): Answer[] | undefined => {
+  const inspection = selectBoatOpenInspection(state, boatId);
+  return inspection && selectOpenAnswers(state, inspection.id);
+};
+
+/** Per component, the open inspection's worst defect not yet rated over. */
+export const selectPendingDefects = createSelector(
+  [selectBoatOpenAnswers, (state: RootState) => state.latestRatings],
+  (answers, latestRatings): ComponentResult[] =>
+    listWorstResults(
+      (answers ?? [])
+        .flatMap(listNamedResults)
+        .filter(
+          result =>
+            isDefect(result.rating) &&
+            isNewerThan(result, latestRatings[result.componentId]),
+        ),
+    ),
+);
+
+/** Keeps its identity until the ids change, so an answer redraws no diagram. */
+export const selectPendingDefectComponentIds = createSelector(
+  [selectPendingDefects],
+  (defects): Id[] => defects.map(({componentId}) => componentId),
+  {memoizeOptions: {resultEqualityCheck: shallowEqual}},
+);

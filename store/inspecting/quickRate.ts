@@ -1,0 +1,105 @@
+import {isDefect} from '../../domain/condition';
+import {
+  createAnswer,
+  type ComponentRatingInput,
+} from '../../domain/inspections/answers';
+import {
+  findAnswerError,
+  type AnswerError,
+} from '../../domain/inspections/answerValidation';
+import {
+  QUICK_RATE_ITEM,
+  QUICK_RATE_TEMPLATE,
+} from '../../domain/inspections/quickRating';
+import {findWorstDefect, isImprovement} from '../../domain/inspections/ratings';
+import {TEXT_LIMITS, type Id} from '../../domain/records/common';
+import type {Rating} from '../../domain/records/inspection';
+import {createFailure, createSuccess, type Result} from '../../domain/result';
+import {transactionCommitted} from '../databaseActions';
+import {selectPendingDefects} from '../findings';
+import type {AppThunk, RootState} from '../types';
+import {
+  createRatingContext,
+  findOrCreateChecklistSnapshot,
+  listCompletionActions,
+} from './ratingContext';
+
+/**
+ * The worse of the component's open finding and its defect in an unfinished
+ * inspection. A better quick rating than this needs a reason.
+ */
+export const selectOutstandingDefect = (
+  state: RootState,
+  componentId: Id,
+): Rating | undefined => {
+  const boatId = state.components[componentId]?.boatId ?? '';
+  const pending = selectPendingDefects(state, boatId).find(
+    defect => defect.componentId === componentId,
+  );
+  return findWorstDefect(
+    [pending, state.latestRatings[componentId]].flatMap(
+      source => source?.rating ?? [],
+    ),
+  );
+};
+
+interface QuickRatingInput extends ComponentRatingInput {
+  note?: string;
+  /** Photos of the component that belong to no inspection yet. */
+  photoIds?: Id[];
+}
+
+/** Stores a completed one-item inspection and returns its id. */
+export const saveQuickRating =
+  ({
+    componentId,
+    rating,
+    location,
+    reason,
+    note = '',
+  }: QuickRatingInput): AppThunk<Result<Id, AnswerError>> =>
+  (dispatch, getState, {device}) => {
+    const state = getState();
+    const boatId = state.components[componentId]?.boatId;
+    const ratingContext = boatId && createRatingContext(state, device, boatId);
+    if (!ratingContext) {
+      return createFailure('componentNotActive');
+    }
+    if (note.length > TEXT_LIMITS.note) {
+      return createFailure('textTooLong');
+    }
+    const defect = selectOutstandingDefect(state, componentId);
+    const context = {
+      ...ratingContext,
+      item: QUICK_RATE_ITEM,
+      currentRatings: defect ? {[componentId]: {rating: defect}} : {},
+    };
+    const input = {
+      rating,
+      componentRatings: [
+        {
+          componentId,
+          rating,
+          location: isDefect(rating) ? location : undefined,
+          reason: isImprovement(defect, rating) ? reason : undefined,
+        },
+      ],
+    };
+    const error = findAnswerError(input, context, 'fourState');
+    if (error) {
+      return createFailure(error);
+    }
+    const id = device.ids.createId();
+    const answer = {
+      ...createAnswer(input, context),
+      itemId: QUICK_RATE_ITEM.id,
+      note: note.trim(),
+    };
+    const actions = listCompletionActions(
+      context,
+      findOrCreateChecklistSnapshot(context, boatId, QUICK_RATE_TEMPLATE),
+      {id, startedAt: context.now, notes: '', answers: [answer]},
+    );
+    dispatch(transactionCommitted(actions));
+    return createSuccess(id);
+  };
