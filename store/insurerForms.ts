@@ -1,11 +1,78 @@
-import {createSlice} from '@reduxjs/toolkit';
-import type {Table} from '../domain/records/common';
-import type {InsurerForm} from '../domain/records/checklist';
+import {
+  createSelector,
+  createSlice,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
+import {findBundledTemplate} from '../content/checklists';
+import {
+  buildInsurerForm,
+  INSURER_FORM_LIMITS,
+  type InsurerFormDraft,
+} from '../domain/insurerForms/insurerForm';
+import type {ChecklistTemplate, InsurerForm} from '../domain/records/checklist';
+import type {Id, Table} from '../domain/records/common';
+import {toTimestamp} from '../domain/dates';
+import {createFailure, createSuccess, type Result} from '../domain/result';
+import type {AppThunk, RootState} from './types';
 
 const initialState: Table<InsurerForm> = {};
 
 export const insurerFormsSlice = createSlice({
   name: 'insurerForms',
   initialState,
-  reducers: {},
+  reducers: {
+    insurerFormSaved: (state, {payload}: PayloadAction<InsurerForm>) => {
+      state[payload.id] = payload;
+    },
+    /** Inspections keep their own snapshot of the form, so none is affected. */
+    insurerFormDeleted: (state, {payload}: PayloadAction<Id>) => {
+      delete state[payload];
+    },
+  },
 });
+
+const {insurerFormSaved} = insurerFormsSlice.actions;
+export const {insurerFormDeleted} = insurerFormsSlice.actions;
+
+/** Creates a form, or replaces the form that has `formId`. */
+export const saveInsurerForm =
+  (
+    draft: InsurerFormDraft,
+    formId?: Id,
+  ): AppThunk<Result<Id, 'noItems' | 'tooManyItems'>> =>
+  (dispatch, _getState, {device}) => {
+    if (draft.items.length === 0) {
+      return createFailure('noItems');
+    }
+    if (draft.items.length > INSURER_FORM_LIMITS.itemCount) {
+      return createFailure('tooManyItems');
+    }
+    const id = formId ?? device.ids.createId();
+    dispatch(
+      insurerFormSaved(
+        buildInsurerForm(draft, id, toTimestamp(device.clock.getNow())),
+      ),
+    );
+    return createSuccess(id);
+  };
+
+export const selectInsurerForms = createSelector(
+  [(state: RootState) => state.insurerForms],
+  (forms): InsurerForm[] =>
+    Object.values(forms).sort(
+      (left, right) =>
+        left.name.localeCompare(right.name) || left.id.localeCompare(right.id),
+    ),
+);
+
+export const selectInsurerForm = (
+  state: RootState,
+  formId: Id,
+): InsurerForm | undefined => state.insurerForms[formId];
+
+/** A bundled checklist or one of the owner's insurer forms. */
+export const selectTemplate = (
+  state: RootState,
+  templateId: string,
+): ChecklistTemplate | undefined =>
+  findBundledTemplate(templateId) ?? selectInsurerForm(state, templateId);
