@@ -1,11 +1,115 @@
-import {createSlice} from '@reduxjs/toolkit';
-import type {Table} from '../domain/records/common';
-import type {TensionDraft} from '../domain/records/tension';
+import {
+  createSelector,
+  createSlice,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
+import type {Id, Table} from '../domain/records/common';
+import type {
+  MeasurementDraft,
+  SheetDraft,
+  TensionDraft,
+} from '../domain/records/tension';
+import {componentsDeleted} from './components';
+import type {RootState} from './types';
 
 const initialState: Table<TensionDraft> = {};
+
+const getMeasurementDraftId = (inspectionId: Id, itemId: string): Id =>
+  `${inspectionId}:${itemId}`;
+
+const isMeasurementDraft = (draft: TensionDraft): draft is MeasurementDraft =>
+  'inspectionId' in draft;
+
+const listMeasurementDrafts = (
+  table: Table<TensionDraft>,
+  inspectionId: Id,
+): MeasurementDraft[] =>
+  Object.values(table)
+    .filter(isMeasurementDraft)
+    .filter(draft => draft.inspectionId === inspectionId);
 
 export const tensionDraftsSlice = createSlice({
   name: 'tensionDrafts',
   initialState,
-  reducers: {},
+  reducers: {
+    sheetDraftChanged: (
+      table,
+      {payload}: PayloadAction<Omit<SheetDraft, 'id'>>,
+    ) => {
+      table[payload.boatId] = {...payload, id: payload.boatId};
+    },
+    sheetDraftCleared: (table, {payload: boatId}: PayloadAction<Id>) => {
+      delete table[boatId];
+    },
+    measurementDraftChanged: (
+      table,
+      {payload}: PayloadAction<Omit<MeasurementDraft, 'id'>>,
+    ) => {
+      const id = getMeasurementDraftId(payload.inspectionId, payload.itemId);
+      if (Object.keys(payload.textByComponentId).length > 0) {
+        table[id] = {...payload, id};
+      } else {
+        delete table[id];
+      }
+    },
+    measurementDraftsCleared: (
+      table,
+      {payload: inspectionId}: PayloadAction<Id>,
+    ) => {
+      for (const draft of listMeasurementDrafts(table, inspectionId)) {
+        delete table[draft.id];
+      }
+    },
+  },
+  extraReducers: builder => {
+    builder.addCase(componentsDeleted, (table, {payload: componentIds}) => {
+      for (const draft of Object.values(table)) {
+        for (const componentId of componentIds) {
+          delete draft.textByComponentId[componentId];
+        }
+      }
+    });
+  },
 });
+
+export const {
+  sheetDraftChanged,
+  sheetDraftCleared,
+  measurementDraftChanged,
+  measurementDraftsCleared,
+} = tensionDraftsSlice.actions;
+
+export const selectSheetDraft = (
+  state: RootState,
+  boatId: Id,
+): SheetDraft | undefined => {
+  const draft = state.tensionDrafts[boatId];
+  return draft && !isMeasurementDraft(draft) ? draft : undefined;
+};
+
+export const selectMeasurementDraft = (
+  state: RootState,
+  inspectionId: Id,
+  itemId: string,
+): MeasurementDraft | undefined => {
+  const draft =
+    state.tensionDrafts[getMeasurementDraftId(inspectionId, itemId)];
+  return draft && isMeasurementDraft(draft) ? draft : undefined;
+};
+
+/** The measuring items where an active component has text that does not parse. */
+export const selectInvalidMeasurementItemIds = createSelector(
+  [
+    (state: RootState) => state.tensionDrafts,
+    (state: RootState) => state.components,
+    (_state: RootState, inspectionId: Id) => inspectionId,
+  ],
+  (drafts, components, inspectionId): string[] =>
+    listMeasurementDrafts(drafts, inspectionId)
+      .filter(({textByComponentId}) =>
+        Object.keys(textByComponentId).some(
+          id => components[id]?.status === 'active',
+        ),
+      )
+      .map(({itemId}) => itemId),
+);

@@ -1,11 +1,61 @@
-import {createSlice} from '@reduxjs/toolkit';
-import type {Table} from '../domain/records/common';
+import {
+  createSelector,
+  createSlice,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
+import {groupByKey} from '../domain/collections';
+import type {Id, Table} from '../domain/records/common';
 import type {TensionReading} from '../domain/records/tension';
+import type {RootState} from './types';
+
+const NO_READINGS: readonly TensionReading[] = [];
 
 const initialState: Table<TensionReading> = {};
 
 export const tensionReadingsSlice = createSlice({
   name: 'tensionReadings',
   initialState,
-  reducers: {},
+  reducers: {
+    readingsSaved: (table, {payload}: PayloadAction<TensionReading[]>) => {
+      for (const reading of payload) {
+        table[reading.id] = reading;
+      }
+    },
+    readingsDeleted: (table, {payload}: PayloadAction<Id[]>) => {
+      for (const readingId of payload) {
+        delete table[readingId];
+      }
+    },
+  },
 });
+
+export const {readingsSaved, readingsDeleted} = tensionReadingsSlice.actions;
+
+export const selectReading = (
+  state: RootState,
+  readingId: Id,
+): TensionReading | undefined => state.tensionReadings[readingId];
+
+const selectAllReadings = createSelector(
+  [(state: RootState) => state.tensionReadings],
+  (table): TensionReading[] => Object.values(table),
+);
+
+const selectReadingsByComponentId = createSelector(
+  [selectAllReadings],
+  readings => groupByKey(readings, ({componentId}) => componentId),
+);
+
+/** In arbitrary order. */
+export const selectComponentReadings = (
+  state: RootState,
+  componentId: Id,
+): readonly TensionReading[] =>
+  selectReadingsByComponentId(state).get(componentId) ?? NO_READINGS;
+
+/** In arbitrary order. */
+export const selectInspectionReadings = createSelector(
+  [selectAllReadings, (_state: RootState, inspectionId: Id) => inspectionId],
+  (readings, inspectionId): TensionReading[] =>
+    readings.filter(reading => reading.inspectionId === inspectionId),
+);

@@ -13,8 +13,7 @@ export type DimensionResult = Result<Dimension | undefined, DimensionError>;
 export const DIAMETER_RANGE_MILLIMETERS = {min: 1, max: 60};
 export const LENGTH_RANGE_MILLIMETERS = {min: 10, max: 150_000};
 
-export const DIAMETER_UNITS = {metric: 'mm', imperial: 'in'} as const;
-export const LENGTH_UNITS = {metric: 'm', imperial: 'ft'} as const;
+const LENGTH_UNITS = {metric: 'm', imperial: 'ft'} as const;
 
 export const MILLIMETERS_PER_UNIT = {
   mm: 1,
