@@ -1,0 +1,67 @@
+import type {ReactNode} from 'react';
+import {Image, Pressable, StyleSheet, Text, View} from 'react-native';
+import historyIcon from '../../assets/icons/history.png';
+import inspectIcon from '../../assets/icons/inspect.png';
+import learnIcon from '../../assets/icons/learn.png';
+import partsIcon from '../../assets/icons/parts.png';
+import rigIcon from '../../assets/icons/rig.png';
+import type {
+  NavigationAppearance,
+  NavigationLabels,
+} from '../../device/ports/navigation';
+import {TAB_NAMES, type TabName} from '../../device/ports/screens';
+
+const TAB_ICONS: Record<TabName, number> = {
+  Rig: rigIcon,
+  Inspect: inspectIcon,
+  History: historyIcon,
+  Learn: learnIcon,
+  Parts: partsIcon,
+};
+
+interface TabBarProps {
+  selectedTab: TabName;
+  labels: NavigationLabels;
+  appearance: NavigationAppearance;
+  onSelect: (name: TabName) => void;
+}
+
+export const TabBar = ({
+  selectedTab,
+  labels,
+  appearance,
+  onSelect,
+}: TabBarProps): ReactNode => (
+  <View
+    role="tablist"
+    style={[styles.bar, {backgroundColor: appearance.tabBarBackground}]}>
+    {TAB_NAMES.map(name => {
+      const isSelected = name === selectedTab;
+      const color = isSelected
+        ? appearance.selectedTabText
+        : appearance.tabText;
+      return (
+        <Pressable
+          key={name}
+          role="tab"
+          aria-selected={isSelected}
+          style={styles.tab}
+          onPress={() => onSelect(name)}>
+          <Image source={TAB_ICONS[name]} tintColor={color} />
+          <Text style={[styles.label, {color}]}>{labels.tabs[name]}</Text>
+        </Pressable>
+      );
+    })}
+  </View>
+);
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    height: 56,
+    borderTopWidth: 1,
+    borderTopColor: '#80808040',
+  },
+  tab: {flex: 1, alignItems: 'center', justifyContent: 'center', gap: 3},
+  label: {fontSize: 12},
+});
