@@ -6,6 +6,7 @@ import {
   findWithdrawnDefect,
   type AnswerContext,
   type AnswerInput,
+  type ComponentRatingInput,
 } from './answers';
 import {isImprovement, RATINGS_BY_SCHEME} from './ratings';
 
@@ -26,37 +27,50 @@ const hasValidRatings = (
   );
 };
 
+// An unchanged rating stays valid after its component is replaced or re-rated.
+const listChangedRatings = (
+  {componentRatings = []}: AnswerInput,
+  previous: AnswerContext['previous'],
+): ComponentRatingInput[] =>
+  componentRatings.filter(
+    ({componentId, rating}) =>
+      findComponentRating(previous, componentId)?.rating !== rating,
+  );
+
+/** The new ratings of `input` that improve on an open finding with no reason. */
+export const listUnexplainedImprovements = (
+  input: AnswerInput,
+  {
+    currentRatings,
+    previous,
+  }: Pick<AnswerContext, 'currentRatings' | 'previous'>,
+): ComponentRatingInput[] =>
+  listChangedRatings(input, previous).filter(
+    ({componentId, rating, reason}) =>
+      !reason && isImprovement(currentRatings[componentId]?.rating, rating),
+  );
+
 export const findAnswerError = (
   input: AnswerInput,
-  {rigSnapshot, currentRatings, previous}: AnswerContext,
+  context: AnswerContext,
   scheme: RatingScheme,
 ): AnswerError | undefined => {
+  const {rigSnapshot, previous} = context;
   if (!hasValidRatings(input, scheme)) {
     return 'invalidRating';
   }
   if ((input.boatDefect?.description.length ?? 0) > TEXT_LIMITS.title) {
     return 'textTooLong';
   }
-  // An unchanged rating stays valid after its component is replaced or re-rated.
-  const changedRatings = (input.componentRatings ?? []).filter(
-    ({componentId, rating}) =>
-      findComponentRating(previous, componentId)?.rating !== rating,
-  );
-  const namesInactiveComponent = changedRatings.some(
+  const namesInactiveComponent = listChangedRatings(input, previous).some(
     ({componentId}) =>
       !rigSnapshot.components.some(({id}) => id === componentId),
   );
   if (namesInactiveComponent) {
     return 'componentNotActive';
   }
-  const improvesWithoutReason = changedRatings.some(
-    ({componentId, rating, reason}) =>
-      !reason && isImprovement(currentRatings[componentId]?.rating, rating),
-  );
-  const withdrawsWithoutReason =
-    !input.withdrawalReason &&
-    findWithdrawnDefect(previous, input) !== undefined;
-  return improvesWithoutReason || withdrawsWithoutReason
-    ? 'reasonRequired'
-    : undefined;
+  const isReasonMissing =
+    listUnexplainedImprovements(input, context).length > 0 ||
+    (!input.withdrawalReason && findWithdrawnDefect(previous, input));
+  return isReasonMissing ? 'reasonRequired' : undefined;
 };

@@ -95,20 +95,22 @@ export const findWithdrawnDefect = (
 /** An unchanged rating keeps its position in the order of all ratings. */
 const createComponentRating = (
   {componentId, rating, location, reason}: ComponentRatingInput,
-  {previous, sequence, now, rigSnapshot}: AnswerContext,
+  {previous, currentRatings, sequence, now, rigSnapshot}: AnswerContext,
 ): ComponentRating => {
   const previousRating = findComponentRating(previous, componentId);
-  return previousRating?.rating === rating
-    ? {...previousRating, location}
-    : {
-        componentId,
-        rating,
-        location,
-        reason,
-        sequence,
-        ratedAt: now,
-        rigSnapshotId: rigSnapshot.id,
-      };
+  if (previousRating?.rating === rating) {
+    return {...previousRating, location};
+  }
+  const currentRating = currentRatings[componentId]?.rating;
+  return {
+    componentId,
+    rating,
+    location: isDefect(rating) ? location : undefined,
+    reason: isImprovement(currentRating, rating) ? reason : undefined,
+    sequence,
+    ratedAt: now,
+    rigSnapshotId: rigSnapshot.id,
+  };
 };
 
 const listOpenFindingIds = ({

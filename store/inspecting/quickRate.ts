@@ -1,4 +1,3 @@
-import {isDefect} from '../../domain/condition';
 import {
   createAnswer,
   type ComponentRatingInput,
@@ -11,7 +10,7 @@ import {
   QUICK_RATE_ITEM,
   QUICK_RATE_TEMPLATE,
 } from '../../domain/inspections/quickRating';
-import {findWorstDefect, isImprovement} from '../../domain/inspections/ratings';
+import {findWorstDefect} from '../../domain/inspections/ratings';
 import {TEXT_LIMITS, type Id} from '../../domain/records/common';
 import type {Rating} from '../../domain/records/inspection';
 import {createFailure, createSuccess, type Result} from '../../domain/result';
@@ -76,14 +75,7 @@ export const saveQuickRating =
     };
     const input = {
       rating,
-      componentRatings: [
-        {
-          componentId,
-          rating,
-          location: isDefect(rating) ? location : undefined,
-          reason: isImprovement(defect, rating) ? reason : undefined,
-        },
-      ],
+      componentRatings: [{componentId, rating, location, reason}],
     };
     const error = findAnswerError(input, context, 'fourState');
     if (error) {

@@ -1,10 +1,10 @@
-import {findBundledTemplate} from '../../content/checklists';
 import {toTimestamp} from '../../domain/dates';
 import type {ChecklistTemplate} from '../../domain/records/checklist';
 import type {Id} from '../../domain/records/common';
 import {createFailure, createSuccess, type Result} from '../../domain/result';
 import {checklistSnapshotAdded} from '../checklistSnapshots';
 import {transactionCommitted} from '../databaseActions';
+import {selectTemplate} from '../insurerForms';
 import {
   openInspectionSaved,
   selectBoatOpenInspection,
@@ -43,8 +43,7 @@ export const startInspection =
   ({boatId, templateId}: StartInput): AppThunk<Result<Id, StartError>> =>
   (dispatch, getState, {device}) => {
     const state = getState();
-    const template =
-      findBundledTemplate(templateId) ?? state.insurerForms[templateId];
+    const template = selectTemplate(state, templateId);
     if (!state.boats[boatId]) {
       return createFailure('boatNotFound');
     }
