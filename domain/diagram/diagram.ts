@@ -13,7 +13,8 @@ export const getWholeBoatViewpoint = ({masts}: Rig): Viewpoint => ({
   kind: masts.length > MAX_LABELLED_MAST_COUNT ? 'overview' : 'side',
 });
 
-export const listViewpoints = (rig: Rig): Viewpoint[] => {
+/** The whole boat comes first. */
+export const listViewpoints = (rig: Rig): [Viewpoint, ...Viewpoint[]] => {
   const wholeBoat = getWholeBoatViewpoint(rig);
   const closeUpMasts = wholeBoat.kind === 'overview' ? rig.masts : [];
   return [
@@ -39,6 +40,10 @@ export const listOmittedComponents = (rig: Rig, scene: Scene): Component[] => {
   );
   return rig.components.filter(component => !drawnComponents.has(component));
 };
+
+/** The components that no view shows: those that the owner added by hand. */
+export const listUnpositionedComponents = (rig: Rig): Component[] =>
+  listOmittedComponents(rig, createSideScene(rig, getWholeBoatViewpoint(rig)));
 
 /** Components that share a line or a marker show the worst of their conditions. */
 export const getGroupCondition = (

@@ -2,10 +2,16 @@ import type {Component} from '../records/component';
 import {
   getDistance,
   getDistanceToSegment,
+  interpolatePoint,
   listSegments,
   type Point,
 } from './geometry';
-import {listLinePoints, MARKER_RADIUS, type Diagram} from './types';
+import {
+  listLinePoints,
+  MARKER_RADIUS,
+  type Diagram,
+  type Marker,
+} from './types';
 
 const MAX_TAP_DISTANCE = 56;
 
@@ -35,3 +41,20 @@ export const findNearestComponents = (
     .sort((left, right) => left.distance - right.distance);
   return nearest?.components ?? [];
 };
+
+/** A tap at `center` selects `components`. */
+export type TapTarget = Marker;
+
+/** One for each stay, at its label if it has one, then one for each marker. */
+export const listTapTargets = ({
+  lines,
+  markers,
+  labels,
+}: Diagram): TapTarget[] => [
+  ...lines.map(({components, foot, bends, head}) => {
+    const label = labels.find(other => other.components === components);
+    const segment = label ?? {start: foot, end: bends[0] ?? head};
+    return {components, stays: [], center: interpolatePoint(segment, 0.5)};
+  }),
+  ...markers,
+];

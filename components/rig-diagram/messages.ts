@@ -1,0 +1,18 @@
+import {createMessages} from '../../i18n/createMessages';
+
+export const messages = createMessages('rigDiagram', {
+  view: 'View',
+  mast: 'Mast',
+  wholeBoat: 'Whole boat',
+  sideHelp:
+    'Where port and starboard overlap, the worse one shows. The mark at the foot of a stay is its worst fitting.',
+  asternHelp: 'The mark at the foot of a stay is its worst fitting.',
+  overviewHelp:
+    'Tap a mast for a closer look. The mark under it is its worst fitting.',
+  whichOne: 'Which one?',
+  bothSides: '{name}, both sides',
+  fittings: '{name}, fittings',
+  withStatus: '{name}, {status}',
+  outsideView: 'Not in this view',
+  unpositioned: 'Not on the diagram',
+});

@@ -1,0 +1,60 @@
+import type {Condition} from '../../domain/condition';
+import {formatPath, type Point} from '../../domain/diagram/geometry';
+import type {Colors} from '../../helpers/palette';
+import {createPath, type DrawingElement, type PathAttributes} from './elements';
+
+/** `pending` marks a defect in an unfinished inspection. */
+export type SymbolName = Condition | 'pending';
+
+const CIRCLE = 'M-6 0 a6 6 0 1 0 12 0 a6 6 0 1 0 -12 0 Z';
+
+// Outline and glyph both differ, so a symbol reads without its color.
+const SYMBOL_PATHS: Record<SymbolName, {outline: string; glyph: string}> = {
+  good: {outline: CIRCLE, glyph: 'M-2.8 0.2 L-0.8 2.3 L2.9 -2.1'},
+  fair: {outline: 'M0 -7 L7 5.4 H-7 Z', glyph: 'M-1.8 2 H1.8'},
+  poor: {
+    outline: 'M-5.6 -5.6 H5.6 V5.6 H-5.6 Z',
+    glyph: 'M-2.5 -2.5 L2.5 2.5 M2.5 -2.5 L-2.5 2.5',
+  },
+  unrated: {outline: CIRCLE, glyph: 'M-2.5 0 H2.5'},
+  pending: {
+    outline: 'M0 -7.5 L6.5 0 L0 7.5 L-6.5 0 Z',
+    glyph: 'M0 -3.4 V0.6 M0 3.3 V3.4',
+  },
+};
+
+const STAY_STROKES: Record<Condition, Partial<PathAttributes>> = {
+  unrated: {strokeWidth: 1.2},
+  good: {strokeWidth: 1.9},
+  fair: {strokeWidth: 2.8, strokeDasharray: '7 5'},
+  poor: {strokeWidth: 4},
+};
+
+export const drawSymbol = (
+  name: SymbolName,
+  center: Point,
+  colors: Colors,
+): DrawingElement[] => {
+  const {outline, glyph} = SYMBOL_PATHS[name];
+  const transform = formatPath`translate(${center})`;
+  const fill = name === 'pending' ? colors.alert : colors.condition[name].solid;
+  return [
+    createPath(outline, {
+      stroke: colors.background,
+      strokeWidth: 2.6,
+      transform,
+    }),
+    createPath(outline, {fill, transform}),
+    createPath(glyph, {stroke: colors.background, strokeWidth: 1.6, transform}),
+  ];
+};
+
+export const drawStay = (
+  path: string,
+  condition: Condition,
+  colors: Colors,
+): DrawingElement =>
+  createPath(path, {
+    stroke: colors.condition[condition].solid,
+    ...STAY_STROKES[condition],
+  });
