@@ -12,7 +12,7 @@ export const inspectionMessages = createMessages('inspection', {
   rating: 'Rating',
   location: 'Where',
   note: 'Note',
-  reason: 'Reason',
+  reason: 'Why is it no longer {rating}?',
   summary: 'Summary',
   checkedCount: '{checked} of {total} checked',
   complete:

@@ -117,3 +117,16 @@ export const selectPendingDefectComponentIds = createSelector(
   (defects): Id[] => defects.map(({componentId}) => componentId),
   {memoizeOptions: {resultEqualityCheck: shallowEqual}},
 );
+
+export const selectPendingDefect = (
+  state: RootState,
+  componentId: Id,
+): ComponentResult | undefined => {
+  const component = state.components[componentId];
+  return (
+    component &&
+    selectPendingDefects(state, component.boatId).find(
+      defect => defect.componentId === componentId,
+    )
+  );
+};

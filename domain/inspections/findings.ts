@@ -1,5 +1,7 @@
+import {listApplicableComponents} from '../componentKinds';
 import {isDefect} from '../condition';
 import {compareTimestamps} from '../dates';
+import type {ChecklistItem} from '../records/checklist';
 import type {Id, Table, Timestamp} from '../records/common';
 import type {Component} from '../records/component';
 import type {
@@ -109,3 +111,14 @@ export const listOpenFindings = ({
     compareRatings(left.rating, right.rating),
   );
 };
+
+/** The findings that an item's page carries forward. */
+export const listItemFindings = (
+  findings: readonly OpenFinding[],
+  item: ChecklistItem,
+): OpenFinding[] =>
+  findings.filter(finding =>
+    finding.type === 'component'
+      ? listApplicableComponents(item, [finding.component]).length > 0
+      : finding.itemId === item.id,
+  );

@@ -2,6 +2,7 @@ import type {Boat, Mast} from './boat';
 import type {ChecklistTemplate} from './checklist';
 import type {BoatRecord, Dimension, Id, Timestamp} from './common';
 import type {Component} from './component';
+import type {ReadingComparison} from './tension';
 
 export const RATINGS = [
   'good',
@@ -128,6 +129,8 @@ export interface Inspection extends InspectionBase {
   rigSnapshotId: Id;
   /** The warning threshold at `completedAt`, so the report never changes. */
   warningYears: number;
+  /** The changes of its tension readings, as they were at `completedAt`. */
+  readingComparisons: ReadingComparison[];
   /** One per checklist item, in checklist order. */
   answers: Answer[];
 }

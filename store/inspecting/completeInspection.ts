@@ -5,6 +5,11 @@ import {transactionCommitted} from '../databaseActions';
 import {selectDraftAnswers, selectOpenItemCounts} from '../draftAnswers';
 import {inspectionClosed, selectOpenInspection} from '../openInspections';
 import {selectSetting, settingsChanged} from '../settings';
+import {
+  measurementDraftsCleared,
+  selectInvalidMeasurementItemIds,
+} from '../tensionDrafts';
+import {selectReadingComparisons} from '../tensionSeries';
 import type {AppThunk} from '../types';
 import {createRatingContext, listCompletionActions} from './ratingContext';
 
@@ -13,7 +18,8 @@ interface CompletionOptions {
   skipRemaining?: boolean;
 }
 
-type CompletionError = 'inspectionNotOpen' | 'itemsUnanswered';
+type CompletionError =
+  'inspectionNotOpen' | 'itemsUnanswered' | 'measurementInvalid';
 
 /** The completed inspection keeps `inspectionId`. */
 export const completeInspection =
@@ -34,6 +40,9 @@ export const completeInspection =
     if (unanswered > 0 && !skipRemaining) {
       return createFailure('itemsUnanswered');
     }
+    if (selectInvalidMeasurementItemIds(state, inspectionId).length > 0) {
+      return createFailure('measurementInvalid');
+    }
     const inspectorName = open.inspectorName?.trim() || undefined;
     const actions = listCompletionActions(context, checklist, {
       id: inspectionId,
@@ -41,6 +50,7 @@ export const completeInspection =
       notes: open.notes.trim(),
       method: open.method,
       inspectorName,
+      readingComparisons: selectReadingComparisons(state, inspectionId),
       answers: listFinalAnswers(
         checklist.template,
         selectDraftAnswers(state, inspectionId),
@@ -58,7 +68,11 @@ export const completeInspection =
       actions.push(settingsChanged({inspectorName}));
     }
     dispatch(
-      transactionCommitted([...actions, inspectionClosed(inspectionId)]),
+      transactionCommitted([
+        ...actions,
+        measurementDraftsCleared(inspectionId),
+        inspectionClosed(inspectionId),
+      ]),
     );
     return createSuccess(undefined);
   };

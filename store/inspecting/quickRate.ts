@@ -15,7 +15,7 @@ import {TEXT_LIMITS, type Id} from '../../domain/records/common';
 import type {Rating} from '../../domain/records/inspection';
 import {createFailure, createSuccess, type Result} from '../../domain/result';
 import {transactionCommitted} from '../databaseActions';
-import {selectPendingDefects} from '../findings';
+import {selectPendingDefect} from '../findings';
 import type {AppThunk, RootState} from '../types';
 import {
   createRatingContext,
@@ -31,10 +31,7 @@ export const selectOutstandingDefect = (
   state: RootState,
   componentId: Id,
 ): Rating | undefined => {
-  const boatId = state.components[componentId]?.boatId ?? '';
-  const pending = selectPendingDefects(state, boatId).find(
-    defect => defect.componentId === componentId,
-  );
+  const pending = selectPendingDefect(state, componentId);
   return findWorstDefect(
     [pending, state.latestRatings[componentId]].flatMap(
       source => source?.rating ?? [],
@@ -90,7 +87,13 @@ export const saveQuickRating =
     const actions = listCompletionActions(
       context,
       findOrCreateChecklistSnapshot(context, boatId, QUICK_RATE_TEMPLATE),
-      {id, startedAt: context.now, notes: '', answers: [answer]},
+      {
+        id,
+        startedAt: context.now,
+        notes: '',
+        readingComparisons: [],
+        answers: [answer],
+      },
     );
     dispatch(transactionCommitted(actions));
     return createSuccess(id);

@@ -73,9 +73,15 @@ export const findOrCreateChecklistSnapshot = (
     template,
   };
 
-export type InspectionContent = Pick<
+type InspectionContent = Pick<
   Inspection,
-  'id' | 'startedAt' | 'notes' | 'method' | 'inspectorName' | 'answers'
+  | 'id'
+  | 'startedAt'
+  | 'notes'
+  | 'method'
+  | 'inspectorName'
+  | 'readingComparisons'
+  | 'answers'
 >;
 
 /** Stores a completed inspection, its boat findings and its index entries. */

@@ -1,0 +1,76 @@
+import {useRef} from 'react';
+import {useStore} from 'react-redux';
+import type {ChecklistTemplate} from '../../domain/records/checklist';
+import type {Id} from '../../domain/records/common';
+import {useNavigation} from '../../helpers/navigation';
+import {useFormatter} from '../../helpers/services';
+import {useAskChoice} from '../../helpers/useAskChoice';
+import {useStoreDispatch} from '../../store/hooks';
+import {startInspection} from '../../store/inspecting/startInspection';
+import {selectSetting, settingsChanged} from '../../store/settings';
+import type {RootState} from '../../store/types';
+import {messages} from './messages';
+import {useCloseOpenInspection} from './useCloseOpenInspection';
+
+/** State is read on the tap, so answers in the runner do not re-render the tab. */
+export const useStartInspection = (
+  boatId: Id,
+): ((template: ChecklistTemplate) => Promise<void>) => {
+  const {getState} = useStore<RootState>();
+  const dispatch = useStoreDispatch();
+  const {formatText} = useFormatter();
+  const {openScreen} = useNavigation();
+  const askChoice = useAskChoice();
+  const closeOpenInspection = useCloseOpenInspection(boatId);
+  const isStartingRef = useRef(false);
+
+  const confirmInsuranceNotice = async ({
+    ratingScheme,
+  }: ChecklistTemplate): Promise<boolean> => {
+    const hasSeenNotice = selectSetting(getState(), 'hasSeenInsuranceNotice');
+    if (ratingScheme !== 'threeState' || hasSeenNotice) {
+      return true;
+    }
+    const choice = await askChoice({
+      title: formatText(messages.noticeTitle),
+      message: formatText(messages.noticeMessage),
+      options: [
+        {
+          value: 'start',
+          label: formatText(messages.noticeStart),
+          variant: 'primary',
+        },
+      ],
+    });
+    if (choice) {
+      dispatch(settingsChanged({hasSeenInsuranceNotice: true}));
+    }
+    return choice !== undefined;
+  };
+
+  const confirmAndStart = async (
+    template: ChecklistTemplate,
+  ): Promise<void> => {
+    if (
+      (await confirmInsuranceNotice(template)) &&
+      (await closeOpenInspection())
+    ) {
+      const result = dispatch(
+        startInspection({boatId, templateId: template.id}),
+      );
+      if (result.ok) {
+        await openScreen('Runner', {inspectionId: result.value});
+      }
+    }
+  };
+
+  // A double tap must not prompt about the inspection that its first tap started.
+  return async template => {
+    if (!isStartingRef.current) {
+      isStartingRef.current = true;
+      await confirmAndStart(template).finally(() => {
+        isStartingRef.current = false;
+      });
+    }
+  };
+};

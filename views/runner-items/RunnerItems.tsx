@@ -1,0 +1,99 @@
+import type {FC, ReactElement} from 'react';
+import {StyleSheet, type ListRenderItemInfo} from 'react-native';
+import {Button} from '../../components/Button';
+import {PageList} from '../../components/layout/PageList';
+import {Screen} from '../../components/layout/Screen';
+import {ListRow} from '../../components/ListRow';
+import {RatingBadge} from '../../components/ratings/RatingBadge';
+import {Typography} from '../../components/Typography';
+import type {ScreenParams} from '../../device/ports/screens';
+import type {ChecklistItem} from '../../domain/records/checklist';
+import {useNavigation} from '../../helpers/navigation';
+import {useFormatter} from '../../helpers/services';
+import {SPACING} from '../../helpers/theme';
+import {formatItemTitle} from '../../i18n/inspectionText';
+import {selectInspectionTemplate} from '../../store/checklistSnapshots';
+import {selectOpenAnswers} from '../../store/draftAnswers';
+import {useStoreDispatch, useStoreSelector} from '../../store/hooks';
+import {goToItem} from '../../store/inspecting/editInspection';
+import {selectOpenInspection} from '../../store/openInspections';
+import {messages} from './messages';
+
+const styles = StyleSheet.create({laterSection: {marginTop: SPACING.xl}});
+
+/** The runner's jump list. */
+export const RunnerItems: FC<ScreenParams['RunnerItems']> = ({
+  inspectionId,
+}) => {
+  const dispatch = useStoreDispatch();
+  const {formatText} = useFormatter();
+  const {closeScreen} = useNavigation();
+  const template = useStoreSelector(state =>
+    selectInspectionTemplate(state, inspectionId),
+  );
+  const answers = useStoreSelector(state =>
+    selectOpenAnswers(state, inspectionId),
+  );
+  const currentItemIndex = useStoreSelector(
+    state => selectOpenInspection(state, inspectionId)?.currentItemIndex,
+  );
+  const items = template?.items ?? [];
+
+  const showPage = async (itemIndex: number): Promise<void> => {
+    dispatch(goToItem(inspectionId, itemIndex));
+    await closeScreen();
+  };
+
+  const renderItem = ({
+    item,
+    index,
+  }: ListRenderItemInfo<ChecklistItem>): ReactElement => {
+    const answer = answers.find(({itemId}) => itemId === item.id);
+    const startsSection =
+      item.section !== '' && item.section !== items[index - 1]?.section;
+    const title = item.number
+      ? formatItemTitle(item)
+      : formatText(messages.numberedTitle, {
+          number: index + 1,
+          title: item.title,
+        });
+    return (
+      <>
+        {startsSection && (
+          <Typography
+            variant="heading"
+            style={index > 0 && styles.laterSection}>
+            {item.section}
+          </Typography>
+        )}
+        <ListRow
+          title={title}
+          description={
+            index === currentItemIndex
+              ? formatText(messages.current)
+              : undefined
+          }
+          trailing={
+            answer && <RatingBadge rating={answer.rating} template={template} />
+          }
+          onPress={() => showPage(index)}
+        />
+      </>
+    );
+  };
+
+  return (
+    <Screen
+      title={formatText(messages.title)}
+      subtitle={template?.name}
+      footer={
+        <Button
+          variant="secondary"
+          label={formatText(messages.goToSummary)}
+          onPress={() => showPage(items.length)}
+        />
+      }>
+      <PageList data={items} renderItem={renderItem} initialNumToRender={15} />
+    </Screen>
+  );
+};

@@ -1,0 +1,54 @@
+import type {FC} from 'react';
+import {CheckboxControl} from '../../components/forms/CheckboxControl';
+import {
+  toggleBoatDefect,
+  updateBoatDefect,
+} from '../../domain/inspections/answerEdits';
+import {TEXT_LIMITS} from '../../domain/records/common';
+import {useFormatter} from '../../helpers/services';
+import {AutosavedText} from './AutosavedText';
+import {ConditionPanel} from './ConditionPanel';
+import {DefectRatingControl} from './DefectRatingControl';
+import type {DefectEditorProps} from './inspectionRun';
+import {messages} from './messages';
+
+/** "Somewhere else": a defect that becomes a finding on the boat. */
+export const BoatDefectEditor: FC<DefectEditorProps> = ({
+  run,
+  answer,
+  onChange,
+}) => {
+  const {formatText} = useFormatter();
+  const {boatDefect} = answer;
+  const label = formatText(messages.somewhereElse);
+  return (
+    <>
+      <CheckboxControl
+        label={label}
+        description={formatText(messages.somewhereElseHint)}
+        checked={boatDefect !== undefined}
+        onChange={() => onChange(toggleBoatDefect(answer))}
+      />
+      {boatDefect && (
+        <ConditionPanel rating={boatDefect.rating} label={label}>
+          {answer.componentRatings.length > 0 && (
+            <DefectRatingControl
+              name={label}
+              template={run.template}
+              value={boatDefect.rating}
+              onChange={rating => onChange(updateBoatDefect(answer, {rating}))}
+            />
+          )}
+          <AutosavedText
+            label={formatText(messages.boatDefectDescription)}
+            initialText={boatDefect.description}
+            limit={TEXT_LIMITS.title}
+            onSave={description =>
+              onChange(updateBoatDefect(answer, {description}))
+            }
+          />
+        </ConditionPanel>
+      )}
+    </>
+  );
+};

@@ -1,0 +1,114 @@
+import type {FC} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {CheckboxControl} from '../../components/forms/CheckboxControl';
+import {LocationControl} from '../../components/ratings/LocationControl';
+import {Typography} from '../../components/Typography';
+import {
+  toggleComponent,
+  updateComponentRating,
+} from '../../domain/inspections/answerEdits';
+import {findComponentRating} from '../../domain/inspections/answers';
+import type {Component} from '../../domain/records/component';
+import {useFormatter} from '../../helpers/services';
+import {createThemedStyles, SPACING} from '../../helpers/theme';
+import {
+  formatComponentName,
+  type NamingContext,
+} from '../../i18n/componentNames';
+import {ConditionPanel} from './ConditionPanel';
+import {DefectRatingControl} from './DefectRatingControl';
+import type {DefectEditorProps} from './inspectionRun';
+import {messages} from './messages';
+
+const useThemedStyles = createThemedStyles(colors => ({
+  pair: {
+    borderBottomColor: colors.divider,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    gap: SPACING.sm,
+    paddingVertical: SPACING.xs,
+  },
+  row: {flexDirection: 'row', gap: SPACING.sm},
+  cell: {flex: 1},
+}));
+
+interface ComponentDefectProps extends DefectEditorProps {
+  component: Component;
+  namingContext: NamingContext;
+}
+
+const ComponentDefect: FC<ComponentDefectProps> = ({
+  run,
+  answer,
+  onChange,
+  component,
+  namingContext,
+}) => {
+  const formatter = useFormatter();
+  const defect = findComponentRating(answer, component.id);
+  if (!defect) {
+    return null;
+  }
+  const name = formatComponentName(formatter, component, namingContext);
+  const isFitted = component.status === 'active';
+  return (
+    <ConditionPanel rating={defect.rating} label={name}>
+      <Typography variant="strong">
+        {isFitted
+          ? name
+          : formatter.formatText(messages.removedComponent, {name})}
+      </Typography>
+      {isFitted && (
+        <DefectRatingControl
+          name={name}
+          template={run.template}
+          value={defect.rating}
+          onChange={rating =>
+            onChange(updateComponentRating(answer, component.id, {rating}))
+          }
+        />
+      )}
+      <LocationControl
+        value={defect.location}
+        onChange={location =>
+          onChange(updateComponentRating(answer, component.id, {location}))
+        }
+      />
+    </ConditionPanel>
+  );
+};
+
+interface ComponentPairProps extends Omit<ComponentDefectProps, 'component'> {
+  /** A port and a starboard component, or one that has no counterpart. */
+  components: readonly Component[];
+}
+
+export const ComponentPair: FC<ComponentPairProps> = ({
+  components,
+  ...defectProps
+}) => {
+  const {answer, onChange, namingContext} = defectProps;
+  const styles = useThemedStyles();
+  const formatter = useFormatter();
+  return (
+    <View style={styles.pair}>
+      <View style={styles.row}>
+        {components.map(component => (
+          <View key={component.id} style={styles.cell}>
+            <CheckboxControl
+              label={formatComponentName(formatter, component, namingContext)}
+              checked={findComponentRating(answer, component.id) !== undefined}
+              onChange={() => onChange(toggleComponent(answer, component.id))}
+            />
+          </View>
+        ))}
+      </View>
+      {components.map(component => (
+        <ComponentDefect
+          key={component.id}
+          component={component}
+          {...defectProps}
+        />
+      ))}
+    </View>
+  );
+};

@@ -1,0 +1,56 @@
+import type {FC} from 'react';
+import {Stack} from '../../components/layout/Stack';
+import {Notice} from '../../components/Notice';
+import {RatingBadge} from '../../components/ratings/RatingBadge';
+import {Typography} from '../../components/Typography';
+import {isDefect, isRating} from '../../domain/condition';
+import type {OpenFinding} from '../../domain/inspections/findings';
+import type {Component} from '../../domain/records/component';
+import type {ItemRating} from '../../domain/records/inspection';
+import {useFormatter} from '../../helpers/services';
+import {formatItemTitle} from '../../i18n/inspectionText';
+import {formatCoverage} from './coverageText';
+import type {ItemProps} from './inspectionRun';
+import {messages} from './messages';
+
+interface ItemHeadingProps extends ItemProps {
+  components: readonly Component[];
+  findings: readonly OpenFinding[];
+  rating: ItemRating | undefined;
+}
+
+export const ItemHeading: FC<ItemHeadingProps> = ({
+  run,
+  item,
+  components,
+  findings,
+  rating,
+}) => {
+  const formatter = useFormatter();
+  const {formatText} = formatter;
+  const matchesNothing = item.appliesTo.length > 0 && components.length === 0;
+  const scope = matchesNothing
+    ? formatText(messages.noComponents)
+    : formatCoverage(formatter, run, components, findings);
+  return (
+    <Stack>
+      <Stack gap="xs">
+        {item.section !== '' && (
+          <Typography variant="label">{item.section}</Typography>
+        )}
+        <Typography variant="title">{formatItemTitle(item)}</Typography>
+        {scope !== '' && !isDefect(rating) && (
+          <Typography variant="secondary">{scope}</Typography>
+        )}
+        {rating && !isRating(rating) && <RatingBadge rating={rating} />}
+      </Stack>
+      {item.safetyNote ? (
+        <Notice
+          tone="alert"
+          title={formatText(messages.safetyTitle)}
+          text={item.safetyNote}
+        />
+      ) : null}
+    </Stack>
+  );
+};

@@ -1,0 +1,32 @@
+import type {FC} from 'react';
+import {TEXT_LIMITS} from '../../domain/records/common';
+import type {AnswerRatings} from '../../domain/records/inspection';
+import {useFormatter} from '../../helpers/services';
+import {inspectionMessages} from '../../i18n/inspectionText';
+import {selectDraftAnswer} from '../../store/draftAnswers';
+import {useStoreDispatch, useStoreSelector} from '../../store/hooks';
+import {saveItemNote} from '../../store/inspecting/editInspection';
+import {AutosavedText} from './AutosavedText';
+import type {ItemProps} from './inspectionRun';
+
+interface ItemNotesProps extends ItemProps {
+  answer: AnswerRatings | undefined;
+}
+
+export const ItemNotes: FC<ItemNotesProps> = ({run, item}) => {
+  const itemKey = {inspectionId: run.inspection.id, itemId: item.id};
+  const dispatch = useStoreDispatch();
+  const {formatText} = useFormatter();
+  const savedNote = useStoreSelector(
+    state => selectDraftAnswer(state, run.inspection.id, item.id)?.note,
+  );
+  return (
+    <AutosavedText
+      multiline
+      label={formatText(inspectionMessages.note)}
+      initialText={savedNote ?? ''}
+      limit={TEXT_LIMITS.note}
+      onSave={note => dispatch(saveItemNote({...itemKey, note}))}
+    />
+  );
+};
