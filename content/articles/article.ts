@@ -16,12 +16,20 @@ export type ArticleId =
 
 export type ArticleTopic = 'basics' | 'inspecting' | 'materials' | 'ownership';
 
+export const DRAWING_IDS = [
+  'labeledRig',
+  'swageFaults',
+  'chainplateSection',
+  'spreaderAngle',
+] as const;
+export type DrawingId = (typeof DRAWING_IDS)[number];
+
 export interface Article {
   id: ArticleId;
   title: string;
   topic: ArticleTopic;
   summary: string;
-  /** Markdown. A link target is an `ArticleId`, an image source a drawing id. */
+  /** Markdown. A link target is an `ArticleId`, an image source a `DrawingId`. */
   body: string;
   sources: string[];
 }
