@@ -14,11 +14,7 @@ const ScreenRoot = memo(({screen}: {screen: ScreenInstance}) => (
 const useEscapeKey = (onEscape: () => void): void =>
   useEffect(() => {
     const handleKeyDown = (event: KeyboardEvent): void => {
-      // React Native's `Modal` handles Back itself.
-      const hasModal = document.querySelector(
-        '[aria-modal]:not([data-screen])',
-      );
-      if (event.key === 'Escape' && !hasModal) {
+      if (event.key === 'Escape') {
         onEscape();
       }
     };
@@ -90,9 +86,6 @@ export const NavigationHost = ({
           className="layer"
           data-screen={sheet.name}
           data-top-screen={sheet === topScreen}
-          role="dialog"
-          aria-modal
-          aria-label={titlesByScreenId[sheet.screenId]?.title ?? sheet.name}
           inert={sheet !== topSheet}
           aria-hidden={sheet !== topSheet}>
           <ScreenRoot screen={sheet} />

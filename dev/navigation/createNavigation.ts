@@ -23,12 +23,6 @@ export interface BrowserNavigation extends NavigationPort {
   pressBack: () => void;
 }
 
-const emptyTabs = TAB_NAMES.map((name): ScreenRegistration => ({
-  name,
-  presentation: 'tab',
-  Root: () => null,
-}));
-
 export const createNavigation = (): BrowserNavigation => {
   let state: NavigationState = {pages: [], sheets: [], titlesByScreenId: {}};
   let registrations: ScreenRegistration[] = [];
@@ -46,9 +40,7 @@ export const createNavigation = (): BrowserNavigation => {
     name: ScreenName,
     params: object = {},
   ): ScreenInstance => {
-    const registration = [...registrations, ...emptyTabs].find(
-      screen => screen.name === name,
-    );
+    const registration = registrations.find(screen => screen.name === name);
     if (!registration) {
       throw new Error(`Screen "${name}" is not registered.`);
     }
