@@ -1,0 +1,105 @@
+import {useRef} from 'react';
+import type {PhotoSource} from '../../device/ports/photos';
+import type {Id} from '../../domain/records/common';
+import type {PhotoTarget} from '../../domain/records/photo';
+import {useNavigation} from '../../helpers/navigation';
+import {useDevice, useFormatter, useShowToast} from '../../helpers/services';
+import {useAskChoice} from '../../helpers/useAskChoice';
+import {useStoreDispatch} from '../../store/hooks';
+import {addPhoto} from '../../store/photoEditing';
+import {photoErrorMessages, photoMessages} from './messages';
+
+export interface AddPhotoRequest extends PhotoTarget {
+  isDefect: boolean;
+}
+
+/** Resolves to the new photo's id, or to undefined when none was added. */
+type AddPhoto = (request: AddPhotoRequest) => Promise<Id | undefined>;
+
+/** Asks for the source, stores the photo and explains any failure. */
+export const useAddPhoto = (): AddPhoto => {
+  const dispatch = useStoreDispatch();
+  const {photos} = useDevice();
+  const {formatText} = useFormatter();
+  const {openScreen} = useNavigation();
+  const askChoice = useAskChoice();
+  const showToast = useShowToast();
+  const isAddingRef = useRef(false);
+
+  const askSource = (): Promise<PhotoSource | undefined> =>
+    askChoice({
+      title: formatText(photoMessages.addPhoto),
+      options: [
+        {
+          value: 'camera',
+          label: formatText(photoMessages.camera),
+          variant: 'primary',
+        },
+        {value: 'library', label: formatText(photoMessages.library)},
+      ],
+    });
+
+  const explainDenial = async (source: PhotoSource): Promise<void> => {
+    const choice = await askChoice({
+      title: formatText(photoMessages[`${source}DeniedTitle`]),
+      message: formatText(photoMessages.deniedText),
+      options: [
+        {
+          value: 'settings',
+          label: formatText(photoMessages.openSettings),
+          variant: 'primary',
+        },
+      ],
+      cancelLabel: formatText(photoMessages.notNow),
+    });
+    if (choice === 'settings') {
+      await photos
+        .openSystemSettings()
+        .catch(() =>
+          showToast({text: formatText(photoMessages.settingsUnavailable)}),
+        );
+    }
+  };
+
+  const requestPhoto: AddPhoto = async ({isDefect, ...target}) => {
+    const source = await askSource();
+    if (!source) {
+      return undefined;
+    }
+    const result = await dispatch(addPhoto(target, source));
+    if (!result.ok) {
+      if (result.error === 'denied') {
+        await explainDenial(source);
+      } else if (result.error !== 'cancelled') {
+        showToast({text: formatText(photoErrorMessages[result.error])});
+      }
+      return undefined;
+    }
+    const photoId = result.value;
+    const openMarkup = (): Promise<void> =>
+      openScreen('PhotoMarkup', {photoId});
+    // A routine photo must not interrupt a checklist.
+    if (target.inspectionId && !isDefect) {
+      showToast({
+        text: formatText(photoMessages.added),
+        action: {label: formatText(photoMessages.markUp), onPress: openMarkup},
+      });
+    } else {
+      await openMarkup();
+    }
+    return photoId;
+  };
+
+  return async request => {
+    // A second launch of the picker would drop the first one's result.
+    if (isAddingRef.current) {
+      return undefined;
+    }
+    isAddingRef.current = true;
+    try {
+      return await requestPhoto(request);
+    } finally {
+      isAddingRef.current = false;
+    }
+  };
+};

@@ -1,0 +1,95 @@
+import {createSelector} from '@reduxjs/toolkit';
+import {groupByKey} from '../domain/collections';
+import {compareTimestamps, getCalendarDate} from '../domain/dates';
+import type {OpenFinding} from '../domain/inspections/findings';
+import type {Id, Table, Timestamp} from '../domain/records/common';
+import type {Inspection} from '../domain/records/inspection';
+import type {Photo} from '../domain/records/photo';
+import {selectAllPhotos, selectItemPhotos, sortPhotos} from './photos';
+import type {RootState} from './types';
+
+const listComponentIds = (
+  {componentId, inspectionId = '', itemId}: Photo,
+  inspections: Table<Inspection>,
+): Id[] => {
+  if (componentId) {
+    return [componentId];
+  }
+  const answer = inspections[inspectionId]?.answers.find(
+    candidate => candidate.itemId === itemId,
+  );
+  return answer?.componentRatings.map(rating => rating.componentId) ?? [];
+};
+
+// It does not read draft answers, so a tap in the runner does not rebuild it.
+const selectLinksByComponentId = createSelector(
+  [selectAllPhotos, (state: RootState) => state.inspections],
+  (photos, inspections) =>
+    groupByKey(
+      photos.flatMap(photo =>
+        listComponentIds(photo, inspections).map(componentId => ({
+          componentId,
+          photo,
+        })),
+      ),
+      ({componentId}) => componentId,
+    ),
+);
+
+const selectLinkedPhotos = createSelector(
+  [
+    (state: RootState, componentId: Id) =>
+      selectLinksByComponentId(state).get(componentId),
+  ],
+  (links): Photo[] => sortPhotos(links?.map(({photo}) => photo) ?? []),
+);
+
+/**
+ * Oldest first: the component's own photos, and those of every item whose
+ * answer names it. The array can be new on each call, so compare it shallowly.
+ */
+export const selectComponentPhotos = (
+  state: RootState,
+  componentId: Id,
+): Photo[] => {
+  const linkedPhotos = selectLinkedPhotos(state, componentId);
+  const draftPhotos = Object.values(state.draftAnswers)
+    .filter(({answer}) =>
+      answer?.componentRatings.some(
+        rating => rating.componentId === componentId,
+      ),
+    )
+    .flatMap(draft => selectItemPhotos(state, draft.inspectionId, draft.itemId))
+    .filter(photo => !photo.componentId);
+  return draftPhotos.length > 0
+    ? sortPhotos([...linkedPhotos, ...draftPhotos])
+    : linkedPhotos;
+};
+
+const selectLatestPhotoSince = createSelector(
+  [
+    (state: RootState, componentId: Id) =>
+      selectLinkedPhotos(state, componentId),
+    (state: RootState) => state.inspections,
+    (_state: RootState, _componentId: Id, openedAt: Timestamp) => openedAt,
+  ],
+  (photos, inspections, openedAt): Photo | undefined =>
+    photos
+      .filter(({inspectionId = '', takenAt}) => {
+        // A defect is often photographed just before it is rated.
+        const completedAt = inspections[inspectionId]?.completedAt;
+        return completedAt
+          ? compareTimestamps(completedAt, openedAt) >= 0
+          : getCalendarDate(takenAt) >= getCalendarDate(openedAt);
+      })
+      .pop(),
+);
+
+/** Never a photo from before the finding, which would show the part as sound. */
+export const selectFindingPhoto = (
+  state: RootState,
+  finding: OpenFinding,
+): Photo | undefined =>
+  finding.type === 'component'
+    ? selectLatestPhotoSince(state, finding.id, finding.openedAt)
+    : selectItemPhotos(state, finding.inspectionId, finding.itemId).at(-1);
