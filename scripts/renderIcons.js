@@ -2,6 +2,7 @@
 const fs = require('node:fs');
 const path = require('node:path');
 const {chromium} = require('playwright-core');
+const {findChromium} = require('../dev/server/findChromium');
 
 const PROJECT_DIRECTORY = path.resolve(__dirname, '..');
 const ARTWORK_DIRECTORY = path.join(PROJECT_DIRECTORY, 'assets/artwork');
@@ -95,7 +96,7 @@ const renderImage = async (page, image) => {
 
 const renderIcons = async () => {
   const browser = await chromium.launch({
-    executablePath: process.env.CHROMIUM_PATH,
+    executablePath: findChromium(),
   });
   try {
     const page = await browser.newPage();

@@ -12,6 +12,14 @@ export interface ArchiveOptions {
   signal?: AbortSignal;
 }
 
+export interface ExtractOptions extends ArchiveOptions {
+  /**
+   * Extracts only these entries. A directory's path selects all under it. Keep
+   * the list short: the native code compares every entry with every path.
+   */
+  entryPaths?: string[];
+}
+
 /** Zip operations that run natively, outside JavaScript memory. */
 export interface ArchivePort {
   /**
@@ -28,6 +36,6 @@ export interface ArchivePort {
   extractArchive: (
     archivePath: string,
     targetDirectory: string,
-    options?: ArchiveOptions,
+    options?: ExtractOptions,
   ) => Promise<void>;
 }

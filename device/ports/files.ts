@@ -24,8 +24,11 @@ export interface FilesPort {
   moveFile: (sourcePath: string, targetPath: string) => Promise<void>;
   /** Recursive. Resolves when the path is missing. */
   removePath: (path: string) => Promise<void>;
+  /** Invalid UTF-8 rejects on iOS and gives replacement characters on Android. */
   readText: (path: string) => Promise<string>;
   readBase64: (path: string) => Promise<string>;
+  /** Unsigned bytes, fewer than `byteCount` when the file is shorter. */
+  readLeadingBytes: (path: string, byteCount: number) => Promise<number[]>;
   /** UTF-8. Not atomic on Android. */
   writeText: (path: string, text: string) => Promise<void>;
   appendText: (path: string, text: string) => Promise<void>;

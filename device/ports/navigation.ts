@@ -44,7 +44,7 @@ export interface NavigationPort {
   /** Fires again for each new Android activity, which needs a new root. */
   addLaunchListener: (listener: () => void) => void;
   addTabButtonListener: (listener: (buttonId: TabButtonId) => void) => void;
-  /** Applies to open screens and to those opened later. */
+  /** Applies to open and future screens. Call it before setting a root. */
   setAppearance: (appearance: NavigationAppearance) => void;
 
   setTabsRoot: () => Promise<void>;
