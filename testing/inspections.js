@@ -4,6 +4,8 @@ import {completeInspection} from '../store/inspecting/completeInspection';
 import {answerItem, saveItemNote} from '../store/inspecting/editInspection';
 import {saveQuickRating} from '../store/inspecting/quickRate';
 import {startInspection} from '../store/inspecting/startInspection';
+import {saveItemTensions} from '../store/inspectionTensions';
+import {selectInspectionReadings} from '../store/tensionReadings';
 
 export const unwrapResult = result => {
   if (!result.ok) {
@@ -65,3 +67,22 @@ export const skipRemainingAndComplete = ({dispatch}, inspectionId) =>
 /** Returns the id of the quick rating's inspection. */
 export const rateComponent = ({dispatch}, componentId, rating, details = {}) =>
   unwrapResult(dispatch(saveQuickRating({componentId, rating, ...details})));
+
+/** Types one gauge reading on the tension page. Returns the reading's id. */
+export const recordItemTension = (store, inspectionId, componentId, text) => {
+  unwrapResult(
+    store.dispatch(
+      saveItemTensions({
+        inspectionId,
+        itemId: 'tensionReadings',
+        unit: 'gauge',
+        gaugeName: '',
+        retuned: false,
+        textByComponentId: {[componentId]: text},
+      }),
+    ),
+  );
+  return selectInspectionReadings(store.getState(), inspectionId).find(
+    reading => reading.componentId === componentId,
+  )?.id;
+};

@@ -56,7 +56,7 @@ export const ChecklistRow: FC<ChecklistRowProps> = ({
       {tools.length > 0 && (
         <Typography variant="secondary">
           {formatter.formatText(messages.tools, {
-            tools: tools.join(', ').toLowerCase(),
+            tools: tools.join(' · '),
           })}
         </Typography>
       )}
