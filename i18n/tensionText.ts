@@ -4,12 +4,14 @@ import type {
   Tension,
 } from '../domain/records/tension';
 import {FLAG_THRESHOLD_PERCENT, roundPercent} from '../domain/tension/change';
+import type {SeriesEntry} from '../domain/tension/series';
 import {createMessages} from './createMessages';
 import type {Formatter} from './formatter';
 
 const messages = createMessages('tensionText', {
   tension: '{value} {unit, select, gauge {gauge units} other {{unit}}}',
   withLoad: '{tension} (about {load})',
+  lastReading: 'Last: {tension}, {date}',
   unchanged: 'unchanged',
   up: 'up {percent}%',
   down: 'down {percent}%',
@@ -43,6 +45,15 @@ export const formatTensionWithLoad = (
         }),
       })
     : formatTension(formatter, tension);
+
+export const formatLastReading = (
+  formatter: Formatter,
+  {reading, load}: SeriesEntry,
+): string =>
+  formatter.formatText(messages.lastReading, {
+    tension: formatTensionWithLoad(formatter, reading, load),
+    date: formatter.formatDate(reading.takenAt),
+  });
 
 /** `up 0.8%`, `down 17%`, `unchanged`. */
 const formatPercentChange = (

@@ -3,7 +3,7 @@ import {
   createSlice,
   type PayloadAction,
 } from '@reduxjs/toolkit';
-import type {Id, Table} from '../domain/records/common';
+import {TEXT_LIMITS, type Id, type Table} from '../domain/records/common';
 import type {
   MeasurementDraft,
   SheetDraft,
@@ -16,6 +16,15 @@ const initialState: Table<TensionDraft> = {};
 
 const getMeasurementDraftId = (inspectionId: Id, itemId: string): Id =>
   `${inspectionId}:${itemId}`;
+
+// A pasted page must not overflow a storage row. Its field keeps the whole text
+// and reports it as invalid, which the stored prefix still is.
+const limitText = (text: string): string => text.slice(0, TEXT_LIMITS.note);
+
+const limitTexts = (textById: Record<Id, string>): Record<Id, string> =>
+  Object.fromEntries(
+    Object.entries(textById).map(([id, text]) => [id, limitText(text)]),
+  );
 
 const isMeasurementDraft = (draft: TensionDraft): draft is MeasurementDraft =>
   'inspectionId' in draft;
@@ -36,7 +45,13 @@ export const tensionDraftsSlice = createSlice({
       table,
       {payload}: PayloadAction<Omit<SheetDraft, 'id'>>,
     ) => {
-      table[payload.boatId] = {...payload, id: payload.boatId};
+      table[payload.boatId] = {
+        ...payload,
+        id: payload.boatId,
+        dateText: limitText(payload.dateText),
+        gaugeName: limitText(payload.gaugeName),
+        textByComponentId: limitTexts(payload.textByComponentId),
+      };
     },
     sheetDraftCleared: (table, {payload: boatId}: PayloadAction<Id>) => {
       delete table[boatId];
@@ -47,7 +62,11 @@ export const tensionDraftsSlice = createSlice({
     ) => {
       const id = getMeasurementDraftId(payload.inspectionId, payload.itemId);
       if (Object.keys(payload.textByComponentId).length > 0) {
-        table[id] = {...payload, id};
+        table[id] = {
+          ...payload,
+          id,
+          textByComponentId: limitTexts(payload.textByComponentId),
+        };
       } else {
         delete table[id];
       }

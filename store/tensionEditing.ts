@@ -5,7 +5,11 @@ import {
   type CalendarDate,
   type Id,
 } from '../domain/records/common';
-import type {Tension, TensionReading} from '../domain/records/tension';
+import type {
+  ReadingComparison,
+  Tension,
+  TensionReading,
+} from '../domain/records/tension';
 import {createFailure, createSuccess, type Result} from '../domain/result';
 import {getNextTakenAt} from '../domain/tension/readingOrder';
 import type {Device} from '../device/ports/device';
@@ -17,6 +21,7 @@ import {
   selectComponentReadings,
   selectReading,
 } from './tensionReadings';
+import {listComparisons} from './tensionSeries';
 import type {AppThunk, RootState} from './types';
 
 interface ReadingDetails {
@@ -155,7 +160,7 @@ export const saveTensionSheet =
     boatId,
     tensions,
     ...details
-  }: SheetInput): AppThunk<Result<TensionReading[], ReadingError>> =>
+  }: SheetInput): AppThunk<Result<ReadingComparison[], ReadingError>> =>
   (dispatch, getState, {device}) => {
     const readings: TensionReading[] = [];
     for (const tension of tensions) {
@@ -174,5 +179,5 @@ export const saveTensionSheet =
         sheetDraftCleared(boatId),
       ]),
     );
-    return createSuccess(readings);
+    return createSuccess(listComparisons(getState(), readings));
   };

@@ -6,6 +6,7 @@ import {
 import {groupByKey} from '../domain/collections';
 import type {Id, Table} from '../domain/records/common';
 import type {TensionReading} from '../domain/records/tension';
+import {selectBoatIdArgument} from './rig';
 import type {RootState} from './types';
 
 const NO_READINGS: readonly TensionReading[] = [];
@@ -58,4 +59,22 @@ export const selectInspectionReadings = createSelector(
   [selectAllReadings, (_state: RootState, inspectionId: Id) => inspectionId],
   (readings, inspectionId): TensionReading[] =>
     readings.filter(reading => reading.inspectionId === inspectionId),
+);
+
+/** The name most recently given to a reading in gauge units on the boat. */
+export const selectLatestGaugeName = createSelector(
+  [selectAllReadings, selectBoatIdArgument],
+  (readings, boatId): string | undefined => {
+    let latest: TensionReading | undefined;
+    for (const reading of readings) {
+      const isNamed =
+        reading.boatId === boatId &&
+        reading.unit === 'gauge' &&
+        reading.gaugeName;
+      if (isNamed && reading.takenAt > (latest?.takenAt ?? '')) {
+        latest = reading;
+      }
+    }
+    return latest?.gaugeName;
+  },
 );

@@ -1,5 +1,6 @@
 import {createSelector, lruMemoize, weakMapMemoize} from '@reduxjs/toolkit';
 import type {Id} from '../domain/records/common';
+import type {Component} from '../domain/records/component';
 import type {
   ReadingComparison,
   TensionReading,
@@ -9,9 +10,11 @@ import {
   buildSeries,
   findLatestEntry,
   toReadingComparison,
+  type ComponentSeries,
   type SeriesContext,
   type SeriesEntry,
 } from '../domain/tension/series';
+import {selectMistakenReadingIds} from './corrections';
 import {selectCalibrations} from './gaugeCalibrations';
 import {
   selectComponentReadings,
@@ -20,14 +23,6 @@ import {
 import type {RootState} from './types';
 
 type Readings = readonly TensionReading[];
-
-const selectMistakenReadingIds = createSelector(
-  [(state: RootState) => state.corrections],
-  (corrections): ReadonlySet<Id> =>
-    new Set(
-      Object.values(corrections).flatMap(item => item.mistakenReadingIds),
-    ),
-);
 
 export const selectSeriesContext = createSelector(
   [
@@ -62,21 +57,41 @@ export const selectSeries = createSelector(
   (readings, context): SeriesEntry[] => getSeriesBuilder(context)(readings),
 );
 
+const createComponentSeries = weakMapMemoize(
+  (component: Component, series: SeriesEntry[]): ComponentSeries => ({
+    component,
+    series,
+  }),
+);
+
+/** A new array of memoized items: subscribe to it with `shallowEqual`. */
+export const listComponentSeries = (
+  state: RootState,
+  components: readonly Component[],
+): ComponentSeries[] =>
+  components.map(component =>
+    createComponentSeries(component, selectSeries(state, component.id)),
+  );
+
 export const selectLatestEntry = (
   state: RootState,
   componentId: Id,
 ): SeriesEntry | undefined => findLatestEntry(selectSeries(state, componentId));
+
+export const listComparisons = (
+  state: RootState,
+  readings: Readings,
+): ReadingComparison[] =>
+  sortReadings(readings).flatMap(({id, componentId}) => {
+    const entry = selectSeries(state, componentId).find(
+      ({readingId}) => readingId === id,
+    );
+    return entry ? [toReadingComparison(entry)] : [];
+  });
 
 /** What completion stores, so that later readings cannot change the report. */
 export const selectReadingComparisons = (
   state: RootState,
   inspectionId: Id,
 ): ReadingComparison[] =>
-  sortReadings(selectInspectionReadings(state, inspectionId)).flatMap(
-    ({id, componentId}) => {
-      const entry = selectSeries(state, componentId).find(
-        ({readingId}) => readingId === id,
-      );
-      return entry ? [toReadingComparison(entry)] : [];
-    },
-  );
+  listComparisons(state, selectInspectionReadings(state, inspectionId));

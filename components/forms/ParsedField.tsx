@@ -5,7 +5,7 @@ import type {InputFormat} from './inputFormat';
 import {TextField, type TextFieldProps} from './TextField';
 
 // Dates and sizes need letters, `/` and quotes, which no numeric keypad has.
-const MIXED_KEYBOARD_TYPE =
+export const MIXED_KEYBOARD_TYPE =
   Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'default';
 
 export interface ParsedFieldProps extends TextFieldProps {

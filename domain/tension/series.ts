@@ -1,5 +1,6 @@
 import {getNameKey} from '../input/text';
 import type {Dimension, Id} from '../records/common';
+import type {Component} from '../records/component';
 import type {
   GaugeCalibration,
   ReadingComparison,
@@ -17,6 +18,11 @@ export interface SeriesEntry extends ReadingComparison {
   scaleKey: string;
   /** A mistaken reading is listed, but never compared or charted. */
   isMistaken: boolean;
+}
+
+export interface ComponentSeries {
+  component: Component;
+  series: SeriesEntry[];
 }
 
 export interface SeriesContext {
@@ -122,7 +128,7 @@ export const findLatestEntry = (
 ): SeriesEntry | undefined => findLastEntry(series, entry => !entry.isMistaken);
 
 export interface ReadingPreview {
-  /** The reading that the new one is compared with. */
+  /** The last comparable reading, or else the last reading on any scale. */
   previous?: SeriesEntry;
   /** Has no `sinceBaseline`. */
   entry: SeriesEntry;
@@ -150,7 +156,10 @@ export const previewReading = (
     entry =>
       entry.scaleKey === scale.key && !entry.isMistaken && isEarlier(entry),
   );
-  return {previous, entry: createEntry(reading, scale, previous)};
+  return {
+    previous: previous ?? findLatestEntry(series.filter(isEarlier)),
+    entry: createEntry(reading, scale, previous),
+  };
 };
 
 export const toReadingComparison = ({

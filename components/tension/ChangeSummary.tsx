@@ -1,0 +1,33 @@
+import type {FC} from 'react';
+import type {ReadingChange} from '../../domain/records/tension';
+import {useFormatter} from '../../helpers/services';
+import {
+  formatChange,
+  formatFlag,
+  formatSincePrevious,
+} from '../../i18n/tensionText';
+import {Badge} from '../Badge';
+import {Typography} from '../Typography';
+
+interface ChangeSummaryProps {
+  change: ReadingChange;
+  /** Set when the earlier reading's date is shown nearby. */
+  isDateHidden?: boolean;
+}
+
+export const ChangeSummary: FC<ChangeSummaryProps> = ({
+  change,
+  isDateHidden,
+}) => {
+  const formatter = useFormatter();
+  return (
+    <>
+      <Typography variant="label">
+        {isDateHidden
+          ? formatChange(formatter, change)
+          : formatSincePrevious(formatter, change)}
+      </Typography>
+      {change.isFlagged && <Badge icon="flag" label={formatFlag(formatter)} />}
+    </>
+  );
+};

@@ -1,0 +1,67 @@
+import {useFormikContext} from 'formik';
+import {useCallback, useMemo, type FC} from 'react';
+import type {CalendarDate, Id} from '../../domain/records/common';
+import type {Component} from '../../domain/records/component';
+import type {Rig} from '../../domain/records/inspection';
+import type {
+  ReadingOptions,
+  TensionReading,
+} from '../../domain/records/tension';
+import {useFormatter} from '../../helpers/services';
+import {createTensionFormat} from '../forms/inputFormats';
+import {MeasurementGrid} from './MeasurementGrid';
+import {TypedReadingChange} from './TypedReadingChange';
+
+export interface TensionGridValues extends ReadingOptions {
+  textByComponentId: Record<Id, string>;
+}
+
+interface TensionGridFieldProps {
+  rig: Rig;
+  components: readonly Component[];
+  date?: CalendarDate;
+  /** The stored readings that the fields edit. */
+  originals?: readonly TensionReading[];
+  autoFocus?: boolean;
+}
+
+/** A tension field per stay, in a form whose values extend `TensionGridValues`. */
+export const TensionGridField: FC<TensionGridFieldProps> = ({
+  date,
+  originals,
+  ...gridProps
+}) => {
+  const formatter = useFormatter();
+  const {values, setValues} = useFormikContext<TensionGridValues>();
+  const {unit, gaugeName, textByComponentId} = values;
+  const format = useMemo(
+    () => createTensionFormat(formatter, unit),
+    [formatter, unit],
+  );
+  const setText = useCallback(
+    (componentId: Id, text: string) =>
+      setValues(current => ({
+        ...current,
+        textByComponentId: {...current.textByComponentId, [componentId]: text},
+      })),
+    [setValues],
+  );
+
+  return (
+    <MeasurementGrid
+      format={format}
+      keyboardType="decimal-pad"
+      textByComponentId={textByComponentId}
+      onChangeText={setText}
+      renderDetails={(component, text) => (
+        <TypedReadingChange
+          {...{component, text, unit, gaugeName, date}}
+          original={originals?.find(
+            ({componentId}) => componentId === component.id,
+          )}
+        />
+      )}
+      {...gridProps}
+    />
+  );
+};

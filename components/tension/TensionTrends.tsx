@@ -1,0 +1,80 @@
+import {useMemo, type FC} from 'react';
+import {shallowEqual} from 'react-redux';
+import {isStay} from '../../domain/componentKinds';
+import {pairBySide} from '../../domain/componentOrder';
+import type {Id} from '../../domain/records/common';
+import {useNavigation} from '../../helpers/navigation';
+import {useFormatter} from '../../helpers/services';
+import {useStoreSelector} from '../../store/hooks';
+import {selectRig} from '../../store/rig';
+import {selectComponentReadings} from '../../store/tensionReadings';
+import {EmptyState} from '../EmptyState';
+import {ActionBar} from '../layout/ActionBar';
+import {PageList} from '../layout/PageList';
+import {tensionMessages} from './messages';
+import {NoStaysState} from './NoStaysState';
+import {StayTrend} from './StayTrend';
+
+const LINKS = [
+  {
+    screen: 'TensionSheet',
+    label: tensionMessages.tensionSheet,
+    variant: 'primary',
+  },
+  {
+    screen: 'HaulOutComparison',
+    label: tensionMessages.compareHaulOuts,
+    variant: 'secondary',
+  },
+  {
+    screen: 'GaugePoints',
+    label: tensionMessages.gaugePoints,
+    variant: 'secondary',
+  },
+] as const;
+
+/** A virtualized list with a chart for each measured stay or pair of stays. */
+export const TensionTrends: FC<{boatId: Id}> = ({boatId}) => {
+  const {formatText} = useFormatter();
+  const {openScreen} = useNavigation();
+  const rig = useStoreSelector(state => selectRig(state, boatId));
+  const measuredComponents = useStoreSelector(
+    state =>
+      (rig?.components ?? []).filter(
+        ({id}) => selectComponentReadings(state, id).length > 0,
+      ),
+    shallowEqual,
+  );
+  const pairs = useMemo(
+    () => pairBySide(measuredComponents, rig?.components ?? []),
+    [measuredComponents, rig],
+  );
+  if (!rig) {
+    return null;
+  }
+  if (pairs.length === 0 && !rig.components.some(isStay)) {
+    return <NoStaysState />;
+  }
+
+  const actions = LINKS.map(({screen, label, variant}) => ({
+    label: formatText(label),
+    variant,
+    onPress: () => openScreen(screen, {boatId}),
+  }));
+  return (
+    <PageList
+      data={pairs}
+      initialNumToRender={2}
+      keyExtractor={pair => pair.map(({id}) => id).join()}
+      renderItem={({item}) => <StayTrend components={item} rig={rig} />}
+      ListHeaderComponent={<ActionBar actions={actions} />}
+      ListEmptyComponent={
+        <EmptyState
+          icon="line-chart"
+          title={formatText(tensionMessages.noReadingsTitle)}
+          text={formatText(tensionMessages.noReadingsText)}
+        />
+      }
+    />
+  );
+};
