@@ -6,8 +6,9 @@ import {
 import {findBundledTemplate} from '../content/checklists';
 import {
   buildInsurerForm,
-  INSURER_FORM_LIMITS,
+  findItemsError,
   type InsurerFormDraft,
+  type InsurerFormError,
 } from '../domain/insurerForms/insurerForm';
 import type {ChecklistTemplate, InsurerForm} from '../domain/records/checklist';
 import type {Id, Table} from '../domain/records/common';
@@ -39,13 +40,11 @@ export const saveInsurerForm =
   (
     draft: InsurerFormDraft,
     formId?: Id,
-  ): AppThunk<Result<Id, 'noItems' | 'tooManyItems'>> =>
+  ): AppThunk<Result<Id, InsurerFormError>> =>
   (dispatch, _getState, {device}) => {
-    if (draft.items.length === 0) {
-      return createFailure('noItems');
-    }
-    if (draft.items.length > INSURER_FORM_LIMITS.itemCount) {
-      return createFailure('tooManyItems');
+    const error = findItemsError(draft.items);
+    if (error) {
+      return createFailure(error);
     }
     const id = formId ?? device.ids.createId();
     dispatch(

@@ -1,8 +1,14 @@
 import {Article} from '../../views/article/Article';
+import {InsurerForm} from '../../views/insurer-form/InsurerForm';
+import {InsurerFormDetails} from '../../views/insurer-form/InsurerFormDetails';
+import {InsurerFormItem} from '../../views/insurer-form/InsurerFormItem';
 import {Learn} from '../../views/learn/Learn';
 import type {ScreenDefinitions} from '../screenDefinition';
 
 export const contentScreens: Partial<ScreenDefinitions> = {
   Learn: {component: Learn, presentation: 'tab'},
   Article: {component: Article, presentation: 'page'},
+  InsurerForm: {component: InsurerForm, presentation: 'page'},
+  InsurerFormDetails: {component: InsurerFormDetails, presentation: 'page'},
+  InsurerFormItem: {component: InsurerFormItem, presentation: 'page'},
 };

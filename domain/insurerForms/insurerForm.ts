@@ -10,7 +10,7 @@ export const INSURER_FORM_LIMITS = {
   itemCount: 300,
   pastedText: 100_000,
   ratingLabel: 20,
-  itemNumber: 12,
+  itemNumber: 20,
   itemTitle: 1000,
   section: TEXT_LIMITS.title,
 } as const;
@@ -27,10 +27,31 @@ export interface InsurerItemDraft extends InsurerItemText {
   appliesTo: ItemTarget[];
 }
 
-export interface InsurerFormDraft extends Required<InsurerWording> {
+export interface InsurerFormDetails extends Required<InsurerWording> {
   name: string;
+}
+
+export interface InsurerFormDraft extends InsurerFormDetails {
   items: InsurerItemDraft[];
 }
+
+export type InsurerFormError = 'noItems' | 'tooManyItems' | 'itemTooLong';
+
+export const isItemTooLong = ({title, section}: InsurerItemText): boolean =>
+  title.length > INSURER_FORM_LIMITS.itemTitle ||
+  section.length > INSURER_FORM_LIMITS.section;
+
+export const findItemsError = (
+  items: readonly InsurerItemText[],
+): InsurerFormError | undefined => {
+  if (items.length === 0) {
+    return 'noItems';
+  }
+  if (items.length > INSURER_FORM_LIMITS.itemCount) {
+    return 'tooManyItems';
+  }
+  return items.some(isItemTooLong) ? 'itemTooLong' : undefined;
+};
 
 export const buildInsurerForm = (
   {name, items, insurerName, ratingLabels, declaration}: InsurerFormDraft,
@@ -53,11 +74,15 @@ export const buildInsurerForm = (
   updatedAt,
 });
 
-export const listItemDrafts = (form: InsurerForm): InsurerItemDraft[] =>
-  form.items.map(({id, section, number = '', title, appliesTo}) => ({
+export const toInsurerFormDraft = (form: InsurerForm): InsurerFormDraft => ({
+  insurerName: '',
+  ...form.insurerWording,
+  name: form.name,
+  items: form.items.map(({id, section, number = '', title, appliesTo}) => ({
     id,
     section,
     number,
     title,
     appliesTo,
-  }));
+  })),
+});

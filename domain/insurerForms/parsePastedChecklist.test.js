@@ -225,6 +225,12 @@ describe('limits', () => {
     expect(parseText(buildList(301)).error).toBe('tooManyItems');
   });
 
+  test('counts the items that a form already has', () => {
+    expect(parsePastedChecklist(buildList(2), [], 299).error).toBe(
+      'tooManyItems',
+    );
+  });
+
   test('refuses more than 100,000 characters', () => {
     expect(parseText('x'.repeat(100_001)).error).toBe('textTooLong');
   });

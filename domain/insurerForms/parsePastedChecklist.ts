@@ -88,6 +88,7 @@ const removeTrailingColon = (text: string): string => text.replace(/ ?:$/, '');
 export const parsePastedChecklist = (
   pastedText: string,
   ratingLabels: readonly string[],
+  existingItemCount = 0,
 ): Result<PastedChecklist, PasteError> => {
   if (pastedText.length > INSURER_FORM_LIMITS.pastedText) {
     return createFailure('textTooLong');
@@ -101,7 +102,7 @@ export const parsePastedChecklist = (
   if (leaves.length === 0) {
     return createFailure('noItems');
   }
-  if (leaves.length > INSURER_FORM_LIMITS.itemCount) {
+  if (existingItemCount + leaves.length > INSURER_FORM_LIMITS.itemCount) {
     return createFailure('tooManyItems');
   }
 

@@ -1,0 +1,96 @@
+import type {InsurerItemDraft, InsurerItemText} from './insurerForm';
+
+type Items = readonly InsurerItemDraft[];
+
+export type ItemEdit =
+  | {
+      type: 'save';
+      item: InsurerItemDraft;
+      index: number;
+      renamesSection: boolean;
+    }
+  | {
+      type:
+        | 'moveUp'
+        | 'moveDown'
+        | 'remove'
+        | 'convertToHeading'
+        | 'joinToPrevious';
+      item: InsurerItemDraft;
+    };
+
+export const getNumberedTitle = ({number, title}: InsurerItemText): string =>
+  `${number} ${title}`.trim();
+
+/** At a section boundary the item changes section instead of index. */
+const moveItem = (
+  items: Items,
+  item: InsurerItemDraft,
+  neighbor: InsurerItemDraft | undefined,
+): InsurerItemDraft[] =>
+  items.map(other => {
+    if (!neighbor) {
+      return other;
+    }
+    if (neighbor.section !== item.section) {
+      return other.id === item.id
+        ? {...item, section: neighbor.section}
+        : other;
+    }
+    if (other.id === item.id) {
+      return neighbor;
+    }
+    return other === neighbor ? item : other;
+  });
+
+const renameSection = (
+  items: Items,
+  oldSection: string | undefined,
+  section: string,
+): InsurerItemDraft[] =>
+  items.map(item => (item.section === oldSection ? {...item, section} : item));
+
+/** Items that `edit` does not change keep their identity. `save` also adds an item. */
+export const applyItemEdit = (
+  items: Items,
+  edit: ItemEdit,
+): InsurerItemDraft[] => {
+  const {item} = edit;
+  const index = items.findIndex(({id}) => id === item.id);
+  const oldSection = items[index]?.section;
+  const otherItems = items.filter(({id}) => id !== item.id);
+
+  switch (edit.type) {
+    case 'save': {
+      const others = edit.renamesSection
+        ? renameSection(otherItems, oldSection, item.section)
+        : otherItems;
+      return [
+        ...others.slice(0, edit.index),
+        item,
+        ...others.slice(edit.index),
+      ];
+    }
+    case 'moveUp':
+      return moveItem(items, item, items[index - 1]);
+    case 'moveDown':
+      return moveItem(items, item, items[index + 1]);
+    case 'remove':
+      return otherItems;
+    case 'convertToHeading':
+      return [
+        ...otherItems.slice(0, index),
+        ...renameSection(
+          otherItems.slice(index),
+          oldSection,
+          getNumberedTitle(item),
+        ),
+      ];
+    case 'joinToPrevious':
+      return otherItems.map((other, otherIndex) =>
+        otherIndex === index - 1
+          ? {...other, title: `${other.title} ${getNumberedTitle(item)}`}
+          : other,
+      );
+  }
+};

@@ -1,0 +1,81 @@
+import {object, string, type AnyObjectSchema, type StringSchema} from 'yup';
+import {formMessages} from '../../components/forms/formMessages';
+import {createRequiredTextSchema} from '../../components/forms/schemas';
+import {getNameKey, isBlank} from '../../domain/input/text';
+import {
+  INSURER_FORM_LIMITS,
+  type InsurerFormDetails,
+} from '../../domain/insurerForms/insurerForm';
+import type {Formatter} from '../../i18n/formatter';
+import {ratingMessages} from '../../i18n/vocabulary';
+import {messages} from './messages';
+
+const createLimitedSchema = (
+  {formatText}: Formatter,
+  limit: number,
+): StringSchema =>
+  string()
+    .trim()
+    .max(limit, ({value}: {value: string}) =>
+      formatText(formMessages.textTooLong, {count: value.length, limit}),
+    );
+
+export const createDetailsSchema = (formatter: Formatter): AnyObjectSchema => {
+  const {formatText} = formatter;
+  const ratingLabel = createLimitedSchema(
+    formatter,
+    INSURER_FORM_LIMITS.ratingLabel,
+  )
+    .required(formatText(formMessages.textMissing))
+    .test(
+      'distinct',
+      formatText(messages.duplicateLabel),
+      (label = '', {parent}) => {
+        const labels = [
+          ...Object.values<string | undefined>(parent),
+          formatText(ratingMessages.na),
+        ];
+        return (
+          isBlank(label) ||
+          labels.filter((other = '') => getNameKey(other) === getNameKey(label))
+            .length === 1
+        );
+      },
+    );
+  return object({
+    insurerName: createRequiredTextSchema(formatter, 'name'),
+    name: createRequiredTextSchema(formatter, 'title'),
+    ratingLabels: object({
+      pass: ratingLabel,
+      attention: ratingLabel,
+      fail: ratingLabel,
+    }),
+    declaration: createRequiredTextSchema(formatter, 'note'),
+  });
+};
+
+export const createItemSchema = (formatter: Formatter): AnyObjectSchema =>
+  object({
+    title: createLimitedSchema(
+      formatter,
+      INSURER_FORM_LIMITS.itemTitle,
+    ).required(formatter.formatText(formMessages.textMissing)),
+    number: createLimitedSchema(formatter, INSURER_FORM_LIMITS.itemNumber),
+    section: createLimitedSchema(formatter, INSURER_FORM_LIMITS.section),
+  });
+
+export const trimDetails = ({
+  insurerName,
+  name,
+  ratingLabels,
+  declaration,
+}: InsurerFormDetails): InsurerFormDetails => ({
+  insurerName: insurerName.trim(),
+  name: name.trim(),
+  ratingLabels: {
+    pass: ratingLabels.pass.trim(),
+    attention: ratingLabels.attention.trim(),
+    fail: ratingLabels.fail.trim(),
+  },
+  declaration: declaration.trim(),
+});
