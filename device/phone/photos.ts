@@ -1,5 +1,5 @@
 import ImageResizer from '@bam.tech/react-native-image-resizer';
-import {Linking, PixelRatio, Platform} from 'react-native';
+import {Linking, Platform} from 'react-native';
 import {captureRef} from 'react-native-view-shot';
 import type {PhotosPort} from '../ports/photos';
 import {files} from './files';
@@ -39,13 +39,12 @@ const captureView: PhotosPort['captureView'] = async (
   view,
   {width, height},
 ) => {
-  // iOS takes the size in points, Android in pixels.
-  const pixelsPerUnit = Platform.OS === 'ios' ? PixelRatio.get() : 1;
   const uri = await captureRef(view, {
     format: 'jpg',
     quality: CAPTURE_QUALITY,
-    width: width / pixelsPerUnit,
-    height: height / pixelsPerUnit,
+    // The default method of iOS leaves a covered or off-screen view blank. This
+    // one does not scale, and renders the view's points at the pixel ratio.
+    ...(Platform.OS === 'ios' ? {useRenderInContext: true} : {width, height}),
   });
   return {path: convertUriToPath(uri), width, height};
 };

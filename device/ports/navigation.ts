@@ -47,6 +47,7 @@ export interface NavigationPort {
   /** Applies to open and future screens. Call it before setting a root. */
   setAppearance: (appearance: NavigationAppearance) => void;
 
+  /** Call it at most once per launch: the tabs' ids are fixed. */
   setTabsRoot: () => Promise<void>;
   /** A single stack without tabs, for when the database did not load. */
   setRecoveryRoot: () => Promise<void>;
@@ -56,7 +57,10 @@ export interface NavigationPort {
     name: TName,
     params: ScreenParams[TName],
   ) => Promise<void>;
-  /** Resolves once the screen is gone. Ignores its back interceptor. */
+  /**
+   * Closes the screen and every screen above it, ignoring back interceptors.
+   * Resolves once they are gone.
+   */
   closeScreen: (screenId: string) => Promise<void>;
   /** Closes every sheet and page, then selects the tab. */
   openTab: (name: TabName) => Promise<void>;

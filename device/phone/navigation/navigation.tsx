@@ -21,6 +21,11 @@ import {createOpenScreensStore} from './openScreens';
 const BACK_BUTTON_IDS = ['RNN.back', 'RNN.hardwareBackButton'];
 const NO_PARAMS = {};
 
+interface BackInterceptor {
+  screenId: string;
+  listener: () => void;
+}
+
 const registerScreen = ({name, Root}: ScreenRegistration): void => {
   const NativeScreen: FC<{componentId: string; params?: object}> = ({
     componentId,
@@ -34,11 +39,14 @@ export const createNavigation = (): NavigationPort => {
   const openScreens = createOpenScreensStore();
   const commands = createCommands(openScreens);
   const presentations = new Map<string, Presentation>();
-  const backListeners = new Map<string, () => void>();
+  const backInterceptors = new Set<BackInterceptor>();
   let rootScreenIds: readonly string[] = [];
   // Both are set before the first root, as `NavigationPort` requires.
   let labels: NavigationLabels;
   let appearance: NavigationAppearance;
+
+  const findLatestInterceptor = (id: string): BackInterceptor | undefined =>
+    [...backInterceptors].reverse().find(({screenId}) => screenId === id);
 
   // These also report what the user does natively: tabs, Back and gestures.
   events.registerComponentDidAppearListener(({componentId, componentName}) => {
@@ -53,7 +61,7 @@ export const createNavigation = (): NavigationPort => {
   );
   events.registerNavigationButtonPressedListener(({buttonId, componentId}) => {
     if (BACK_BUTTON_IDS.includes(buttonId) && commands.isIdle()) {
-      backListeners.get(componentId)?.();
+      findLatestInterceptor(componentId)?.listener();
     }
   });
 
@@ -67,11 +75,13 @@ export const createNavigation = (): NavigationPort => {
     return commands.setRoot(root, screenIds[0]);
   };
 
-  const setBackClosesScreen = (screenId: string, closesScreen: boolean): void =>
+  const updateBackOptions = (screenId: string): void => {
+    const closesScreen = !findLatestInterceptor(screenId);
     Navigation.mergeOptions(
       screenId,
       createBackOptions(closesScreen, appearance, labels),
     );
+  };
 
   return {
     registerScreens: (screens, navigationLabels) => {
@@ -119,11 +129,12 @@ export const createNavigation = (): NavigationPort => {
         topBar: {title: {text: title}, subtitle: {text: subtitle}},
       }),
     interceptBack: (screenId, listener) => {
-      backListeners.set(screenId, listener);
-      setBackClosesScreen(screenId, false);
+      const interceptor = {screenId, listener};
+      backInterceptors.add(interceptor);
+      updateBackOptions(screenId);
       return () => {
-        backListeners.delete(screenId);
-        setBackClosesScreen(screenId, true);
+        backInterceptors.delete(interceptor);
+        updateBackOptions(screenId);
       };
     },
     isScreenVisible: screenId => {
