@@ -6,7 +6,7 @@ import {
   type OpenFinding,
 } from '../domain/inspections/findings';
 import {
-  buildLatestRatings,
+  buildLatestNamedRatings,
   isNewerThan,
 } from '../domain/inspections/latestRatings';
 import {
@@ -57,27 +57,13 @@ export const selectFindingsAtCompletion = createSelector(
       return [];
     }
     const {boatId, sequence, rigSnapshotId} = inspection;
-    // Only a rating by name or a boat defect opens or closes a finding.
     const sources = Object.values(inspections).filter(
-      source =>
-        source.boatId === boatId &&
-        source.sequence <= sequence &&
-        source.answers.some(
-          answer => answer.componentRatings.length > 0 || answer.boatDefect,
-        ),
+      source => source.boatId === boatId && source.sequence <= sequence,
     );
     const sourceIds = new Set(sources.map(({id}) => id));
     return listOpenFindings({
       activeComponents: snapshots.rigSnapshots[rigSnapshotId]?.components ?? [],
-      latestRatings: buildLatestRatings(
-        sources.map(source => ({
-          ...source,
-          answers: source.answers.filter(
-            answer => answer.componentRatings.length > 0,
-          ),
-        })),
-        snapshots,
-      ),
+      latestRatings: buildLatestNamedRatings(sources, snapshots),
       unresolvedBoatFindings: Object.values(boatFindings).filter(
         ({inspectionId, resolution}) =>
           sourceIds.has(inspectionId) &&

@@ -6,6 +6,7 @@ import {isImprovement} from './ratings';
 import {
   findWorstResult,
   groupByComponent,
+  hasNamedRatings,
   listComponentResults,
   type ComponentResult,
   type Snapshots,
@@ -93,3 +94,23 @@ export const buildLatestRatings = (
   }
   return latestRatings;
 };
+
+/**
+ * Has the same amber and red entries as `buildLatestRatings` at a fraction of
+ * the cost, because only a rating by name opens or closes a finding.
+ */
+export const buildLatestNamedRatings = (
+  inspections: readonly Inspection[],
+  snapshots: Snapshots,
+): Table<LatestRating> =>
+  buildLatestRatings(
+    inspections
+      .filter(({answers}) => answers.some(hasNamedRatings))
+      .map(inspection => ({
+        ...inspection,
+        answers: inspection.answers
+          .filter(hasNamedRatings)
+          .map(answer => ({...answer, coversRemaining: false})),
+      })),
+    snapshots,
+  );

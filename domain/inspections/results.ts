@@ -22,6 +22,9 @@ export interface AnsweredChecklist {
   answers: readonly Answer[];
 }
 
+export const hasNamedRatings = (answer: Answer): boolean =>
+  answer.componentRatings.length > 0;
+
 export const listNamedResults = ({
   itemId,
   note,

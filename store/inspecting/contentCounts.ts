@@ -1,4 +1,4 @@
-import {listKeptDefects} from '../../domain/inspections/quickRating';
+import {countDefects} from '../../domain/inspections/keptDefects';
 import {isBlank} from '../../domain/input/text';
 import type {Id} from '../../domain/records/common';
 import {selectDraftAnswers, selectOpenAnswers} from '../draftAnswers';
@@ -30,7 +30,7 @@ export const selectContentCounts = (
   ];
   return {
     answers: answers.length,
-    defects: listKeptDefects(answers, state.latestRatings).length,
+    defects: countDefects(answers),
     notes: notes.filter(note => !isBlank(note)).length,
     photos: Object.values(state.photos).filter(
       photo => photo.inspectionId === inspectionId,

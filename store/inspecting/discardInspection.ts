@@ -1,13 +1,16 @@
 import type {UnknownAction} from '@reduxjs/toolkit';
 import {
   listKeptDefects,
-  QUICK_RATE_TEMPLATE,
-} from '../../domain/inspections/quickRating';
+  listKeptPhotos,
+} from '../../domain/inspections/keptDefects';
+import {QUICK_RATE_TEMPLATE} from '../../domain/inspections/quickRating';
 import type {Id} from '../../domain/records/common';
 import {createFailure, createSuccess, type Result} from '../../domain/result';
 import {transactionCommitted} from '../databaseActions';
 import {selectOpenAnswers} from '../draftAnswers';
 import {inspectionClosed, selectOpenInspection} from '../openInspections';
+import {removePhotoFiles} from '../photoDeletion';
+import {photosDeleted, photosSaved, selectInspectionPhotos} from '../photos';
 import {measurementDraftsCleared} from '../tensionDrafts';
 import {
   readingsDeleted,
@@ -39,7 +42,7 @@ const createReadingsAction = (
 };
 
 interface DiscardOptions {
-  /** Keeps the readings, and each defect with its photos as a quick rating. */
+  /** Keeps the readings, and the defects with their photos as quick ratings. */
   keepRecords: boolean;
 }
 
@@ -80,13 +83,21 @@ export const discardInspection =
           },
         ),
     );
+    const photos = selectInspectionPhotos(state, inspectionId);
+    const keptPhotos = listKeptPhotos(photos, defects);
+    const deletedPhotos = photos.filter(
+      photo => !keptPhotos.some(({id}) => id === photo.id),
+    );
     dispatch(
       transactionCommitted([
         ...quickRatingActions,
         createReadingsAction(state, inspectionId, keepRecords),
+        photosSaved(keptPhotos),
+        photosDeleted(deletedPhotos.map(({id}) => id)),
         measurementDraftsCleared(inspectionId),
         inspectionClosed(inspectionId),
       ]),
     );
+    await dispatch(removePhotoFiles(deletedPhotos));
     return createSuccess(undefined);
   };

@@ -16,6 +16,7 @@ import type {Rating} from '../../domain/records/inspection';
 import {createFailure, createSuccess, type Result} from '../../domain/result';
 import {transactionCommitted} from '../databaseActions';
 import {selectPendingDefect} from '../findings';
+import {photosSaved} from '../photos';
 import type {AppThunk, RootState} from '../types';
 import {
   createRatingContext,
@@ -53,6 +54,7 @@ export const saveQuickRating =
     location,
     reason,
     note = '',
+    photoIds = [],
   }: QuickRatingInput): AppThunk<Result<Id, AnswerError>> =>
   (dispatch, getState, {device}) => {
     const state = getState();
@@ -95,6 +97,10 @@ export const saveQuickRating =
         answers: [answer],
       },
     );
-    dispatch(transactionCommitted(actions));
+    const photos = photoIds
+      .flatMap(photoId => state.photos[photoId] ?? [])
+      .filter(photo => photo.componentId === componentId && !photo.inspectionId)
+      .map(photo => ({...photo, inspectionId: id, itemId: answer.itemId}));
+    dispatch(transactionCommitted([...actions, photosSaved(photos)]));
     return createSuccess(id);
   };

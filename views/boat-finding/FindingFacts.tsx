@@ -1,6 +1,7 @@
 import type {FC} from 'react';
 import {Stack} from '../../components/layout/Stack';
 import {ListRow} from '../../components/ListRow';
+import {PhotoGrid} from '../../components/photos/PhotoGrid';
 import {RatingBadge} from '../../components/ratings/RatingBadge';
 import {Typography} from '../../components/Typography';
 import {getBoatFindingNote} from '../../domain/inspections/findings';
@@ -8,6 +9,7 @@ import type {BoatFinding} from '../../domain/records/inspection';
 import {useNavigation} from '../../helpers/navigation';
 import {useFormatter} from '../../helpers/services';
 import {useStoreSelector} from '../../store/hooks';
+import {selectItemPhotos} from '../../store/photos';
 import {messages} from './messages';
 
 export const FindingFacts: FC<{finding: BoatFinding}> = ({finding}) => {
@@ -17,11 +19,15 @@ export const FindingFacts: FC<{finding: BoatFinding}> = ({finding}) => {
   const note = useStoreSelector(state =>
     getBoatFindingNote(finding, state.inspections),
   );
+  const photos = useStoreSelector(state =>
+    selectItemPhotos(state, inspectionId, finding.itemId),
+  );
   return (
     <Stack gap="sm">
       <Typography variant="title">{finding.description}</Typography>
       <RatingBadge rating={finding.rating} />
       {note !== '' && <Typography>{note}</Typography>}
+      <PhotoGrid photos={photos} />
       <ListRow
         title={formatText(messages.source, {
           source: finding.sourceName,

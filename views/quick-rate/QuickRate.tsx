@@ -19,12 +19,14 @@ import {selectRig} from '../../store/rig';
 import {CurrentRating} from './CurrentRating';
 import {messages} from './messages';
 import {needsReason, RatingFields, type QuickRateValues} from './RatingFields';
+import {RatingPhotos} from './RatingPhotos';
 
 const initialValues: QuickRateValues = {
   rating: undefined,
   location: undefined,
   reason: undefined,
   note: '',
+  photoIds: [],
 };
 
 export const QuickRate: FC<ScreenParams['QuickRate']> = ({componentId}) => {
@@ -82,6 +84,7 @@ export const QuickRate: FC<ScreenParams['QuickRate']> = ({componentId}) => {
       onSubmit={saveRating}>
       <CurrentRating component={component} rig={rig} />
       <RatingFields defect={defect} />
+      <RatingPhotos component={component} />
     </FormScreen>
   );
 };

@@ -8,6 +8,7 @@ import {ReasonField} from '../../components/ratings/ReasonField';
 import {isDefect} from '../../domain/condition';
 import {QUICK_RATE_TEMPLATE} from '../../domain/inspections/quickRating';
 import {isImprovement} from '../../domain/inspections/ratings';
+import type {Id} from '../../domain/records/common';
 import type {
   DefectLocation,
   Rating,
@@ -21,6 +22,7 @@ export interface QuickRateValues {
   location: DefectLocation | undefined;
   reason: RerateReason | undefined;
   note: string;
+  photoIds: Id[];
 }
 
 export const needsReason = (

@@ -1,7 +1,8 @@
 import type {FC} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {Button} from '../../components/Button';
-import {WrapRow} from '../../components/layout/Stack';
+import {Stack} from '../../components/layout/Stack';
+import {LatestFindingPhoto} from '../../components/photos/LatestFindingPhoto';
 import {Typography} from '../../components/Typography';
 import type {OpenFinding} from '../../domain/inspections/findings';
 import type {Rig} from '../../domain/records/inspection';
@@ -13,7 +14,10 @@ import {locationMessages} from '../../i18n/vocabulary';
 import {ConditionPanel} from './ConditionPanel';
 import {messages} from './messages';
 
-const styles = StyleSheet.create({text: {flex: 1, minWidth: 160}});
+const styles = StyleSheet.create({
+  row: {alignItems: 'flex-start', flexDirection: 'row'},
+  text: {alignItems: 'flex-start', flex: 1},
+});
 
 interface CarriedFindingProps {
   finding: OpenFinding;
@@ -46,21 +50,22 @@ export const CarriedFinding: FC<CarriedFindingProps> = ({finding, rig}) => {
 
   return (
     <ConditionPanel rating={finding.rating} label={title}>
-      <WrapRow>
-        <View style={styles.text}>
+      <Stack style={styles.row}>
+        <Stack gap="xs" style={styles.text}>
           <Typography variant="strong">{title}</Typography>
           <Typography variant="secondary">{source}</Typography>
-        </View>
-        <Button
-          variant="secondary"
-          label={formatText(messages.rerate)}
-          accessibilityLabel={formatText(messages.rerateNamed, {name})}
-          onPress={openRerating}
-        />
-      </WrapRow>
-      {finding.note !== '' && (
-        <Typography numberOfLines={4}>{finding.note}</Typography>
-      )}
+          {finding.note !== '' && (
+            <Typography numberOfLines={4}>{finding.note}</Typography>
+          )}
+          <Button
+            variant="secondary"
+            label={formatText(messages.rerate)}
+            accessibilityLabel={formatText(messages.rerateNamed, {name})}
+            onPress={openRerating}
+          />
+        </Stack>
+        <LatestFindingPhoto finding={finding} />
+      </Stack>
     </ConditionPanel>
   );
 };

@@ -1,6 +1,6 @@
 import type {FC} from 'react';
+import {ItemPhotos} from '../../components/photos/ItemPhotos';
 import {TEXT_LIMITS} from '../../domain/records/common';
-import type {AnswerRatings} from '../../domain/records/inspection';
 import {useFormatter} from '../../helpers/services';
 import {inspectionMessages} from '../../i18n/inspectionText';
 import {selectDraftAnswer} from '../../store/draftAnswers';
@@ -10,10 +10,10 @@ import {AutosavedText} from './AutosavedText';
 import type {ItemProps} from './inspectionRun';
 
 interface ItemNotesProps extends ItemProps {
-  answer: AnswerRatings | undefined;
+  hasDefect: boolean;
 }
 
-export const ItemNotes: FC<ItemNotesProps> = ({run, item}) => {
+export const ItemNotes: FC<ItemNotesProps> = ({run, item, hasDefect}) => {
   const itemKey = {inspectionId: run.inspection.id, itemId: item.id};
   const dispatch = useStoreDispatch();
   const {formatText} = useFormatter();
@@ -21,12 +21,19 @@ export const ItemNotes: FC<ItemNotesProps> = ({run, item}) => {
     state => selectDraftAnswer(state, run.inspection.id, item.id)?.note,
   );
   return (
-    <AutosavedText
-      multiline
-      label={formatText(inspectionMessages.note)}
-      initialText={savedNote ?? ''}
-      limit={TEXT_LIMITS.note}
-      onSave={note => dispatch(saveItemNote({...itemKey, note}))}
-    />
+    <>
+      <AutosavedText
+        multiline
+        label={formatText(inspectionMessages.note)}
+        initialText={savedNote ?? ''}
+        limit={TEXT_LIMITS.note}
+        onSave={note => dispatch(saveItemNote({...itemKey, note}))}
+      />
+      <ItemPhotos
+        {...itemKey}
+        boatId={run.inspection.boatId}
+        isDefect={hasDefect}
+      />
+    </>
   );
 };

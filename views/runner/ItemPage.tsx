@@ -93,7 +93,7 @@ export const ItemPage: FC<ItemProps> = ({run, item}) => {
           <CarriedFinding key={finding.id} finding={finding} rig={rig} />
         ))}
         {!hasDefect && <ItemGuidance item={item} />}
-        <ItemNotes {...{run, item, answer}} />
+        <ItemNotes {...{run, item, hasDefect}} />
         {hasDefect && <ItemGuidance item={item} />}
       </PageScroll>
     </RunnerFrame>

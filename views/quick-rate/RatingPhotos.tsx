@@ -1,0 +1,43 @@
+import {useFormikContext} from 'formik';
+import type {FC} from 'react';
+import {Button} from '../../components/Button';
+import {Stack} from '../../components/layout/Stack';
+import {photoMessages} from '../../components/photos/messages';
+import {PhotoGrid} from '../../components/photos/PhotoGrid';
+import {useAddPhoto} from '../../components/photos/useAddPhoto';
+import {isDefect} from '../../domain/condition';
+import type {Component} from '../../domain/records/component';
+import {useFormatter} from '../../helpers/services';
+import {useStoreSelector} from '../../store/hooks';
+import type {QuickRateValues} from './RatingFields';
+
+/** A photo is stored on the component at once. Save also links it to the rating. */
+export const RatingPhotos: FC<{component: Component}> = ({component}) => {
+  const {formatText} = useFormatter();
+  const addPhoto = useAddPhoto();
+  const {values, setFieldValue} = useFormikContext<QuickRateValues>();
+  const photosById = useStoreSelector(state => state.photos);
+
+  const addRatingPhoto = async (): Promise<void> => {
+    const photoId = await addPhoto({
+      boatId: component.boatId,
+      componentId: component.id,
+      isDefect: isDefect(values.rating),
+    });
+    if (photoId) {
+      await setFieldValue('photoIds', [...values.photoIds, photoId]);
+    }
+  };
+
+  return (
+    <Stack gap="sm">
+      <PhotoGrid photos={values.photoIds.flatMap(id => photosById[id] ?? [])} />
+      <Button
+        variant="secondary"
+        icon="camera"
+        label={formatText(photoMessages.addPhoto)}
+        onPress={addRatingPhoto}
+      />
+    </Stack>
+  );
+};
