@@ -12,6 +12,10 @@ const DIAMETER_TOLERANCE_MILLIMETERS = 0.02;
 export type GaugePointsError =
   'tooFewPoints' | 'tooManyPoints' | 'invalidPoint' | 'notAscending';
 
+/** Equal for spellings of one name, such as `Loos PT-2` and `loos pt2`. */
+export const getGaugeKey = (gaugeName = ''): string =>
+  getNameKey(gaugeName).replace(/[-.,'"#_]/g, '');
+
 export const isSameWireSize = (
   left: Dimension | undefined,
   right: Dimension,
@@ -28,7 +32,7 @@ export const findCalibration = (
   calibrations.find(
     calibration =>
       isSameWireSize(wireDiameter, calibration.wireDiameter) &&
-      getNameKey(calibration.gaugeName) === getNameKey(gaugeName ?? ''),
+      getGaugeKey(calibration.gaugeName) === getGaugeKey(gaugeName),
   );
 
 /** Linear between the two nearest points. Undefined outside the points. */

@@ -1,4 +1,3 @@
-import {getNameKey} from '../input/text';
 import type {Dimension, Id} from '../records/common';
 import type {Component} from '../records/component';
 import type {
@@ -6,7 +5,7 @@ import type {
   ReadingComparison,
   TensionReading,
 } from '../records/tension';
-import {findCalibration, interpolateLoad} from './calibration';
+import {findCalibration, getGaugeKey, interpolateLoad} from './calibration';
 import {getReadingChange} from './change';
 import {sortReadings} from './readingOrder';
 
@@ -41,7 +40,7 @@ const createGaugeScale = (
   gaugeName: string | undefined,
   {calibrations, wireDiameter}: SeriesContext,
 ): Scale => ({
-  key: `gauge:${getNameKey(gaugeName ?? '')}`,
+  key: `gauge:${getGaugeKey(gaugeName)}`,
   gaugeName,
   calibration: findCalibration(calibrations, gaugeName, wireDiameter),
 });
