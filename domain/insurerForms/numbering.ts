@@ -77,3 +77,11 @@ export const getNumberStyle = (number: string): string =>
 
 export const isFirstInSequence = (number: string): boolean =>
   /^[ai]$|(?:^|\D)0*1$/i.test(number);
+
+/** True for `B1` and `B2`, or `2.1` and `2.2`. False for `1` and `2`. */
+export const areInSameSection = (left = '', right = ''): boolean => {
+  const getSectionPrefix = (number: string): string | undefined =>
+    /^(.*\D)\d+$/.exec(number)?.[1];
+  const prefix = getSectionPrefix(left);
+  return prefix !== undefined && prefix === getSectionPrefix(right);
+};

@@ -1,91 +1,21 @@
-import {isFirstInSequence} from './numbering';
-import type {PastedLine} from './pastedLines';
+import {areInSameSection, isFirstInSequence} from './numbering';
+import {
+  endsSentence,
+  isListEntry,
+  isUnmarked,
+  type PastedLine,
+} from './pastedLines';
+import {joinLines, joinWrappedLines} from './wrappedLines';
 
-const MIN_WRAPPED_LINE_LENGTH = 30;
 // Excludes capitalized labels such as `D1F` and `PBO`.
 const MIN_HEADING_LENGTH = 4;
 const MAX_HEADING_LENGTH = 60;
-const UNFINISHED_ENDING =
-  /(?:[,&/(]|\S-| (?:a|an|and|at|by|for|from|in|of|or|the|to|with))$/;
-const SENTENCE_ENDING = /[.,;?!]$/;
 
-const isListEntry = (line: PastedLine | undefined): boolean =>
-  line !== undefined && ['numbered', 'bullet', 'subBullet'].includes(line.kind);
-
-const isUnmarked = ({kind}: PastedLine): boolean =>
-  kind === 'plain' || kind === 'question';
-
-const isUpperCase = (text: string): boolean =>
-  text === text.toUpperCase() && text !== text.toLowerCase();
-
-const startsWithCapital = ({title}: PastedLine): boolean =>
-  isUpperCase(title.charAt(0));
-
-const canBeHeading = ({kind, text}: PastedLine): boolean =>
-  kind === 'plain' &&
-  text.length >= MIN_HEADING_LENGTH &&
-  text.length <= MAX_HEADING_LENGTH &&
-  !SENTENCE_ENDING.test(text);
-
-const joinLines = (first: PastedLine, second: PastedLine): PastedLine => {
-  // The hyphen stays: `turn-buckle` and `T-terminal` cannot be told apart.
-  const separator = /\S-$/.test(first.text.slice(-2)) ? '' : ' ';
-  return {
-    ...first,
-    kind: first.kind === 'plain' ? second.kind : first.kind,
-    title: first.title ? first.title + separator + second.text : second.text,
-    text: first.text + separator + second.text,
-  };
-};
-
-const continuesSentence = (
-  paragraph: PastedLine,
-  previous: PastedLine,
-  line: PastedLine,
-): boolean => {
-  if (
-    !isUnmarked(line) ||
-    previous.kind === 'question' ||
-    previous.kind === 'heading'
-  ) {
-    return false;
-  }
-  // A table copied from a PDF puts each number on a line of its own.
-  if (previous.title === '') {
-    return true;
-  }
-  // A page break or double spacing can put a blank line inside a sentence.
-  if (line.followsBlankLine) {
-    return (
-      isListEntry(paragraph) &&
-      startsWithCapital(paragraph) &&
-      !SENTENCE_ENDING.test(previous.text) &&
-      /^[a-z]+(?: |$)/.test(line.text)
-    );
-  }
-  const canWrap =
-    isListEntry(paragraph) ||
-    (startsWithCapital(paragraph) &&
-      previous.text.length >= MIN_WRAPPED_LINE_LENGTH);
-  return (
-    UNFINISHED_ENDING.test(previous.text) ||
-    (canWrap && !startsWithCapital(line))
-  );
-};
-
-const joinWrappedLines = (lines: readonly PastedLine[]): PastedLine[] => {
-  const paragraphs: PastedLine[] = [];
-  lines.forEach((line, index) => {
-    const paragraph = paragraphs[paragraphs.length - 1];
-    const previous = lines[index - 1];
-    if (paragraph && previous && continuesSentence(paragraph, previous, line)) {
-      paragraphs[paragraphs.length - 1] = joinLines(paragraph, line);
-    } else {
-      paragraphs.push(line);
-    }
-  });
-  return paragraphs;
-};
+const canBeHeading = (line: PastedLine): boolean =>
+  line.kind === 'plain' &&
+  line.text.length >= MIN_HEADING_LENGTH &&
+  line.text.length <= MAX_HEADING_LENGTH &&
+  !endsSentence(line);
 
 const HEADING_STYLES: ((line: PastedLine) => boolean)[] = [
   ({title}) => title.endsWith(':'),
@@ -142,23 +72,34 @@ const resolveUnmarkedLines = (lines: readonly PastedLine[]): PastedLine[] => {
   return resolved;
 };
 
+/** A page header repeats the first line, or interrupts a numbered section. */
+const unmarkPageHeaders = (lines: readonly PastedLine[]): PastedLine[] =>
+  lines.map((line, index) => {
+    const isPageHeader =
+      line.kind === 'heading' &&
+      index > 0 &&
+      (line.text === lines[0]?.text ||
+        areInSameSection(lines[index - 1]?.number, lines[index + 1]?.number));
+    return isPageHeader ? {...line, kind: 'boilerplate'} : line;
+  });
+
 const markAsBullets = (
   lines: readonly PastedLine[],
   kind: PastedLine['kind'],
 ): PastedLine[] =>
   lines.map(line => (line.kind === kind ? {...line, kind: 'bullet'} : line));
 
+const identifyItems = (lines: readonly PastedLine[]): PastedLine[] => {
+  const withQuestions = markAsBullets(lines, 'question');
+  const markedList = [lines, withQuestions].find(areItemsMarked);
+  return markedList
+    ? resolveUnmarkedLines(markedList)
+    : markAsBullets(withQuestions, 'plain');
+};
+
 /**
  * Joins wrapped lines and identifies headings. A paragraph that is still `plain`
  * or `question` afterwards is not part of the list.
  */
-export const buildParagraphs = (lines: readonly PastedLine[]): PastedLine[] => {
-  const paragraphs = markStyledHeadings(joinWrappedLines(lines));
-  if (areItemsMarked(paragraphs)) {
-    return resolveUnmarkedLines(paragraphs);
-  }
-  const withQuestions = markAsBullets(paragraphs, 'question');
-  return areItemsMarked(withQuestions)
-    ? resolveUnmarkedLines(withQuestions)
-    : markAsBullets(withQuestions, 'plain');
-};
+export const buildParagraphs = (lines: readonly PastedLine[]): PastedLine[] =>
+  unmarkPageHeaders(identifyItems(markStyledHeadings(joinWrappedLines(lines))));

@@ -155,6 +155,16 @@ describe('headings', () => {
     expect(listRows(text)).toEqual(expectedRows);
   });
 
+  test.each([
+    'A. Deck\nA1 Swages\nHarbour Mutual Ltd\nA2 Pins',
+    'RIG REPORT\nA. Deck\n1. Swages\n\nRIG REPORT\n2. Pins',
+  ])('continues the section past the page header in %j', text => {
+    expect(parseText(text).value.items).toMatchObject([
+      {section: 'A. Deck', title: 'Swages'},
+      {section: 'A. Deck', title: 'Pins'},
+    ]);
+  });
+
   test('joins nested headings', () => {
     expect(
       listRows('A. Hull\n1. Chainplates\na) above\nb) below\n2. Stemhead'),
@@ -181,6 +191,12 @@ describe('wrapped lines', () => {
       expectedTitle,
       'Toggles',
     ]);
+  });
+
+  test('keeps a bare item that starts with a digit apart', () => {
+    expect(
+      listTitles('Turnbuckles, toggles and clevis pins\n1x19 wire'),
+    ).toHaveLength(2);
   });
 
   test('keeps short lower-case lines apart', () => {

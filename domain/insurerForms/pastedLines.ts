@@ -24,6 +24,15 @@ export interface PastedLine {
   followsBlankLine: boolean;
 }
 
+export const isListEntry = (line: PastedLine | undefined): boolean =>
+  line !== undefined && ['numbered', 'bullet', 'subBullet'].includes(line.kind);
+
+export const isUnmarked = ({kind}: PastedLine): boolean =>
+  kind === 'plain' || kind === 'question';
+
+export const endsSentence = ({text}: PastedLine): boolean =>
+  /[.,;?!]$/.test(text);
+
 const LINE_BREAK = /\r\n|[\n\r\f\v\u0085\u2028\u2029]/;
 const INVISIBLE = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]|\ufe0f/g;
 const LIGATURE = /[\ufb00-\ufb06]/g;
@@ -42,7 +51,7 @@ const normalizeLine = (line: string): string =>
     .replace(INVISIBLE, '')
     .replace(LIGATURE, ligature => ligature.normalize('NFKC'))
     .replace(WINGDINGS, '☐')
-    .replace(/[\s|]+/g, ' ')
+    .replace(/[\s|\0]+/g, ' ')
     .replace(/^[> ]+/, '')
     .trim();
 
