@@ -9,6 +9,8 @@ export interface AnyRecord {
   boatId?: Id;
 }
 
+export type RecordOf<TName extends TableName> = Database[TName][Id];
+
 export const EMPTY_DATABASE: Database = {
   boats: {},
   masts: {},
@@ -41,10 +43,10 @@ export const mapTables = <TValue>(
     TABLE_NAMES.map(tableName => [tableName, getValue(tableName)]),
   ) as Record<TableName, TValue>;
 
-export const listRecords = (
+export const listRecords = <TName extends TableName>(
   database: Database,
-  tableName: TableName,
-): AnyRecord[] => Object.values<AnyRecord>(database[tableName]);
+  tableName: TName,
+): RecordOf<TName>[] => Object.values(database[tableName]);
 
 /**
  * `getRecords` must return the record type of `tableName`. Tables are frozen
@@ -64,9 +66,19 @@ export const isSameDatabase = (left: Database, right: Database): boolean =>
 export const omitBoat = (database: Database, boatId: Id): Database =>
   createDatabase(tableName =>
     listRecords(database, tableName).filter(
-      record => (tableName === 'boats' ? record.id : record.boatId) !== boatId,
+      (record: AnyRecord) =>
+        (tableName === 'boats' ? record.id : record.boatId) !== boatId,
     ),
   );
 
 export const collectPhotoFileNames = (database: Database): Set<string> =>
   new Set(Object.values(database.photos).flatMap(listPhotoFileNames));
+
+/** False when there are only settings, which are not worth a local copy. */
+export const hasOwnerRecords = (database: Database): boolean =>
+  [
+    database.boats,
+    database.parts,
+    database.insurerForms,
+    database.gaugeCalibrations,
+  ].some(table => Object.keys(table).length > 0);

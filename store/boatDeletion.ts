@@ -1,13 +1,16 @@
-import {createSelector} from '@reduxjs/toolkit';
+import {createSelector, type UnknownAction} from '@reduxjs/toolkit';
 import type {BoatRecord, Id, Table} from '../domain/records/common';
+import {omitBoat} from '../domain/tables';
 import {
   finishBoatDeletion,
   listBoatPhotoFileNames,
   logBoatDeletion,
 } from './backup/deletionLog';
-import {boatDeleted} from './databaseActions';
+import {selectWorkRecordCount} from './backup/lastBackup';
+import {boatDeleted, transactionCommitted} from './databaseActions';
 import {ignoreFailure} from './ignoreFailure';
 import {selectBoatIdArgument} from './rig';
+import {selectSetting, settingsChanged} from './settings';
 import type {AppThunk, RootState} from './types';
 
 export interface BoatRecordCounts {
@@ -48,6 +51,22 @@ export const selectBoatRecordCounts = createSelector(
   },
 );
 
+/** Keeps the amount of work since the last backup from shrinking. */
+const listBackupCountUpdates = (
+  state: RootState,
+  boatId: Id,
+): UnknownAction[] => {
+  const lastBackup = selectSetting(state, 'lastBackup');
+  if (!lastBackup) {
+    return [];
+  }
+  const deletedCount =
+    selectWorkRecordCount(state) -
+    selectWorkRecordCount(omitBoat(state, boatId));
+  const recordCount = Math.max(0, lastBackup.recordCount - deletedCount);
+  return [settingsChanged({lastBackup: {...lastBackup, recordCount}})];
+};
+
 /**
  * Removes the boat's records, then its files and its records in local copies.
  * Never rejects: the next launch finishes a cleanup that failed.
@@ -66,7 +85,12 @@ export const deleteBoat =
     const deletion = {boatId, photoFileNames};
     // A full disk must not prevent a deletion, which frees space.
     await ignoreFailure(logBoatDeletion(files, deletion));
-    dispatch(boatDeleted(boatId));
+    dispatch(
+      transactionCommitted([
+        boatDeleted(boatId),
+        ...listBackupCountUpdates(getState(), boatId),
+      ]),
+    );
     await ignoreFailure(
       enqueueFileTask(async () => {
         await saveChanges();

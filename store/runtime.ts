@@ -1,6 +1,7 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {toCalendarDate} from '../domain/dates';
 import type {CalendarDate} from '../domain/records/common';
+import type {Result} from '../domain/result';
 import type {AppThunk, LoadProblem, RootState, RuntimeState} from './types';
 
 // `createAppStore` sets `today` from the device clock before any selector runs.
@@ -42,6 +43,11 @@ export const refreshToday =
     const today = toCalendarDate(device.clock.getNow());
     dispatch(runtimeSlice.actions.todayChanged(today));
   };
+
+export const retryLoad =
+  (): AppThunk<Promise<Result<void, LoadProblem>>> =>
+  (_dispatch, _getState, {loadDatabase}) =>
+    loadDatabase();
 
 export const selectToday = (state: RootState): CalendarDate =>
   state.runtime.today;

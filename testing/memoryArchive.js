@@ -47,7 +47,8 @@ export const createMemoryArchive = files => {
       options.onProgress?.(0);
       assertNotAborted(options.signal);
       for (const [path, bytes] of readEntries(archivePath)) {
-        if (!path.endsWith('/')) {
+        const isSelected = options.entryPaths?.includes(path) ?? true;
+        if (isSelected && !path.endsWith('/')) {
           files.putFile(posix.join(targetDirectory, path), bytes);
         }
       }

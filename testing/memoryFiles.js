@@ -85,6 +85,9 @@ export const createMemoryFiles = () => {
       }
     },
     readText: async path => readFile(path).toString('utf8'),
+    readLeadingBytes: async (path, byteCount) => [
+      ...readFile(path).subarray(0, byteCount),
+    ],
     readBase64: async path => readFile(path).toString('base64'),
     writeText: async (path, text) => writeFile(path, Buffer.from(text)),
     appendText: async (path, text) => {

@@ -95,11 +95,15 @@ const removeBoatFromLocalCopies = async (
       listBoatPhotoFileNames(copyDatabase, boatId),
       database,
     );
-    await rewriteLocalCopy(
-      files,
-      copy,
-      createRecordsFile(omitBoat(copyDatabase, boatId), copy.createdAt),
+    const recordsFile = createRecordsFile(
+      omitBoat(copyDatabase, boatId),
+      copy.createdAt,
     );
+    await rewriteLocalCopy(files, copy, {
+      ...recordsFile,
+      // An incomplete salvage must not pass for a complete copy.
+      recordCounts: parsed.value.isComplete ? recordsFile.recordCounts : null,
+    });
   }
 };
 

@@ -27,13 +27,21 @@ export interface LocalCopy {
   createdAt: Timestamp;
 }
 
+export const isSnapshot = ({kind}: LocalCopy): boolean => kind === 'snapshot';
+
+export const isUndoCopy = ({kind}: LocalCopy): boolean =>
+  kind === 'beforeImport' || kind === 'beforeRestore';
+
 const FILE_NAME_PATTERN = /^(\d+)_(\d+)_([a-zA-Z]+)_(\d+)\.json$/;
 const PARTIAL_FILE_NAME = 'partial';
 
 export const getLocalCopyPath = (files: FilesPort, fileName: string): string =>
   `${getLocalCopyDirectory(files)}/${fileName}`;
 
-const parseFileName = (fileName: string): LocalCopy | undefined => {
+const formatFileName = (copy: Omit<LocalCopy, 'fileName'>): string =>
+  `${copy.sequence}_${copy.revision}_${copy.kind}_${Date.parse(copy.createdAt)}.json`;
+
+export const parseLocalCopyName = (fileName: string): LocalCopy | undefined => {
   const [, sequence, revision, kindText, time] =
     FILE_NAME_PATTERN.exec(fileName) ?? [];
   const kind = LOCAL_COPY_KINDS.find(candidate => candidate === kindText);
@@ -51,7 +59,7 @@ const parseFileName = (fileName: string): LocalCopy | undefined => {
 /** Newest first. */
 export const listLocalCopies = async (files: FilesPort): Promise<LocalCopy[]> =>
   (await files.listDirectory(getLocalCopyDirectory(files)))
-    .flatMap(entry => parseFileName(entry.name) ?? [])
+    .flatMap(entry => parseLocalCopyName(entry.name) ?? [])
     .sort(
       (left, right) =>
         right.sequence - left.sequence || right.revision - left.revision,
@@ -77,7 +85,7 @@ const writeLocalCopy = async (
   recordsFile: RecordsFile,
 ): Promise<LocalCopy> => {
   const {createdAt} = recordsFile;
-  const fileName = `${sequence}_${revision}_${kind}_${Date.parse(createdAt)}.json`;
+  const fileName = formatFileName({sequence, revision, kind, createdAt});
   const path = getLocalCopyPath(files, fileName);
   const partialPath = getLocalCopyPath(files, PARTIAL_FILE_NAME);
   await files.createDirectory(getLocalCopyDirectory(files));
@@ -111,3 +119,16 @@ export const rewriteLocalCopy = async (
   await writeLocalCopy(files, {...copy, revision}, recordsFile);
   await removeLocalCopies(files, [copy]);
 };
+
+/** Turns a snapshot into an undo copy, which newer snapshots do not displace. */
+export const convertToUndoCopy = (
+  files: FilesPort,
+  snapshot: LocalCopy,
+): Promise<void> =>
+  files.moveFile(
+    getLocalCopyPath(files, snapshot.fileName),
+    getLocalCopyPath(
+      files,
+      formatFileName({...snapshot, kind: 'beforeRestore'}),
+    ),
+  );

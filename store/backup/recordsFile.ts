@@ -16,21 +16,27 @@ export interface RecordsFile {
   version: number;
   createdAt: Timestamp;
   tables: RawTables;
+  /** The expected length of each table, which reveals records that were lost. */
+  recordCounts: unknown;
   /** Only in a salvaged file: the stored text that could not be parsed. */
   damagedRows?: Record<string, string>;
 }
 
-export type ParseProblem =
-  'emptyFile' | 'foreignFile' | 'damagedFile' | 'newerFormat';
+interface ParsedRecordsFile extends Pick<RecordsFile, 'createdAt' | 'tables'> {
+  /** False when a table's length differs from `recordCounts`. */
+  isComplete: boolean;
+}
+
+type ParseProblem = 'emptyFile' | 'foreignFile' | 'damagedFile' | 'newerFormat';
 
 export const createRecordsFile = (
   database: Database,
   createdAt: Timestamp,
-): RecordsFile => ({
-  version: FORMAT_VERSION,
-  createdAt,
-  tables: mapTables(tableName => listRecords(database, tableName)),
-});
+): RecordsFile => {
+  const tables = mapTables(tableName => listRecords(database, tableName));
+  const recordCounts = mapTables(tableName => tables[tableName].length);
+  return {version: FORMAT_VERSION, createdAt, recordCounts, tables};
+};
 
 /** Yields JSON text with one record per line. */
 function* serializeRecordsFile({
@@ -77,7 +83,7 @@ const isRawTables = (value: unknown): value is RawTables =>
 /** Checks the envelope and migrates the tables. It does not check records. */
 export const parseRecordsFile = (
   text: string,
-): Result<RecordsFile, ParseProblem> => {
+): Result<ParsedRecordsFile, ParseProblem> => {
   // `trim` also removes the byte order mark that Windows editors add.
   const jsonText = text.trim();
   if (jsonText === '') {
@@ -88,7 +94,7 @@ export const parseRecordsFile = (
     const isDamaged = json === undefined && jsonText.includes(FORMAT_NAME);
     return createFailure(isDamaged ? 'damagedFile' : 'foreignFile');
   }
-  const {version, createdAt, tables} = json;
+  const {version, createdAt, recordCounts, tables} = json;
   if (isVersionNumber(version) && version > FORMAT_VERSION) {
     return createFailure('newerFormat');
   }
@@ -99,10 +105,15 @@ export const parseRecordsFile = (
   ) {
     return createFailure('damagedFile');
   }
+  const isComplete =
+    isJsonObject(recordCounts) &&
+    Object.keys(tables).every(
+      name => tables[name]?.length === recordCounts[name],
+    );
   try {
     return createSuccess({
-      version: FORMAT_VERSION,
       createdAt,
+      isComplete,
       tables: migrateTables(tables, version),
     });
   } catch {

@@ -1,0 +1,17 @@
+import type {ImportSource} from '../../device/ports/screens/backup';
+import {useDevice, useFormatter, useShowToast} from '../../helpers/services';
+import {backupMessages} from './messages';
+
+/** Returns a press handler that opens the system's file picker. */
+export const usePickBackup = (
+  onPicked: (source: ImportSource) => void,
+): (() => Promise<void>) => {
+  const {documentPicker} = useDevice();
+  const {formatText} = useFormatter();
+  const showToast = useShowToast();
+  return () =>
+    documentPicker.pickDocument().then(
+      document => document && onPicked({document}),
+      () => showToast({text: formatText(backupMessages.pickerFailed)}),
+    );
+};
