@@ -8,6 +8,27 @@ export const DEFAULT_LIFESPAN_YEARS: Record<
   number
 > = {wire1x19: 12, rod: 15, dyneema: 8, pbo: 5, stainlessHardware: 20};
 
+export const LIFESPAN_RANGE_YEARS = {min: 1, max: 100};
+
+/** The owner's own lifespan, or else the material's default. */
+export const resolveLifespan = (
+  material: Material,
+  customLifespanYears: number | undefined,
+): Pick<Component, 'lifespanYears' | 'hasCustomLifespan'> => {
+  if (customLifespanYears !== undefined) {
+    return {lifespanYears: customLifespanYears, hasCustomLifespan: true};
+  }
+  if (material === 'other') {
+    throw new Error(
+      'customLifespanYears is required when material is "other".',
+    );
+  }
+  return {
+    lifespanYears: DEFAULT_LIFESPAN_YEARS[material],
+    hasCustomLifespan: false,
+  };
+};
+
 const DAYS_PER_YEAR = 365.25;
 
 export interface KnownLife {

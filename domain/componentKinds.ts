@@ -23,3 +23,6 @@ export const listApplicableComponents = (
       item.appliesTo.includes(getItemTarget(component)) &&
       (!item.materials || item.materials.includes(component.material)),
   );
+
+export const isShroud = ({kind}: Component): boolean =>
+  kind === 'capShroud' || kind === 'intermediate' || kind === 'lower';

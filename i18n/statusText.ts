@@ -1,6 +1,6 @@
 import type {Life} from '../domain/age';
 import type {LatestRating} from '../domain/records/inspection';
-import type {ComponentStatus} from '../domain/rigStatus';
+import type {AgeSummary, ComponentStatus} from '../domain/rigStatus';
 import {createMessages} from './createMessages';
 import type {Formatter} from './formatter';
 import {conditionMessages, ratingMessages} from './vocabulary';
@@ -12,6 +12,9 @@ const messages = createMessages('status', {
   overdueBy: 'Overdue by {years} years',
   ageUnknown: 'Age unknown',
   overdue: 'Overdue',
+  dueSoon: 'Due soon: {life}',
+  rigAge: '{isMinimum, select, true {At least } other {}}{years} years',
+  unknown: 'Unknown',
   ratingWithSource: '{rating}, {source}, {date}',
 });
 
@@ -36,6 +39,30 @@ export const formatLife = (
     {years},
   );
 };
+
+export const formatLifeWithWarning = (
+  formatter: Formatter,
+  life: Life,
+): string =>
+  life.state === 'warning'
+    ? formatter.formatText(messages.dueSoon, {
+        life: formatLife(formatter, life),
+      })
+    : formatLife(formatter, life);
+
+export const formatRigAge = (
+  {formatText, formatNumber}: Formatter,
+  {
+    rigAgeYears,
+    hasUndatedStay,
+  }: Pick<AgeSummary, 'rigAgeYears' | 'hasUndatedStay'>,
+): string =>
+  rigAgeYears === undefined
+    ? formatText(messages.unknown)
+    : formatText(messages.rigAge, {
+        years: formatNumber(rigAgeYears, 1),
+        isMinimum: hasUndatedStay,
+      });
 
 /** `Good, Pre-Sail Quick Check, 3 May 2027`, or `Not rated`. */
 export const formatLatestRating = (

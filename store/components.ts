@@ -28,3 +28,14 @@ export const selectComponent = (
   state: RootState,
   componentId: Id,
 ): Component | undefined => state.components[componentId];
+
+/** Follows replacements to the component that is in the same position now. */
+export const selectLatestSuccessor = (
+  state: RootState,
+  componentId: Id,
+): Component | undefined => {
+  const component = selectComponent(state, componentId);
+  return component?.replacedById
+    ? selectLatestSuccessor(state, component.replacedById)
+    : component;
+};

@@ -1,7 +1,8 @@
+import {ignoreFailure} from './ignoreFailure';
 import type {AppThunk} from './types';
 
 /** Never rejects: a failure shows as `runtime.hasUnsavedChanges`. */
 export const retrySave =
   (): AppThunk<Promise<void>> =>
   (_dispatch, _getState, {saveChanges}) =>
-    saveChanges().catch(() => undefined);
+    ignoreFailure(saveChanges());

@@ -1,0 +1,56 @@
+import {createSelector} from '@reduxjs/toolkit';
+import type {Inspection} from '../domain/records/inspection';
+import {buildTimeline, type TimelineEvent} from '../domain/timeline';
+import {selectComponentPhotos} from './componentPhotos';
+import {selectComponent} from './components';
+import {selectRatingHistory} from './inspections';
+import {selectSeries} from './tensionSeries';
+import type {RootState} from './types';
+
+const selectMeasuringInspections = createSelector(
+  [
+    (state: RootState) => state.inspections,
+    (state: RootState) => state.checklistSnapshots,
+  ],
+  (inspections, checklistSnapshots): Inspection[] => {
+    const snapshotIds = new Set(
+      Object.values(checklistSnapshots)
+        .filter(({template}) =>
+          template.items.some(item => item.measurement === 'diameter'),
+        )
+        .map(({id}) => id),
+    );
+    return Object.values(inspections).filter(({checklistSnapshotId}) =>
+      snapshotIds.has(checklistSnapshotId),
+    );
+  },
+);
+
+export const selectTimeline = createSelector(
+  [
+    selectComponent,
+    selectRatingHistory,
+    selectSeries,
+    selectComponentPhotos,
+    selectMeasuringInspections,
+    (state: RootState) => state.corrections,
+  ],
+  (
+    component,
+    ratings,
+    series,
+    photos,
+    measuringInspections,
+    corrections,
+  ): TimelineEvent[] =>
+    component
+      ? buildTimeline({
+          component,
+          ratings,
+          series,
+          photos,
+          measuringInspections,
+          corrections: Object.values(corrections),
+        })
+      : [],
+);

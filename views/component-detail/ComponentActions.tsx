@@ -1,0 +1,31 @@
+import type {FC} from 'react';
+import {useAddPhoto} from '../../components/photos/useAddPhoto';
+import {Toolbar} from '../../components/Toolbar';
+import {isStay} from '../../domain/componentKinds';
+import type {Component} from '../../domain/records/component';
+import {useNavigation} from '../../helpers/navigation';
+import {useFormatter} from '../../helpers/services';
+import {commonMessages} from '../../i18n/commonMessages';
+import {useStoreSelector} from '../../store/hooks';
+import {selectOutstandingDefect} from '../../store/inspecting/quickRate';
+import {messages} from './messages';
+
+export const ComponentActions: FC<{component: Component}> = ({component}) => {
+  const {formatText} = useFormatter();
+  const {openScreen} = useNavigation();
+  const addPhoto = useAddPhoto();
+  const {id: componentId, boatId} = component;
+  const isDefect = useStoreSelector(state => selectOutstandingDefect(state, componentId) !== undefined);
+
+  return (
+    <Toolbar
+      actions={[
+        {icon: 'check-square', label: formatText(messages.quickRate), onPress: () => openScreen('QuickRate', {componentId})},
+        {icon: 'dashboard', label: formatText(messages.addTension), isHidden: !isStay(component), onPress: () => openScreen('TensionForm', {componentId})},
+        {icon: 'camera', label: formatText(messages.addPhoto), onPress: () => addPhoto({boatId, componentId, isDefect})},
+        {icon: 'edit', label: formatText(commonMessages.edit), onPress: () => openScreen('ComponentForm', {componentId})},
+        {icon: 'sync', label: formatText(messages.replace), onPress: () => openScreen('Replace', {boatId, componentId})},
+      ]}
+    />
+  );
+};

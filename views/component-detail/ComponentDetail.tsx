@@ -1,0 +1,78 @@
+import {useState, type FC, type ReactElement} from 'react';
+import {CheckboxControl} from '../../components/forms/CheckboxControl';
+import {PageList} from '../../components/layout/PageList';
+import {PageSection} from '../../components/layout/PageSection';
+import {Screen} from '../../components/layout/Screen';
+import {Stack} from '../../components/layout/Stack';
+import {Notice} from '../../components/Notice';
+import {ComponentPhotos} from '../../components/photos/ComponentPhotos';
+import {ComponentTension} from '../../components/tension/ComponentTension';
+import {Typography} from '../../components/Typography';
+import type {Id} from '../../domain/records/common';
+import type {Component} from '../../domain/records/component';
+import type {Rig} from '../../domain/records/inspection';
+import {isRoutineEvent, type TimelineEvent} from '../../domain/timeline';
+import {useFormatter} from '../../helpers/services';
+import {formatComponentName} from '../../i18n/componentNames';
+import {selectComponent, selectLatestSuccessor} from '../../store/components';
+import {useStoreSelector} from '../../store/hooks';
+import {selectRig, selectRigWithHistory} from '../../store/rig';
+import {selectStatusesById} from '../../store/rigStatus';
+import {selectTimeline} from '../../store/timeline';
+import {ComponentActions} from './ComponentActions';
+import {ComponentFacts} from './ComponentFacts';
+import {ConditionSummary} from './ConditionSummary';
+import {messages} from './messages';
+import {RelatedComponents} from './RelatedComponents';
+import {TimelineRow} from './TimelineRow';
+
+const MIN_HIDEABLE_EVENT_COUNT = 4;
+
+const renderEvent = ({item}: {item: TimelineEvent}): ReactElement => <TimelineRow event={item} />;
+
+const ComponentPage: FC<{component: Component; rig: Rig}> = ({component, rig}) => {
+  const formatter = useFormatter();
+  const {formatText} = formatter;
+  const [isRoutineHidden, setIsRoutineHidden] = useState(false);
+  const status = useStoreSelector(state => selectStatusesById(state, rig.boat.id)[component.id]);
+  const events = useStoreSelector(state => selectTimeline(state, component.id));
+  const notableEvents = events.filter(event => !isRoutineEvent(event));
+  const routineCount = events.length - notableEvents.length;
+
+  const header = (
+    <Stack gap="xl">
+      <Stack gap="sm">
+        <Typography variant="title">{formatComponentName(formatter, component, rig)}</Typography>
+        {status ? <ConditionSummary status={status} /> : <Notice text={formatText(messages.inactive, {status: component.status})} />}
+      </Stack>
+      <ComponentFacts component={component} life={status?.life} />
+      <RelatedComponents component={component} rig={rig} />
+      <ComponentTension componentId={component.id} />
+      <ComponentPhotos componentId={component.id} />
+      <PageSection title={formatText(messages.timeline)}>
+        {routineCount >= MIN_HIDEABLE_EVENT_COUNT && (
+          <CheckboxControl label={formatText(messages.hideRoutine, {count: routineCount})} checked={isRoutineHidden} onChange={setIsRoutineHidden} />
+        )}
+      </PageSection>
+    </Stack>
+  );
+
+  return (
+    <Screen
+      title={formatComponentName(formatter, component, rig, 'short')}
+      subtitle={rig.boat.name}
+      footer={status && <ComponentActions component={component} />}>
+      <PageList data={isRoutineHidden ? notableEvents : events} renderItem={renderEvent} initialNumToRender={3} ListHeaderComponent={header} />
+    </Screen>
+  );
+};
+
+export const ComponentDetail: FC<{componentId: Id}> = ({componentId}) => {
+  const opened = useStoreSelector(state => selectComponent(state, componentId));
+  // A component that is replaced while its page is open gives way to the new one.
+  const [wasActive] = useState(opened?.status === 'active');
+  const component = useStoreSelector(state => (wasActive ? selectLatestSuccessor(state, componentId) : opened));
+  const selectNamingRig = component?.status === 'active' ? selectRig : selectRigWithHistory;
+  const rig = useStoreSelector(state => component && selectNamingRig(state, component.boatId));
+  return component && rig ? <ComponentPage key={component.id} component={component} rig={rig} /> : null;
+};

@@ -1,0 +1,46 @@
+import type {FC} from 'react';
+import {FieldError} from '../../components/forms/FieldError';
+import {useSelectionField} from '../../components/forms/useSelectionField';
+import {PageList} from '../../components/layout/PageList';
+import {PageSection} from '../../components/layout/PageSection';
+import {Stack} from '../../components/layout/Stack';
+import {groupByStay} from '../../domain/componentOrder';
+import type {Id} from '../../domain/records/common';
+import type {Rig} from '../../domain/records/inspection';
+import {useFormatter} from '../../helpers/services';
+import {GroupSelection} from './GroupSelection';
+import {messages} from './messages';
+import {ReplacementFields} from './ReplacementFields';
+import {SelectionShortcuts} from './SelectionShortcuts';
+
+interface ReplacementListProps {
+  rig: Rig;
+  /** Limits the list to this component's stay and fittings. */
+  componentId?: Id;
+}
+
+export const ReplacementList: FC<ReplacementListProps> = ({rig, componentId}) => {
+  const {formatText} = useFormatter();
+  const {error} = useSelectionField('componentIds');
+  const groups = groupByStay(rig.components).filter(
+    ({parent, fittings}) => !componentId || [parent, ...fittings].some(({id}) => id === componentId),
+  );
+
+  return (
+    <PageList
+      data={groups}
+      keyExtractor={({parent}) => parent.id}
+      initialNumToRender={3}
+      renderItem={({item}) => <GroupSelection group={item} rig={rig} />}
+      ListHeaderComponent={
+        <Stack gap="lg">
+          <ReplacementFields rig={rig} />
+          <PageSection title={formatText(messages.selection)} gap="sm">
+            {error && <FieldError text={error} />}
+            {!componentId && <SelectionShortcuts rig={rig} />}
+          </PageSection>
+        </Stack>
+      }
+    />
+  );
+};

@@ -1,0 +1,25 @@
+import {createMessages} from '../../i18n/createMessages';
+
+export const messages = createMessages('replace', {
+  replaceTitle: 'Replace',
+  rerigTitle: 'Re-rig',
+  selection: 'What was replaced?',
+  allStays: 'All stays',
+  allShrouds: 'All shrouds',
+  mastStays: '{mast} stays',
+  turnbuckle: 'Their turnbuckles',
+  toggle: 'Their toggles',
+  chainplate: 'Their chainplates',
+  nothingSelected: 'Tick at least one component.',
+  installDate: 'Install date',
+  material: 'Material',
+  stayMaterial: 'Material of the new stays',
+  sameMaterial: 'Same as before',
+  lifespan: 'Lifespan in years',
+  note: 'Note',
+  noteHint: 'Who did the work, or the invoice number. An invoice is the proof of a wire’s age.',
+  confirmTitle: 'Replace {components}?',
+  confirmText: 'The new parts start not rated, with a new tension series. The old ones keep their history. This cannot be undone.',
+  confirm: 'Replace',
+  replaced: 'Replaced {components}.',
+});
