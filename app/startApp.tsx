@@ -7,7 +7,11 @@ import {resolveColors} from '../helpers/theme';
 import {createToastStore} from '../helpers/toasts';
 import {createFormatter} from '../i18n/formatter';
 import {retrySave} from '../store/retrySave';
-import {refreshToday, selectHasUnsavedChanges} from '../store/runtime';
+import {
+  refreshToday,
+  selectHasUnsavedChanges,
+  selectIsDatabaseLoaded,
+} from '../store/runtime';
 import {selectSetting} from '../store/settings';
 import {createAppStore, type AppStore} from '../store/store';
 import type {RootState} from '../store/types';
@@ -92,6 +96,26 @@ const reportWriteFailures = (
     ),
   );
 
+const syncRoot = (
+  store: Store,
+  {navigation}: Device,
+  firstLoad: Promise<unknown>,
+): void => {
+  let isRecoveryShown = false;
+  const setRoot = (): Promise<void> => {
+    isRecoveryShown = !selectIsDatabaseLoaded(store.getState());
+    return isRecoveryShown
+      ? navigation.setRecoveryRoot()
+      : navigation.setTabsRoot();
+  };
+  navigation.addLaunchListener(() => firstLoad.then(setRoot));
+  subscribeToValue(store, selectIsDatabaseLoaded, () => {
+    if (isRecoveryShown) {
+      setRoot();
+    }
+  });
+};
+
 /** Starts the app on `device`. Both entry points call it once. */
 export const startApp = (device: Device): void => {
   const {store, loadDatabase} = createAppStore(device);
@@ -108,11 +132,5 @@ export const startApp = (device: Device): void => {
     store.dispatch(appState === 'active' ? refreshToday() : retrySave());
   });
 
-  const loading = loadDatabase();
-  device.navigation.addLaunchListener(async () => {
-    const result = await loading;
-    await (result.ok
-      ? device.navigation.setTabsRoot()
-      : device.navigation.setRecoveryRoot());
-  });
+  syncRoot(store, device, loadDatabase());
 };

@@ -1,5 +1,10 @@
 import type {FC} from 'react';
-import {CORNER_RADIUS, createThemedStyles, SPACING, useColors} from '../helpers/theme';
+import {
+  CORNER_RADIUS,
+  createThemedStyles,
+  SPACING,
+  useColors,
+} from '../helpers/theme';
 import {Icon, type IconName} from './icons/Icon';
 import {WrapRow} from './layout/Stack';
 import {Touchable} from './Touchable';
@@ -32,12 +37,19 @@ export const Toolbar: FC<{actions: readonly ToolbarAction[]}> = ({actions}) => {
   const colors = useColors();
   return (
     <WrapRow gap="xs" style={styles.toolbar}>
-      {actions.filter(({isHidden}) => !isHidden).map(({icon, label, onPress}) => (
-        <Touchable key={label} onPress={() => onPress()} style={styles.button}>
-          <Icon name={icon} size={22} color={colors.action} />
-          <Typography variant="label" style={styles.label}>{label}</Typography>
-        </Touchable>
-      ))}
+      {actions
+        .filter(({isHidden}) => !isHidden)
+        .map(({icon, label, onPress}) => (
+          <Touchable
+            key={label}
+            onPress={() => onPress()}
+            style={styles.button}>
+            <Icon name={icon} size={22} color={colors.action} />
+            <Typography variant="label" style={styles.label}>
+              {label}
+            </Typography>
+          </Touchable>
+        ))}
     </WrapRow>
   );
 };

@@ -1,5 +1,5 @@
 import {createContext, useContext} from 'react';
-import {StyleSheet, type ColorSchemeName} from 'react-native';
+import {Platform, StyleSheet, type ColorSchemeName} from 'react-native';
 import type {ThemePreference} from '../domain/records/settings';
 import {DARK_COLORS, LIGHT_COLORS, type Colors} from './palette';
 
@@ -7,6 +7,7 @@ export const SPACING = {none: 0, xs: 4, sm: 8, md: 12, lg: 16, xl: 24} as const;
 export const CORNER_RADIUS = 6;
 export const MIN_TARGET_SIZE = 48;
 export const MAX_CONTENT_WIDTH = 720;
+export const SVG_FONT_FAMILY = Platform.OS === 'ios' ? 'System' : 'sans-serif';
 
 export const resolveColors = (
   preference: ThemePreference,

@@ -5,5 +5,8 @@ import {useNavigation} from './navigation';
 /** The callback keeps its identity, so memoized rows do not render again. */
 export const useOpenComponent = (): ((componentId: Id) => void) => {
   const {openScreen} = useNavigation();
-  return useCallback(componentId => openScreen('ComponentDetail', {componentId}), [openScreen]);
+  return useCallback(
+    componentId => openScreen('ComponentDetail', {componentId}),
+    [openScreen],
+  );
 };

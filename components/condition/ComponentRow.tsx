@@ -2,8 +2,15 @@ import {memo} from 'react';
 import type {Id} from '../../domain/records/common';
 import type {ComponentStatus} from '../../domain/rigStatus';
 import {useFormatter} from '../../helpers/services';
-import {formatComponentName, type NamingContext} from '../../i18n/componentNames';
-import {formatLatestRating, formatLifeWithWarning, formatStatusWord} from '../../i18n/statusText';
+import {
+  formatComponentName,
+  type NamingContext,
+} from '../../i18n/componentNames';
+import {
+  formatLatestRating,
+  formatLifeWithWarning,
+  formatStatusWord,
+} from '../../i18n/statusText';
 import {ListRow} from '../ListRow';
 import {ConditionBadge} from './ConditionBadge';
 import {LifeLabel} from './LifeLabel';
@@ -16,19 +23,27 @@ interface ComponentRowProps {
   onSelect: (componentId: Id) => void;
 }
 
-export const ComponentRow = memo(({status, rig, isNested, onSelect}: ComponentRowProps) => {
-  const formatter = useFormatter();
-  const {component, condition, life, latestRating} = status;
-  const name = formatComponentName(formatter, component, rig);
-  const statusWord = formatStatusWord(formatter, status);
-  return (
-    <ListRow
-      title={isNested ? component.label : name}
-      description={latestRating && formatLatestRating(formatter, latestRating)}
-      accessibilityLabel={[name, statusWord, formatLifeWithWarning(formatter, life)].join(', ')}
-      trailing={<ConditionBadge condition={condition} label={statusWord} />}
-      onPress={() => onSelect(component.id)}>
-      <LifeLabel life={life} />
-    </ListRow>
-  );
-});
+export const ComponentRow = memo(
+  ({status, rig, isNested, onSelect}: ComponentRowProps) => {
+    const formatter = useFormatter();
+    const {component, condition, life, latestRating} = status;
+    const name = formatComponentName(formatter, component, rig);
+    const statusWord = formatStatusWord(formatter, status);
+    return (
+      <ListRow
+        title={isNested ? component.label : name}
+        description={
+          latestRating && formatLatestRating(formatter, latestRating)
+        }
+        accessibilityLabel={[
+          name,
+          statusWord,
+          formatLifeWithWarning(formatter, life),
+        ].join(', ')}
+        trailing={<ConditionBadge condition={condition} label={statusWord} />}
+        onPress={() => onSelect(component.id)}>
+        <LifeLabel life={life} />
+      </ListRow>
+    );
+  },
+);

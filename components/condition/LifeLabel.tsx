@@ -13,5 +13,11 @@ export const LifeLabel: FC<{life: Life}> = ({life}) => {
   if (life.state === 'fine' || life.state === 'unknown') {
     return <Typography variant="secondary">{label}</Typography>;
   }
-  return <Badge icon="clock-circle" label={label} colors={life.state === 'overdue' ? colors.condition.poor : undefined} />;
+  return (
+    <Badge
+      icon="clock-circle"
+      label={label}
+      colors={life.state === 'overdue' ? colors.condition.poor : undefined}
+    />
+  );
 };

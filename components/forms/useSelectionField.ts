@@ -12,9 +12,11 @@ export interface SelectionField {
 
 /** Binds to a form value that is an array of record ids. */
 export const useSelectionField = (name: string): SelectionField => {
-  const [{value: selectedIds}, {error, touched}, {setValue}] = useField<Id[]>(name);
+  const [{value: selectedIds}, {error, touched}, {setValue}] =
+    useField<Id[]>(name);
   return {
-    isSelected: records => records.length > 0 && records.every(({id}) => selectedIds.includes(id)),
+    isSelected: records =>
+      records.length > 0 && records.every(({id}) => selectedIds.includes(id)),
     setSelected: (records, isSelected) => {
       const ids = records.map(({id}) => id);
       const otherIds = selectedIds.filter(id => !ids.includes(id));

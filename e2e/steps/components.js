@@ -28,7 +28,9 @@ const findComponentRow = async (page, name) => {
 /** Starts on the Rig tab, and takes two taps. */
 const openComponent = async (page, name) => {
   await (await findComponentRow(page, name)).tap();
-  await expect(page.getByRole('button', {name: 'Quick rate', exact: true})).toBeVisible();
+  await expect(
+    page.getByRole('button', {name: 'Quick rate', exact: true}),
+  ).toBeVisible();
 };
 
 module.exports = {findComponentRow, openComponent, scrollUntilVisible};

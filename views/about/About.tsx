@@ -25,15 +25,22 @@ export const About: FC = () => {
         <Stack gap="xs" style={styles.identity}>
           <Image aria-hidden source={appIcon} style={styles.icon} />
           <Typography variant="title">{displayName}</Typography>
-          <Typography variant="secondary">{formatText(messages.version, {version})}</Typography>
+          <Typography variant="secondary">
+            {formatText(messages.version, {version})}
+          </Typography>
         </Stack>
-        <Notice title={formatText(messages.guidanceTitle)} text={formatText(messages.guidance)} />
+        <Notice
+          title={formatText(messages.guidanceTitle)}
+          text={formatText(messages.guidance)}
+        />
         <PageSection title={formatText(messages.privacyTitle)}>
           <Typography>{formatText(messages.privacy)}</Typography>
         </PageSection>
         <PageSection title={formatText(messages.librariesTitle)} gap="xs">
           {Object.entries(dependencies).map(([name, libraryVersion]) => (
-            <Typography key={name} variant="secondary">{`${name} ${libraryVersion}`}</Typography>
+            <Typography
+              key={name}
+              variant="secondary">{`${name} ${libraryVersion}`}</Typography>
           ))}
         </PageSection>
       </PageScroll>

@@ -15,16 +15,39 @@ export const ComponentActions: FC<{component: Component}> = ({component}) => {
   const {openScreen} = useNavigation();
   const addPhoto = useAddPhoto();
   const {id: componentId, boatId} = component;
-  const isDefect = useStoreSelector(state => selectOutstandingDefect(state, componentId) !== undefined);
+  const isDefect = useStoreSelector(
+    state => selectOutstandingDefect(state, componentId) !== undefined,
+  );
 
   return (
     <Toolbar
       actions={[
-        {icon: 'check-square', label: formatText(messages.quickRate), onPress: () => openScreen('QuickRate', {componentId})},
-        {icon: 'dashboard', label: formatText(messages.addTension), isHidden: !isStay(component), onPress: () => openScreen('TensionForm', {componentId})},
-        {icon: 'camera', label: formatText(messages.addPhoto), onPress: () => addPhoto({boatId, componentId, isDefect})},
-        {icon: 'edit', label: formatText(commonMessages.edit), onPress: () => openScreen('ComponentForm', {componentId})},
-        {icon: 'sync', label: formatText(messages.replace), onPress: () => openScreen('Replace', {boatId, componentId})},
+        {
+          icon: 'check-square',
+          label: formatText(messages.quickRate),
+          onPress: () => openScreen('QuickRate', {componentId}),
+        },
+        {
+          icon: 'dashboard',
+          label: formatText(messages.addTension),
+          isHidden: !isStay(component),
+          onPress: () => openScreen('TensionForm', {componentId}),
+        },
+        {
+          icon: 'camera',
+          label: formatText(messages.addPhoto),
+          onPress: () => addPhoto({boatId, componentId, isDefect}),
+        },
+        {
+          icon: 'edit',
+          label: formatText(commonMessages.edit),
+          onPress: () => openScreen('ComponentForm', {componentId}),
+        },
+        {
+          icon: 'sync',
+          label: formatText(messages.replace),
+          onPress: () => openScreen('Replace', {boatId, componentId}),
+        },
       ]}
     />
   );

@@ -28,13 +28,20 @@ import {TimelineRow} from './TimelineRow';
 
 const MIN_HIDEABLE_EVENT_COUNT = 4;
 
-const renderEvent = ({item}: {item: TimelineEvent}): ReactElement => <TimelineRow event={item} />;
+const renderEvent = ({item}: {item: TimelineEvent}): ReactElement => (
+  <TimelineRow event={item} />
+);
 
-const ComponentPage: FC<{component: Component; rig: Rig}> = ({component, rig}) => {
+const ComponentPage: FC<{component: Component; rig: Rig}> = ({
+  component,
+  rig,
+}) => {
   const formatter = useFormatter();
   const {formatText} = formatter;
   const [isRoutineHidden, setIsRoutineHidden] = useState(false);
-  const status = useStoreSelector(state => selectStatusesById(state, rig.boat.id)[component.id]);
+  const status = useStoreSelector(
+    state => selectStatusesById(state, rig.boat.id)[component.id],
+  );
   const events = useStoreSelector(state => selectTimeline(state, component.id));
   const notableEvents = events.filter(event => !isRoutineEvent(event));
   const routineCount = events.length - notableEvents.length;
@@ -42,8 +49,16 @@ const ComponentPage: FC<{component: Component; rig: Rig}> = ({component, rig}) =
   const header = (
     <Stack gap="xl">
       <Stack gap="sm">
-        <Typography variant="title">{formatComponentName(formatter, component, rig)}</Typography>
-        {status ? <ConditionSummary status={status} /> : <Notice text={formatText(messages.inactive, {status: component.status})} />}
+        <Typography variant="title">
+          {formatComponentName(formatter, component, rig)}
+        </Typography>
+        {status ? (
+          <ConditionSummary status={status} />
+        ) : (
+          <Notice
+            text={formatText(messages.inactive, {status: component.status})}
+          />
+        )}
       </Stack>
       <ComponentFacts component={component} life={status?.life} />
       <RelatedComponents component={component} rig={rig} />
@@ -51,7 +66,11 @@ const ComponentPage: FC<{component: Component; rig: Rig}> = ({component, rig}) =
       <ComponentPhotos componentId={component.id} />
       <PageSection title={formatText(messages.timeline)}>
         {routineCount >= MIN_HIDEABLE_EVENT_COUNT && (
-          <CheckboxControl label={formatText(messages.hideRoutine, {count: routineCount})} checked={isRoutineHidden} onChange={setIsRoutineHidden} />
+          <CheckboxControl
+            label={formatText(messages.hideRoutine, {count: routineCount})}
+            checked={isRoutineHidden}
+            onChange={setIsRoutineHidden}
+          />
         )}
       </PageSection>
     </Stack>
@@ -62,7 +81,12 @@ const ComponentPage: FC<{component: Component; rig: Rig}> = ({component, rig}) =
       title={formatComponentName(formatter, component, rig, 'short')}
       subtitle={rig.boat.name}
       footer={status && <ComponentActions component={component} />}>
-      <PageList data={isRoutineHidden ? notableEvents : events} renderItem={renderEvent} initialNumToRender={3} ListHeaderComponent={header} />
+      <PageList
+        data={isRoutineHidden ? notableEvents : events}
+        renderItem={renderEvent}
+        initialNumToRender={3}
+        ListHeaderComponent={header}
+      />
     </Screen>
   );
 };
@@ -71,8 +95,15 @@ export const ComponentDetail: FC<{componentId: Id}> = ({componentId}) => {
   const opened = useStoreSelector(state => selectComponent(state, componentId));
   // A component that is replaced while its page is open gives way to the new one.
   const [wasActive] = useState(opened?.status === 'active');
-  const component = useStoreSelector(state => (wasActive ? selectLatestSuccessor(state, componentId) : opened));
-  const selectNamingRig = component?.status === 'active' ? selectRig : selectRigWithHistory;
-  const rig = useStoreSelector(state => component && selectNamingRig(state, component.boatId));
-  return component && rig ? <ComponentPage key={component.id} component={component} rig={rig} /> : null;
+  const component = useStoreSelector(state =>
+    wasActive ? selectLatestSuccessor(state, componentId) : opened,
+  );
+  const selectNamingRig =
+    component?.status === 'active' ? selectRig : selectRigWithHistory;
+  const rig = useStoreSelector(
+    state => component && selectNamingRig(state, component.boatId),
+  );
+  return component && rig ? (
+    <ComponentPage key={component.id} component={component} rig={rig} />
+  ) : null;
 };

@@ -6,7 +6,11 @@ import type {Component} from '../../domain/records/component';
 import {useFormatter} from '../../helpers/services';
 import type {Message} from '../../i18n/createMessages';
 import {formatYears} from '../../i18n/statusText';
-import {kindMessages, materialMessages, roleMessages} from '../../i18n/vocabulary';
+import {
+  kindMessages,
+  materialMessages,
+  roleMessages,
+} from '../../i18n/vocabulary';
 import {messages} from './messages';
 
 interface ComponentFactsProps {
@@ -21,11 +25,27 @@ export const ComponentFacts: FC<ComponentFactsProps> = ({component, life}) => {
   const {kind, role, installDate} = component;
   const facts: [Message, string | undefined][] = [
     [messages.label, component.label],
-    [messages.type, formatText(kind === 'other' ? roleMessages[role] : kindMessages[kind])],
+    [
+      messages.type,
+      formatText(kind === 'other' ? roleMessages[role] : kindMessages[kind]),
+    ],
     [messages.material, formatText(materialMessages[component.material])],
-    [messages.installDate, installDate ? formatInstallDate(installDate) : formatText(messages.unknown)],
-    [messages.age, life && life.state !== 'unknown' ? formatYears(formatter, life.ageYears) : undefined],
-    [messages.lifespan, formatText(messages.lifespanYears, {years: component.lifespanYears})],
+    [
+      messages.installDate,
+      installDate
+        ? formatInstallDate(installDate)
+        : formatText(messages.unknown),
+    ],
+    [
+      messages.age,
+      life && life.state !== 'unknown'
+        ? formatYears(formatter, life.ageYears)
+        : undefined,
+    ],
+    [
+      messages.lifespan,
+      formatText(messages.lifespanYears, {years: component.lifespanYears}),
+    ],
     [messages.diameter, component.diameter?.text],
     [messages.pinToPinLength, component.pinToPinLength?.text],
     [messages.pinSize, component.pinSize?.text],
@@ -33,7 +53,11 @@ export const ComponentFacts: FC<ComponentFactsProps> = ({component, life}) => {
 
   return (
     <PageSection title={formatText(messages.facts)}>
-      {facts.map(([label, value]) => (value ? <FactRow key={label.id} label={formatText(label)} value={value} /> : null))}
+      {facts.map(([label, value]) =>
+        value ? (
+          <FactRow key={label.id} label={formatText(label)} value={value} />
+        ) : null,
+      )}
     </PageSection>
   );
 };

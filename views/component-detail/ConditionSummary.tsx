@@ -20,7 +20,9 @@ const styles = StyleSheet.create({
   finding: {borderRadius: CORNER_RADIUS, padding: SPACING.md},
 });
 
-const FindingPanel: FC<{latestRating: LatestRating}> = ({latestRating: {rating, location, findingNote, findingOpenedAt}}) => {
+const FindingPanel: FC<{latestRating: LatestRating}> = ({
+  latestRating: {rating, location, findingNote, findingOpenedAt},
+}) => {
   const {formatText, formatDate} = useFormatter();
   const {tint, text} = useColors().condition[getRatingCondition(rating)];
   if (!findingOpenedAt) {
@@ -28,10 +30,16 @@ const FindingPanel: FC<{latestRating: LatestRating}> = ({latestRating: {rating, 
   }
   return (
     <Stack gap="xs" style={[styles.finding, {backgroundColor: tint}]}>
-      <Typography variant="strong" color={text}>{formatText(messages.finding, {date: formatDate(findingOpenedAt)})}</Typography>
-      {location && <Typography>{formatText(locationMessages[location])}</Typography>}
+      <Typography variant="strong" color={text}>
+        {formatText(messages.finding, {date: formatDate(findingOpenedAt)})}
+      </Typography>
+      {location && (
+        <Typography>{formatText(locationMessages[location])}</Typography>
+      )}
       {findingNote ? <Typography>{findingNote}</Typography> : null}
-      <Typography variant="secondary">{formatText(messages.findingHelp)}</Typography>
+      <Typography variant="secondary">
+        {formatText(messages.findingHelp)}
+      </Typography>
     </Stack>
   );
 };
@@ -41,19 +49,42 @@ export const ConditionSummary: FC<{status: ComponentStatus}> = ({status}) => {
   const {formatText} = formatter;
   const {component, condition, life, latestRating} = status;
   const pendingRating = useStoreSelector(
-    state => selectPendingDefects(state, component.boatId).find(({componentId}) => componentId === component.id)?.rating,
+    state =>
+      selectPendingDefects(state, component.boatId).find(
+        ({componentId}) => componentId === component.id,
+      )?.rating,
   );
 
   return (
     <Stack gap="sm">
       <WrapRow>
-        <ConditionBadge condition={condition} label={formatStatusWord(formatter, status)} />
+        <ConditionBadge
+          condition={condition}
+          label={formatStatusWord(formatter, status)}
+        />
         <LifeLabel life={life} />
       </WrapRow>
-      {latestRating && <Typography variant="secondary">{formatLatestRating(formatter, latestRating)}</Typography>}
-      {life.state === 'overdue' && <Typography>{formatText(messages.overdueReason, {lifespan: component.lifespanYears})}</Typography>}
+      {latestRating && (
+        <Typography variant="secondary">
+          {formatLatestRating(formatter, latestRating)}
+        </Typography>
+      )}
+      {life.state === 'overdue' && (
+        <Typography>
+          {formatText(messages.overdueReason, {
+            lifespan: component.lifespanYears,
+          })}
+        </Typography>
+      )}
       {latestRating && <FindingPanel latestRating={latestRating} />}
-      {pendingRating && <Notice tone="alert" text={formatText(messages.pendingDefect, {rating: formatText(ratingMessages[pendingRating])})} />}
+      {pendingRating && (
+        <Notice
+          tone="alert"
+          text={formatText(messages.pendingDefect, {
+            rating: formatText(ratingMessages[pendingRating]),
+          })}
+        />
+      )}
     </Stack>
   );
 };

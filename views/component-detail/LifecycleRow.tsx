@@ -18,25 +18,48 @@ interface LifecycleRowProps {
   linkLabel: Message;
 }
 
-const LifecycleRow: FC<LifecycleRowProps> = ({title, dateText, note, linkedComponentId, linkLabel}) => {
+const LifecycleRow: FC<LifecycleRowProps> = ({
+  title,
+  dateText,
+  note,
+  linkedComponentId,
+  linkLabel,
+}) => {
   const {formatText} = useFormatter();
   const colors = useColors();
   const openComponent = useOpenComponent();
   return (
-    <ListRow title={title} description={dateText} onPress={linkedComponentId ? () => openComponent(linkedComponentId) : undefined}>
+    <ListRow
+      title={title}
+      description={dateText}
+      onPress={
+        linkedComponentId ? () => openComponent(linkedComponentId) : undefined
+      }>
       {note ? <Typography>{note}</Typography> : null}
-      {linkedComponentId ? <Typography variant="label" color={colors.action}>{formatText(linkLabel)}</Typography> : null}
+      {linkedComponentId ? (
+        <Typography variant="label" color={colors.action}>
+          {formatText(linkLabel)}
+        </Typography>
+      ) : null}
     </ListRow>
   );
 };
 
-export const InstallationRow: FC<{component: Component}> = ({component: {installDate, replacesId}}) => {
+export const InstallationRow: FC<{component: Component}> = ({
+  component: {installDate, replacesId},
+}) => {
   const {formatText, formatInstallDate} = useFormatter();
-  const note = useStoreSelector(state => replacesId && selectComponent(state, replacesId)?.removal?.note);
+  const note = useStoreSelector(
+    state => replacesId && selectComponent(state, replacesId)?.removal?.note,
+  );
   return (
     <LifecycleRow
       title={formatText(messages.installed)}
-      dateText={installDate ? formatInstallDate(installDate) : formatText(messages.installedUnknown)}
+      dateText={
+        installDate
+          ? formatInstallDate(installDate)
+          : formatText(messages.installedUnknown)
+      }
       note={note}
       linkedComponentId={replacesId}
       linkLabel={messages.openPredecessor}
@@ -44,7 +67,10 @@ export const InstallationRow: FC<{component: Component}> = ({component: {install
   );
 };
 
-export const RemovalRow: FC<{component: Component; dateText: string}> = ({component: {status, removal, replacedById}, dateText}) => {
+export const RemovalRow: FC<{component: Component; dateText: string}> = ({
+  component: {status, removal, replacedById},
+  dateText,
+}) => {
   const {formatText} = useFormatter();
   return (
     <LifecycleRow

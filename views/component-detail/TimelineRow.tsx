@@ -46,16 +46,25 @@ export const TimelineRow = memo(({event}: {event: TimelineEvent}) => {
       return <RemovalRow component={event.component} dateText={dateText} />;
     case 'photo':
       return (
-        <ListRow title={formatText(messages.photo)} description={dateText} onPress={() => openScreen('PhotoViewer', {photoId: event.photo.id})}>
-          {event.photo.caption ? <Typography>{event.photo.caption}</Typography> : null}
+        <ListRow
+          title={formatText(messages.photo)}
+          description={dateText}
+          onPress={() => openScreen('PhotoViewer', {photoId: event.photo.id})}>
+          {event.photo.caption ? (
+            <Typography>{event.photo.caption}</Typography>
+          ) : null}
         </ListRow>
       );
     case 'diameter':
       return (
         <ListRow
-          title={formatText(messages.measuredDiameter, {size: event.diameter.text})}
+          title={formatText(messages.measuredDiameter, {
+            size: event.diameter.text,
+          })}
           description={dateText}
-          onPress={() => openScreen('Report', {inspectionId: event.inspectionId})}
+          onPress={() =>
+            openScreen('Report', {inspectionId: event.inspectionId})
+          }
         />
       );
     case 'correction':
@@ -63,7 +72,9 @@ export const TimelineRow = memo(({event}: {event: TimelineEvent}) => {
         <ListRow
           title={formatText(messages.correction)}
           description={dateText}
-          onPress={() => openScreen('Report', {inspectionId: event.correction.inspectionId})}>
+          onPress={() =>
+            openScreen('Report', {inspectionId: event.correction.inspectionId})
+          }>
           <Typography>{event.correction.note}</Typography>
         </ListRow>
       );

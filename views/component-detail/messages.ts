@@ -5,11 +5,15 @@ export const messages = createMessages('componentDetail', {
   addTension: 'Add tension',
   addPhoto: 'Add photo',
   replace: 'Replace',
-  overdueReason: 'Red because it is past its {lifespan}-year life, whatever its rating.',
-  pendingDefect: 'Rated {rating} in an unfinished inspection. Its colour changes when that inspection is completed.',
+  overdueReason:
+    'Red because it is past its {lifespan}-year life, whatever its rating.',
+  pendingDefect:
+    'Rated {rating} in an unfinished inspection. Its colour changes when that inspection is completed.',
   finding: 'Open finding since {date}',
-  findingHelp: 'It stays open until you replace this part or re-rate it with a reason.',
-  inactive: '{status, select, replaced {This part has been replaced} other {This part is no longer on the boat}}. Its history is kept.',
+  findingHelp:
+    'It stays open until you replace this part or re-rate it with a reason.',
+  inactive:
+    '{status, select, replaced {This part has been replaced} other {This part is no longer on the boat}}. Its history is kept.',
   facts: 'Facts',
   label: 'Label',
   type: 'Type',

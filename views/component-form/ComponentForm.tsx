@@ -3,7 +3,12 @@ import type {FC} from 'react';
 import {object, string} from 'yup';
 import {DiameterField} from '../../components/forms/DiameterField';
 import {FormScreen} from '../../components/forms/FormScreen';
-import {createIntegerFormat, useDiameterFormat, useInstallDateFormat, useLengthFormat} from '../../components/forms/inputFormats';
+import {
+  createIntegerFormat,
+  useDiameterFormat,
+  useInstallDateFormat,
+  useLengthFormat,
+} from '../../components/forms/inputFormats';
 import {InstallDateField} from '../../components/forms/InstallDateField';
 import {IntegerField} from '../../components/forms/IntegerField';
 import {LengthField} from '../../components/forms/LengthField';
@@ -35,7 +40,13 @@ const LifespanField: FC = () => {
       label={formatText(messages.lifespan)}
       range={LIFESPAN_RANGE_YEARS}
       required={material === 'other'}
-      hint={material === 'other' ? undefined : formatText(messages.lifespanHint, {years: DEFAULT_LIFESPAN_YEARS[material]})}
+      hint={
+        material === 'other'
+          ? undefined
+          : formatText(messages.lifespanHint, {
+              years: DEFAULT_LIFESPAN_YEARS[material],
+            })
+      }
     />
   );
 };
@@ -49,8 +60,12 @@ export const ComponentForm: FC<{componentId: Id}> = ({componentId}) => {
   const diameterFormat = useDiameterFormat();
   const lengthFormat = useLengthFormat();
   const lifespanFormat = createIntegerFormat(formatter, LIFESPAN_RANGE_YEARS);
-  const component = useStoreSelector(state => selectComponent(state, componentId));
-  const rig = useStoreSelector(state => component && selectRig(state, component.boatId));
+  const component = useStoreSelector(state =>
+    selectComponent(state, componentId),
+  );
+  const rig = useStoreSelector(
+    state => component && selectRig(state, component.boatId),
+  );
   if (!component || !rig) {
     return null;
   }
@@ -59,7 +74,9 @@ export const ComponentForm: FC<{componentId: Id}> = ({componentId}) => {
     label: component.label,
     material: component.material,
     installDate: dateFormat.toText(component.installDate),
-    lifespan: component.hasCustomLifespan ? lifespanFormat.toText(component.lifespanYears) : '',
+    lifespan: component.hasCustomLifespan
+      ? lifespanFormat.toText(component.lifespanYears)
+      : '',
     diameter: diameterFormat.toText(component.diameter),
     pinToPinLength: lengthFormat.toText(component.pinToPinLength),
     pinSize: diameterFormat.toText(component.pinSize),
@@ -101,12 +118,22 @@ export const ComponentForm: FC<{componentId: Id}> = ({componentId}) => {
       onSubmit={saveComponent}>
       <Typography variant="secondary">{formatText(messages.advice)}</Typography>
       <TextField name="label" label={formatText(messages.label)} required />
-      <RadioField name="material" label={formatText(messages.material)} options={createOptions(formatter, MATERIALS, materialMessages)} />
-      <InstallDateField name="installDate" label={formatText(messages.installDate)} />
+      <RadioField
+        name="material"
+        label={formatText(messages.material)}
+        options={createOptions(formatter, MATERIALS, materialMessages)}
+      />
+      <InstallDateField
+        name="installDate"
+        label={formatText(messages.installDate)}
+      />
       <LifespanField />
       <PageSection title={formatText(messages.sizes)} gap="lg">
         <DiameterField name="diameter" label={formatText(messages.diameter)} />
-        <LengthField name="pinToPinLength" label={formatText(messages.pinToPinLength)} />
+        <LengthField
+          name="pinToPinLength"
+          label={formatText(messages.pinToPinLength)}
+        />
         <DiameterField name="pinSize" label={formatText(messages.pinSize)} />
       </PageSection>
     </FormScreen>

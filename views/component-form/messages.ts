@@ -2,7 +2,8 @@ import {createMessages} from '../../i18n/createMessages';
 
 export const messages = createMessages('componentForm', {
   title: 'Edit component',
-  advice: 'Edit corrects the facts. If you fitted a new part, use Replace, so that the old one keeps its history.',
+  advice:
+    'Edit corrects the facts. If you fitted a new part, use Replace, so that the old one keeps its history.',
   label: 'Label',
   material: 'Material',
   installDate: 'Install date',

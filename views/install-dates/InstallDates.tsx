@@ -47,11 +47,18 @@ const UndatedList: FC<{rig: Rig; undated: Component[]}> = ({rig, undated}) => {
       ListHeaderComponent={
         <Stack>
           <Typography>{formatText(messages.advice)}</Typography>
-          <InstallDateField name="installDate" label={formatText(messages.installDate)} required autoFocus />
+          <InstallDateField
+            name="installDate"
+            label={formatText(messages.installDate)}
+            required
+            autoFocus
+          />
           <PageSection
             title={formatText(messages.components)}
             action={{
-              label: formatText(isAllSelected ? messages.selectNone : messages.selectAll),
+              label: formatText(
+                isAllSelected ? messages.selectNone : messages.selectAll,
+              ),
               onPress: () => selection.setSelected(undated, !isAllSelected),
             }}>
             {selection.error && <FieldError text={selection.error} />}
@@ -81,16 +88,29 @@ export const InstallDates: FC<{boatId: Id}> = ({boatId}) => {
       hasList
       title={formatText(messages.title)}
       subtitle={rig.boat.name}
-      initialValues={{installDate: '', componentIds: listPreselectedIds(undated)}}
+      initialValues={{
+        installDate: '',
+        componentIds: listPreselectedIds(undated),
+      }}
       schema={object({
         installDate: dateFormat.requiredSchema,
         componentIds: array().min(1, formatText(messages.nothingSelected)),
       })}
       onSubmit={async ({installDate, componentIds}) => {
-        dispatch(setInstallDates(boatId, componentIds, dateFormat.getValue(installDate)));
+        dispatch(
+          setInstallDates(
+            boatId,
+            componentIds,
+            dateFormat.getValue(installDate),
+          ),
+        );
         const dated = undated.filter(({id}) => componentIds.includes(id));
         await closeScreen();
-        showToast({text: formatText(messages.saved, {components: formatComponentCounts(formatter, dated)})});
+        showToast({
+          text: formatText(messages.saved, {
+            components: formatComponentCounts(formatter, dated),
+          }),
+        });
       }}>
       <UndatedList rig={rig} undated={undated} />
     </FormScreen>

@@ -12,10 +12,18 @@ import {createThemedStyles, SPACING} from '../../helpers/theme';
 import {formatComponentName} from '../../i18n/componentNames';
 
 const useThemedStyles = createThemedStyles(colors => ({
-  group: {borderBottomColor: colors.divider, borderBottomWidth: StyleSheet.hairlineWidth, paddingBottom: SPACING.md, paddingTop: SPACING.xs},
+  group: {
+    borderBottomColor: colors.divider,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    paddingBottom: SPACING.md,
+    paddingTop: SPACING.xs,
+  },
 }));
 
-export const GroupSelection: FC<{group: ComponentGroup; rig: Rig}> = ({group: {parent, fittings}, rig}) => {
+export const GroupSelection: FC<{group: ComponentGroup; rig: Rig}> = ({
+  group: {parent, fittings},
+  rig,
+}) => {
   const styles = useThemedStyles();
   const formatter = useFormatter();
   const {isSelected, setSelected} = useSelectionField('componentIds');
@@ -24,7 +32,9 @@ export const GroupSelection: FC<{group: ComponentGroup; rig: Rig}> = ({group: {p
       <CheckboxControl
         label={formatComponentName(formatter, parent, rig)}
         checked={isSelected([parent])}
-        onChange={checked => setSelected(includeSwages([parent], rig.components), checked)}
+        onChange={checked =>
+          setSelected(includeSwages([parent], rig.components), checked)
+        }
       />
       <WrapRow gap="xs">
         {fittings.map(fitting => (

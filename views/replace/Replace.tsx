@@ -1,7 +1,10 @@
 import {useState, type FC} from 'react';
 import {array, object, string} from 'yup';
 import {FormScreen} from '../../components/forms/FormScreen';
-import {createIntegerFormat, useInstallDateFormat} from '../../components/forms/inputFormats';
+import {
+  createIntegerFormat,
+  useInstallDateFormat,
+} from '../../components/forms/inputFormats';
 import {createTextSchema} from '../../components/forms/schemas';
 import type {ScreenParams} from '../../device/ports/screens';
 import {LIFESPAN_RANGE_YEARS} from '../../domain/age';
@@ -44,7 +47,10 @@ export const Replace: FC<ScreenParams['Replace']> = ({boatId, componentId}) => {
     return null;
   }
 
-  const preselected = includeSwages(rig.components.filter(({id}) => id === componentId), rig.components);
+  const preselected = includeSwages(
+    rig.components.filter(({id}) => id === componentId),
+    rig.components,
+  );
   const initialValues: ReplacementValues = {
     installDate: dateFormat.toText({date: today, precision: 'day'}),
     material: 'same',
@@ -54,17 +60,35 @@ export const Replace: FC<ScreenParams['Replace']> = ({boatId, componentId}) => {
   };
   const schema = object({
     installDate: dateFormat.schema,
-    lifespan: string().when('material', {is: 'other', then: () => lifespanFormat.requiredSchema}),
+    lifespan: string().when('material', {
+      is: 'other',
+      then: () => lifespanFormat.requiredSchema,
+    }),
     note: createTextSchema(formatter, 'note'),
     componentIds: array().min(1, formatText(messages.nothingSelected)),
   });
 
-  const saveReplacement = async ({installDate, material, lifespan, note, componentIds}: ReplacementValues): Promise<void> => {
-    const components = formatComponentCounts(formatter, rig.components.filter(({id}) => componentIds.includes(id)));
+  const saveReplacement = async ({
+    installDate,
+    material,
+    lifespan,
+    note,
+    componentIds,
+  }: ReplacementValues): Promise<void> => {
+    const components = formatComponentCounts(
+      formatter,
+      rig.components.filter(({id}) => componentIds.includes(id)),
+    );
     const choice = await askChoice({
       title: formatText(messages.confirmTitle, {components}),
       message: formatText(messages.confirmText),
-      options: [{value: 'replace', label: formatText(messages.confirm), variant: 'primary'}],
+      options: [
+        {
+          value: 'replace',
+          label: formatText(messages.confirm),
+          variant: 'primary',
+        },
+      ],
     });
     if (!choice) {
       return;
@@ -73,7 +97,13 @@ export const Replace: FC<ScreenParams['Replace']> = ({boatId, componentId}) => {
       replaceComponents(boatId, {
         componentIds,
         installDate: dateFormat.getValue(installDate),
-        newMaterial: material === 'same' ? undefined : {material, lifespanYears: lifespanFormat.getOptionalValue(lifespan)},
+        newMaterial:
+          material === 'same'
+            ? undefined
+            : {
+                material,
+                lifespanYears: lifespanFormat.getOptionalValue(lifespan),
+              },
         note: note.trim(),
       }),
     );
@@ -84,7 +114,9 @@ export const Replace: FC<ScreenParams['Replace']> = ({boatId, componentId}) => {
   return (
     <FormScreen
       hasList
-      title={formatText(componentId ? messages.replaceTitle : messages.rerigTitle)}
+      title={formatText(
+        componentId ? messages.replaceTitle : messages.rerigTitle,
+      )}
       subtitle={rig.boat.name}
       initialValues={initialValues}
       schema={schema}

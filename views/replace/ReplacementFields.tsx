@@ -22,18 +22,40 @@ export const ReplacementFields: FC<{rig: Rig}> = ({rig}) => {
   const {formatText} = formatter;
   const [{value: material}] = useField<MaterialChoice>('material');
   const {isSelected} = useSelectionField('componentIds');
-  const includesStay = rig.components.some(component => isStay(component) && isSelected([component]));
+  const includesStay = rig.components.some(
+    component => isStay(component) && isSelected([component]),
+  );
 
   return (
     <Stack gap="lg">
-      <InstallDateField name="installDate" label={formatText(messages.installDate)} />
+      <InstallDateField
+        name="installDate"
+        label={formatText(messages.installDate)}
+      />
       <RadioField
         name="material"
-        label={formatText(includesStay ? messages.stayMaterial : messages.material)}
-        options={createOptions(formatter, ['same', ...MATERIALS], {same: messages.sameMaterial, ...materialMessages})}
+        label={formatText(
+          includesStay ? messages.stayMaterial : messages.material,
+        )}
+        options={createOptions(formatter, ['same', ...MATERIALS], {
+          same: messages.sameMaterial,
+          ...materialMessages,
+        })}
       />
-      {material === 'other' && <IntegerField required name="lifespan" label={formatText(messages.lifespan)} range={LIFESPAN_RANGE_YEARS} />}
-      <TextField name="note" multiline label={formatText(messages.note)} hint={formatText(messages.noteHint)} />
+      {material === 'other' && (
+        <IntegerField
+          required
+          name="lifespan"
+          label={formatText(messages.lifespan)}
+          range={LIFESPAN_RANGE_YEARS}
+        />
+      )}
+      <TextField
+        name="note"
+        multiline
+        label={formatText(messages.note)}
+        hint={formatText(messages.noteHint)}
+      />
     </Stack>
   );
 };

@@ -19,11 +19,15 @@ interface ReplacementListProps {
   componentId?: Id;
 }
 
-export const ReplacementList: FC<ReplacementListProps> = ({rig, componentId}) => {
+export const ReplacementList: FC<ReplacementListProps> = ({
+  rig,
+  componentId,
+}) => {
   const {formatText} = useFormatter();
   const {error} = useSelectionField('componentIds');
   const groups = groupByStay(rig.components).filter(
-    ({parent, fittings}) => !componentId || [parent, ...fittings].some(({id}) => id === componentId),
+    ({parent, fittings}) =>
+      !componentId || [parent, ...fittings].some(({id}) => id === componentId),
   );
 
   return (

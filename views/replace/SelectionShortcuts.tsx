@@ -12,7 +12,9 @@ import {messages} from './messages';
 const OPTIONAL_FITTING_KINDS = ['turnbuckle', 'toggle', 'chainplate'] as const;
 
 /** Chips that tick many components at once. */
-export const SelectionShortcuts: FC<{rig: Rig}> = ({rig: {masts, components}}) => {
+export const SelectionShortcuts: FC<{rig: Rig}> = ({
+  rig: {masts, components},
+}) => {
   const formatter = useFormatter();
   const {formatText} = formatter;
   const {isSelected, setSelected} = useSelectionField('componentIds');
@@ -22,14 +24,22 @@ export const SelectionShortcuts: FC<{rig: Rig}> = ({rig: {masts, components}}) =
     {label: formatText(messages.allStays), targets: stays},
     {label: formatText(messages.allShrouds), targets: stays.filter(isShroud)},
     ...(masts.length > 1 ? masts : []).map(mast => ({
-      label: formatText(messages.mastStays, {mast: formatMastName(formatter, mast)}),
+      label: formatText(messages.mastStays, {
+        mast: formatMastName(formatter, mast),
+      }),
       targets: stays.filter(({mastId}) => mastId === mast.id),
     })),
-  ].map(({label, targets}) => ({label, targets: includeSwages(targets, components)}));
+  ].map(({label, targets}) => ({
+    label,
+    targets: includeSwages(targets, components),
+  }));
 
   const fittingShortcuts = OPTIONAL_FITTING_KINDS.map(fittingKind => ({
     label: formatText(messages[fittingKind]),
-    targets: components.filter(({kind, stayId}) => kind === fittingKind && stayId && isSelected([{id: stayId}])),
+    targets: components.filter(
+      ({kind, stayId}) =>
+        kind === fittingKind && stayId && isSelected([{id: stayId}]),
+    ),
   }));
 
   return (
@@ -37,7 +47,13 @@ export const SelectionShortcuts: FC<{rig: Rig}> = ({rig: {masts, components}}) =
       {[...stayShortcuts, ...fittingShortcuts]
         .filter(({targets}) => targets.length > 0)
         .map(({label, targets}) => (
-          <Chip key={label} role="checkbox" label={label} checked={isSelected(targets)} onPress={() => setSelected(targets, !isSelected(targets))} />
+          <Chip
+            key={label}
+            role="checkbox"
+            label={label}
+            checked={isSelected(targets)}
+            onPress={() => setSelected(targets, !isSelected(targets))}
+          />
         ))}
     </WrapRow>
   );

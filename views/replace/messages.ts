@@ -17,9 +17,11 @@ export const messages = createMessages('replace', {
   sameMaterial: 'Same as before',
   lifespan: 'Lifespan in years',
   note: 'Note',
-  noteHint: 'Who did the work, or the invoice number. An invoice is the proof of a wire’s age.',
+  noteHint:
+    'Who did the work, or the invoice number. An invoice is the proof of a wire’s age.',
   confirmTitle: 'Replace {components}?',
-  confirmText: 'The new parts start not rated, with a new tension series. The old ones keep their history. This cannot be undone.',
+  confirmText:
+    'The new parts start not rated, with a new tension series. The old ones keep their history. This cannot be undone.',
   confirm: 'Replace',
   replaced: 'Replaced {components}.',
 });

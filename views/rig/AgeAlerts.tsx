@@ -15,16 +15,25 @@ export const AgeAlerts: FC<{boatId: Id}> = ({boatId}) => {
   const formatter = useFormatter();
   const colors = useColors();
   const {openScreen} = useNavigation();
-  const {overdue, nearingEndOfLife, unknownAge} = useStoreSelector(state => selectAgeSummary(state, boatId));
+  const {overdue, nearingEndOfLife, unknownAge} = useStoreSelector(state =>
+    selectAgeSummary(state, boatId),
+  );
 
   const formatAlert = (message: Message, components: Component[]): string =>
-    formatter.formatText(message, {components: formatComponentCounts(formatter, components)});
+    formatter.formatText(message, {
+      components: formatComponentCounts(formatter, components),
+    });
   const openDue = (): Promise<void> => openScreen('Due', {boatId});
 
   return (
     <>
       {overdue.length > 0 && (
-        <AttentionRow icon="clock-circle" text={formatAlert(messages.overdue, overdue)} colors={colors.condition.poor} onPress={openDue} />
+        <AttentionRow
+          icon="clock-circle"
+          text={formatAlert(messages.overdue, overdue)}
+          colors={colors.condition.poor}
+          onPress={openDue}
+        />
       )}
       {nearingEndOfLife.length > 0 && (
         <AttentionRow

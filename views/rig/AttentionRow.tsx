@@ -28,12 +28,24 @@ interface AttentionRowProps {
   onPress: () => void;
 }
 
-export const AttentionRow: FC<AttentionRowProps> = ({icon, text, colors, actionLabel, onPress}) => (
-  <Touchable onPress={() => onPress()} style={[styles.row, {backgroundColor: colors.tint}]}>
+export const AttentionRow: FC<AttentionRowProps> = ({
+  icon,
+  text,
+  colors,
+  actionLabel,
+  onPress,
+}) => (
+  <Touchable
+    onPress={() => onPress()}
+    style={[styles.row, {backgroundColor: colors.tint}]}>
     <Icon name={icon} size={18} color={colors.text} />
-    <Typography variant="label" color={colors.text} style={styles.text}>{text}</Typography>
+    <Typography variant="label" color={colors.text} style={styles.text}>
+      {text}
+    </Typography>
     {actionLabel ? (
-      <Typography variant="label" color={colors.text} style={styles.action}>{actionLabel}</Typography>
+      <Typography variant="label" color={colors.text} style={styles.action}>
+        {actionLabel}
+      </Typography>
     ) : (
       <Icon name="right" size={14} color={colors.text} />
     )}

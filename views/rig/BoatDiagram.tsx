@@ -8,7 +8,18 @@ import {selectConditionsById} from '../../store/rigStatus';
 
 export const BoatDiagram = memo(({rig}: {rig: Rig}) => {
   const openComponent = useOpenComponent();
-  const conditionsById = useStoreSelector(state => selectConditionsById(state, rig.boat.id));
-  const pendingDefectIds = useStoreSelector(state => selectPendingDefectComponentIds(state, rig.boat.id));
-  return <RigDiagram rig={rig} conditionsById={conditionsById} pendingDefectIds={pendingDefectIds} onSelectComponent={openComponent} />;
+  const conditionsById = useStoreSelector(state =>
+    selectConditionsById(state, rig.boat.id),
+  );
+  const pendingDefectIds = useStoreSelector(state =>
+    selectPendingDefectComponentIds(state, rig.boat.id),
+  );
+  return (
+    <RigDiagram
+      rig={rig}
+      conditionsById={conditionsById}
+      pendingDefectIds={pendingDefectIds}
+      onSelectComponent={openComponent}
+    />
+  );
 });

@@ -28,12 +28,17 @@ interface FindingAlertsProps {
   onShowFindings: () => void;
 }
 
-export const FindingAlerts: FC<FindingAlertsProps> = ({boatId, onShowFindings}) => {
+export const FindingAlerts: FC<FindingAlertsProps> = ({
+  boatId,
+  onShowFindings,
+}) => {
   const {formatText} = useFormatter();
   const colors = useColors();
   const {openTab} = useNavigation();
   const findings = useStoreSelector(state => selectOpenFindings(state, boatId));
-  const pendingCount = useStoreSelector(state => selectPendingDefectCount(state, boatId));
+  const pendingCount = useStoreSelector(state =>
+    selectPendingDefectCount(state, boatId),
+  );
   const worstCondition = getRatingCondition(findings[0]?.rating);
 
   return (

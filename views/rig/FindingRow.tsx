@@ -15,7 +15,10 @@ import {useStoreSelector} from '../../store/hooks';
 import {selectToday} from '../../store/runtime';
 import {messages} from './messages';
 
-export const FindingRow: FC<{finding: OpenFinding; rig: Rig}> = ({finding, rig}) => {
+export const FindingRow: FC<{finding: OpenFinding; rig: Rig}> = ({
+  finding,
+  rig,
+}) => {
   const formatter = useFormatter();
   const {openScreen} = useNavigation();
   const today = useStoreSelector(selectToday);
@@ -23,19 +26,31 @@ export const FindingRow: FC<{finding: OpenFinding; rig: Rig}> = ({finding, rig})
   const days = Math.max(0, countDaysBetween(finding.openedAt, today));
 
   const openFinding = (): Promise<void> =>
-    isOnBoat ? openScreen('BoatFinding', {findingId: finding.id}) : openScreen('ComponentDetail', {componentId: finding.id});
+    isOnBoat
+      ? openScreen('BoatFinding', {findingId: finding.id})
+      : openScreen('ComponentDetail', {componentId: finding.id});
 
   return (
     <ListRow
-      title={isOnBoat ? finding.description : formatComponentName(formatter, finding.component, rig)}
+      title={
+        isOnBoat
+          ? finding.description
+          : formatComponentName(formatter, finding.component, rig)
+      }
       actions={<LatestFindingPhoto finding={finding} />}
       onPress={openFinding}>
       <WrapRow>
         <RatingBadge rating={finding.rating} />
-        <Typography variant="label">{formatter.formatText(messages.findingAge, {days})}</Typography>
+        <Typography variant="label">
+          {formatter.formatText(messages.findingAge, {days})}
+        </Typography>
       </WrapRow>
-      {finding.note ? <Typography numberOfLines={4}>{finding.note}</Typography> : null}
-      <Typography variant="secondary">{formatLatestRating(formatter, finding)}</Typography>
+      {finding.note ? (
+        <Typography numberOfLines={4}>{finding.note}</Typography>
+      ) : null}
+      <Typography variant="secondary">
+        {formatLatestRating(formatter, finding)}
+      </Typography>
     </ListRow>
   );
 };

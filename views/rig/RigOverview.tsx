@@ -31,28 +31,56 @@ export const RigOverview: FC<RigOverviewProps> = ({rig, onShowFindings}) => {
   const {openScreen} = useNavigation();
   const boatId = rig.boat.id;
   const ages = useStoreSelector(state => selectAgeSummary(state, boatId));
-  const condition = useStoreSelector(state => selectBoatCondition(state, boatId));
+  const condition = useStoreSelector(state =>
+    selectBoatCondition(state, boatId),
+  );
 
   return (
     <Stack gap="sm">
       <WrapRow style={styles.headline}>
         <View style={styles.facts}>
-          <Typography variant="heading">{formatText(messages.rigAge, {age: formatRigAge(formatter, ages)})}</Typography>
+          <Typography variant="heading">
+            {formatText(messages.rigAge, {age: formatRigAge(formatter, ages)})}
+          </Typography>
           <Typography variant="secondary">
-            {formatText(messages.description, {rigType: formatText(rigTypeMessages[rig.boat.rigType]), count: rig.components.length})}
+            {formatText(messages.description, {
+              rigType: formatText(rigTypeMessages[rig.boat.rigType]),
+              count: rig.components.length,
+            })}
           </Typography>
         </View>
-        <ConditionBadge condition={condition} label={formatText(messages.worstCondition, {condition: formatText(conditionMessages[condition])})} />
+        <ConditionBadge
+          condition={condition}
+          label={formatText(messages.worstCondition, {
+            condition: formatText(conditionMessages[condition]),
+          })}
+        />
       </WrapRow>
       <Stack gap="xs">
         <FindingAlerts boatId={boatId} onShowFindings={onShowFindings} />
         <AgeAlerts boatId={boatId} />
         <Toolbar
           actions={[
-            {icon: 'dashboard', label: formatText(messages.tensionSheet), onPress: () => openScreen('TensionSheet', {boatId})},
-            {icon: 'calendar', label: formatText(messages.due), onPress: () => openScreen('Due', {boatId})},
-            {icon: 'sync', label: formatText(messages.rerig), onPress: () => openScreen('Replace', {boatId})},
-            {icon: 'file-text', label: formatText(messages.rigSummary), onPress: () => openScreen('RigSummary', {boatId})},
+            {
+              icon: 'dashboard',
+              label: formatText(messages.tensionSheet),
+              onPress: () => openScreen('TensionSheet', {boatId}),
+            },
+            {
+              icon: 'calendar',
+              label: formatText(messages.due),
+              onPress: () => openScreen('Due', {boatId}),
+            },
+            {
+              icon: 'sync',
+              label: formatText(messages.rerig),
+              onPress: () => openScreen('Replace', {boatId}),
+            },
+            {
+              icon: 'file-text',
+              label: formatText(messages.rigSummary),
+              onPress: () => openScreen('RigSummary', {boatId}),
+            },
           ]}
         />
       </Stack>

@@ -30,11 +30,17 @@ const styles = StyleSheet.create({
 const RigContent: FC<{boatId: Id}> = ({boatId}) => {
   const formatter = useFormatter();
   const openComponent = useOpenComponent();
-  const [viewMode, setViewMode] = useState<(typeof VIEW_MODES)[number]>('diagram');
+  const [viewMode, setViewMode] =
+    useState<(typeof VIEW_MODES)[number]>('diagram');
   const rig = useStoreSelector(state => selectRig(state, boatId));
   const findings = useStoreSelector(state => selectOpenFindings(state, boatId));
-  const statuses = useStoreSelector(state => selectComponentStatuses(state, boatId));
-  const listRows = useMemo(() => createListRows(findings, statuses), [findings, statuses]);
+  const statuses = useStoreSelector(state =>
+    selectComponentStatuses(state, boatId),
+  );
+  const listRows = useMemo(
+    () => createListRows(findings, statuses),
+    [findings, statuses],
+  );
   if (!rig) {
     return null;
   }
@@ -44,14 +50,23 @@ const RigContent: FC<{boatId: Id}> = ({boatId}) => {
       case 'diagram':
         return <BoatDiagram rig={rig} />;
       case 'heading':
-        return <Typography variant="heading" style={styles.heading}>{formatter.formatText(row.title)}</Typography>;
+        return (
+          <Typography variant="heading" style={styles.heading}>
+            {formatter.formatText(row.title)}
+          </Typography>
+        );
       case 'finding':
         return <FindingRow finding={row.finding} rig={rig} />;
       case 'component': {
         const isNested = row.status.component.stayId !== undefined;
         return (
           <View style={isNested && styles.fitting}>
-            <ComponentRow status={row.status} rig={rig} isNested={isNested} onSelect={openComponent} />
+            <ComponentRow
+              status={row.status}
+              rig={rig}
+              isNested={isNested}
+              onSelect={openComponent}
+            />
           </View>
         );
       }
@@ -65,11 +80,17 @@ const RigContent: FC<{boatId: Id}> = ({boatId}) => {
       ListHeaderComponent={
         <>
           <RigOverview rig={rig} onShowFindings={() => setViewMode('list')} />
-          <SegmentedTabs options={createOptions(formatter, VIEW_MODES, messages)} value={viewMode} onChange={setViewMode} />
+          <SegmentedTabs
+            options={createOptions(formatter, VIEW_MODES, messages)}
+            value={viewMode}
+            onChange={setViewMode}
+          />
         </>
       }
     />
   );
 };
 
-export const RigTab: FC = () => <BoatTabScreen tab="Rig" Content={RigContent} />;
+export const RigTab: FC = () => (
+  <BoatTabScreen tab="Rig" Content={RigContent} />
+);

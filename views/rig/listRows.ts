@@ -12,16 +12,31 @@ export type RigRow = {key: string} & (
 
 export const DIAGRAM_ROWS: RigRow[] = [{key: 'diagram', type: 'diagram'}];
 
-const createHeadingRow = (title: Message): RigRow => ({key: title.id, type: 'heading', title});
+const createHeadingRow = (title: Message): RigRow => ({
+  key: title.id,
+  type: 'heading',
+  title,
+});
 
-export const createListRows = (findings: readonly OpenFinding[], statuses: readonly ComponentStatus[]): RigRow[] => {
-  const componentRows = statuses.map((status): RigRow => ({key: status.component.id, type: 'component', status}));
+export const createListRows = (
+  findings: readonly OpenFinding[],
+  statuses: readonly ComponentStatus[],
+): RigRow[] => {
+  const componentRows = statuses.map((status): RigRow => ({
+    key: status.component.id,
+    type: 'component',
+    status,
+  }));
   if (findings.length === 0) {
     return componentRows;
   }
   return [
     createHeadingRow(messages.findings),
-    ...findings.map((finding): RigRow => ({key: `finding/${finding.id}`, type: 'finding', finding})),
+    ...findings.map((finding): RigRow => ({
+      key: `finding/${finding.id}`,
+      type: 'finding',
+      finding,
+    })),
     createHeadingRow(messages.components),
     ...componentRows,
   ];

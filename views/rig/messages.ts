@@ -4,10 +4,12 @@ export const messages = createMessages('rig', {
   diagram: 'Diagram',
   list: 'List',
   rigAge: 'Rig age: {age}',
-  description: '{rigType}, {count, plural, one {# component} other {# components}}',
+  description:
+    '{rigType}, {count, plural, one {# component} other {# components}}',
   worstCondition: 'Worst: {condition}',
   findingCount: '{count, plural, one {# open finding} other {# open findings}}',
-  pendingCount: '{count, plural, one {# defect} other {# defects}} in an unfinished inspection',
+  pendingCount:
+    '{count, plural, one {# defect} other {# defects}} in an unfinished inspection',
   overdue: 'Overdue: {components}',
   dueSoon: 'Due soon: {components}',
   unknownAge: 'Age unknown: {components}',
@@ -18,5 +20,6 @@ export const messages = createMessages('rig', {
   rigSummary: 'Rig summary',
   findings: 'Open findings',
   components: 'Components',
-  findingAge: '{days, plural, =0 {Found today} one {Open for # day} other {Open for # days}}',
+  findingAge:
+    '{days, plural, =0 {Found today} one {Open for # day} other {Open for # days}}',
 });

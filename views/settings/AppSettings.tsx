@@ -23,8 +23,12 @@ export const AppSettings: FC = () => {
   const {formatText} = formatter;
   const dispatch = useStoreDispatch();
   const {openScreen} = useNavigation();
-  const warningYears = useStoreSelector(state => selectSetting(state, 'warningYears'));
-  const tensionUnit = useStoreSelector(state => selectSetting(state, 'tensionUnit'));
+  const warningYears = useStoreSelector(state =>
+    selectSetting(state, 'warningYears'),
+  );
+  const tensionUnit = useStoreSelector(state =>
+    selectSetting(state, 'tensionUnit'),
+  );
   const theme = useStoreSelector(state => selectSetting(state, 'theme'));
   const unitSystem = useUnitSystem();
 
@@ -35,14 +39,21 @@ export const AppSettings: FC = () => {
           <RadioControl
             label={formatText(messages.warningThreshold)}
             hint={formatText(messages.warningHint)}
-            options={WARNING_YEAR_CHOICES.map(count => ({value: count, label: formatText(messages.years, {count})}))}
+            options={WARNING_YEAR_CHOICES.map(count => ({
+              value: count,
+              label: formatText(messages.years, {count}),
+            }))}
             value={warningYears}
             onChange={value => dispatch(settingsChanged({warningYears: value}))}
           />
           <RadioControl
             label={formatText(messages.tensionUnits)}
             hint={formatText(messages.tensionHint)}
-            options={createOptions(formatter, TENSION_UNITS, tensionUnitMessages)}
+            options={createOptions(
+              formatter,
+              TENSION_UNITS,
+              tensionUnitMessages,
+            )}
             value={tensionUnit}
             onChange={value => dispatch(settingsChanged({tensionUnit: value}))}
           />
@@ -59,7 +70,11 @@ export const AppSettings: FC = () => {
             onChange={value => dispatch(settingsChanged({theme: value}))}
           />
         </PageSection>
-        <ListRow title={formatText(messages.about)} description={formatText(messages.aboutDescription)} onPress={() => openScreen('About', {})} />
+        <ListRow
+          title={formatText(messages.about)}
+          description={formatText(messages.aboutDescription)}
+          onPress={() => openScreen('About', {})}
+        />
       </PageScroll>
     </Screen>
   );

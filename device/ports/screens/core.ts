@@ -9,5 +9,6 @@ export interface CoreScreenParams {
   About: NoParams;
   ComponentDetail: {componentId: Id};
   ComponentForm: {componentId: Id};
+  InstallDates: {boatId: Id};
   Replace: {boatId: Id; componentId?: Id};
 }
