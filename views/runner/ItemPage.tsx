@@ -16,6 +16,7 @@ import {DefectPicker} from './DefectPicker';
 import type {ItemProps} from './inspectionRun';
 import {ItemGuidance} from './ItemGuidance';
 import {ItemHeading} from './ItemHeading';
+import {ItemMeasurements} from './ItemMeasurements';
 import {ItemNotes} from './ItemNotes';
 import {messages} from './messages';
 import {RunnerFrame} from './RunnerFrame';
@@ -93,6 +94,7 @@ export const ItemPage: FC<ItemProps> = ({run, item}) => {
           <CarriedFinding key={finding.id} finding={finding} rig={rig} />
         ))}
         {!hasDefect && <ItemGuidance item={item} />}
+        <ItemMeasurements {...{run, item, components}} />
         <ItemNotes {...{run, item, hasDefect}} />
         {hasDefect && <ItemGuidance item={item} />}
       </PageScroll>

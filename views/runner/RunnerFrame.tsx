@@ -1,6 +1,7 @@
 import type {FC, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Button, type ButtonProps} from '../../components/Button';
+import {DoubleTapGuard} from '../../components/DoubleTapGuard';
 import {IconButton} from '../../components/icons/IconButton';
 import {ActionBar} from '../../components/layout/ActionBar';
 import {contentStyles} from '../../components/layout/contentStyles';
@@ -12,7 +13,6 @@ import {useFormatter} from '../../helpers/services';
 import {SPACING} from '../../helpers/theme';
 import {selectOpenItemCounts} from '../../store/draftAnswers';
 import {useStoreSelector} from '../../store/hooks';
-import {DoubleTapGuard} from './DoubleTapGuard';
 import type {InspectionRun} from './inspectionRun';
 import {messages} from './messages';
 import {usePageNavigation} from './usePageNavigation';

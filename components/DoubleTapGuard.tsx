@@ -1,6 +1,6 @@
 import {useEffect, useState, type FC, type PropsWithChildren} from 'react';
 import {StyleSheet} from 'react-native';
-import {Stack} from '../../components/layout/Stack';
+import {Stack} from './layout/Stack';
 
 // Longer than the 300 ms within which Android counts two taps as a double tap.
 const GUARD_DURATION_MS = 350;
