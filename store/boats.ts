@@ -1,5 +1,9 @@
-import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
-import {toTimestamp} from '../domain/dates';
+import {
+  createSelector,
+  createSlice,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
+import {compareTimestamps, toTimestamp} from '../domain/dates';
 import {
   BOAT_DETAIL_FIELDS,
   type Boat,
@@ -30,6 +34,26 @@ export const {boatSaved} = boatsSlice.actions;
 
 export const selectBoat = (state: RootState, boatId: Id): Boat | undefined =>
   state.boats[boatId];
+
+/** Oldest first, including archived boats. */
+export const selectBoats = createSelector(
+  [(state: RootState) => state.boats],
+  (boats): Boat[] =>
+    Object.values(boats).sort(
+      (left, right) =>
+        compareTimestamps(left.createdAt, right.createdAt) ||
+        left.id.localeCompare(right.id),
+    ),
+);
+
+export const setBoatArchived =
+  (boatId: Id, archived: boolean): AppThunk =>
+  (dispatch, getState) => {
+    const boat = selectBoat(getState(), boatId);
+    if (boat) {
+      dispatch(boatSaved({...boat, archived}));
+    }
+  };
 
 /** Saves the boat with its generated rig and makes it the current boat. */
 export const createBoat =

@@ -1,3 +1,14 @@
+import {BoatDeletion} from '../../views/boat-deletion/BoatDeletion';
+import {BoatSetup} from '../../views/boat-setup/BoatSetup';
+import {CustomComponentForm} from '../../views/boat-setup/CustomComponentForm';
+import {PlannedComponentForm} from '../../views/boat-setup/PlannedComponentForm';
+import {BoatSwitcher} from '../../views/boat-switcher/BoatSwitcher';
 import type {ScreenDefinitions} from '../screenDefinition';
 
-export const boatsScreens: Partial<ScreenDefinitions> = {};
+export const boatsScreens: Partial<ScreenDefinitions> = {
+  BoatSetup: {component: BoatSetup, presentation: 'page'},
+  PlannedComponentForm: {component: PlannedComponentForm, presentation: 'page'},
+  CustomComponentForm: {component: CustomComponentForm, presentation: 'page'},
+  BoatSwitcher: {component: BoatSwitcher, presentation: 'sheet'},
+  BoatDeletion: {component: BoatDeletion, presentation: 'page'},
+};

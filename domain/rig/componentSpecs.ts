@@ -13,7 +13,7 @@ const getHardwareInstallDate = (
     return plan.chainplateInstallDate;
   }
   if (stayKey !== undefined) {
-    return (plan.specsByKey[stayKey] ?? plan.defaultStaySpec).installDate;
+    return {...plan.defaultStaySpec, ...plan.specsByKey[stayKey]}.installDate;
   }
   // New wire says nothing about a mast's own fittings. Only on an unstayed rig
   // does the default date describe them.
@@ -22,14 +22,33 @@ const getHardwareInstallDate = (
     : plan.defaultStaySpec.installDate;
 };
 
-export const getComponentSpec = (slot: Slot, plan: BoatPlan): ComponentSpec =>
-  plan.specsByKey[slot.key] ??
-  (isStay(slot)
+export const getComponentSpec = (slot: Slot, plan: BoatPlan): ComponentSpec => {
+  const defaultSpec: ComponentSpec = isStay(slot)
     ? plan.defaultStaySpec
     : {
         material: 'stainlessHardware',
         installDate: getHardwareInstallDate(slot, plan),
-      });
+      };
+  return {...defaultSpec, ...plan.specsByKey[slot.key]};
+};
+
+/** The fields of `next` that differ from `previous`. */
+export const getSpecChanges = (
+  previous: ComponentSpec,
+  {material, lifespanYears, installDate, diameter}: ComponentSpec,
+): Partial<ComponentSpec> => {
+  const isSameMaterial =
+    material === previous.material &&
+    (material !== 'other' || lifespanYears === previous.lifespanYears);
+  const isSameDate =
+    installDate?.date === previous.installDate?.date &&
+    installDate?.precision === previous.installDate?.precision;
+  return {
+    ...(isSameMaterial ? {} : {material, lifespanYears}),
+    ...(isSameDate ? {} : {installDate}),
+    ...(diameter?.text === previous.diameter?.text ? {} : {diameter}),
+  };
+};
 
 export const getSpecLifespan = ({
   material,

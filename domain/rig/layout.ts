@@ -52,3 +52,44 @@ export const getMastKey = ({
   sortIndex,
 }: Pick<Mast, 'position' | 'sortIndex'>): string =>
   position === 'other' ? `mast${sortIndex}` : position;
+
+/** The owner's answers, by mast key. They outlast a change of rig type. */
+export interface MastChoices {
+  mastCount: number;
+  spreaderCountsByMast: Record<string, number>;
+  hasStaysByMast: Record<string, boolean>;
+}
+
+export const getMastChoices = (masts: readonly MastLayout[]): MastChoices => ({
+  mastCount: masts.length,
+  spreaderCountsByMast: Object.fromEntries(
+    masts
+      .filter(isStayedMast)
+      .map(mast => [getMastKey(mast), mast.spreaderCount]),
+  ),
+  hasStaysByMast: Object.fromEntries(
+    masts.map(mast => [getMastKey(mast), isStayedMast(mast)]),
+  ),
+});
+
+/** Follows `choices` as far as `rigType` allows. */
+export const createLayout = (
+  rigType: RigType,
+  choices: MastChoices,
+): RigLayout => {
+  const {min, max} = MAST_COUNT_RANGES[rigType];
+  const mastCount = Math.min(max, Math.max(min, choices.mastCount));
+  const masts = listMastPositions(rigType, mastCount).map(
+    (position, sortIndex) => {
+      const key = getMastKey({position, sortIndex});
+      const hasStays =
+        !canHaveUnstayedMasts(rigType) ||
+        (choices.hasStaysByMast[key] ?? rigType === 'other');
+      const spreaderCount = hasStays
+        ? (choices.spreaderCountsByMast[key] ?? 1)
+        : 0;
+      return {position, sortIndex, spreaderCount};
+    },
+  );
+  return {rigType, masts};
+};

@@ -34,7 +34,8 @@ export interface RigPlan extends RigLayout, RigEdits {}
 /** Everything that setup asks. Specs apply to new components only. */
 export interface BoatPlan extends RigPlan, Pick<Boat, 'name' | 'length'> {
   defaultStaySpec: ComponentSpec;
-  specsByKey: Record<string, ComponentSpec>;
+  /** Only the fields in which a component differs from its default. */
+  specsByKey: Record<string, Partial<ComponentSpec>>;
   /** `sameAsStay` gives each chainplate the install date of its own stay. */
   chainplateInstallDate?: InstallDate | 'sameAsStay';
 }

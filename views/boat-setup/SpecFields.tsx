@@ -1,0 +1,55 @@
+import {useField} from 'formik';
+import type {FC} from 'react';
+import {DiameterField} from '../../components/forms/DiameterField';
+import {InstallDateField} from '../../components/forms/InstallDateField';
+import {IntegerField} from '../../components/forms/IntegerField';
+import {createOptions} from '../../components/forms/option';
+import {RadioField} from '../../components/forms/RadioField';
+import {MATERIALS, type Material} from '../../domain/records/component';
+import {useFormatter} from '../../helpers/services';
+import {materialMessages} from '../../i18n/vocabulary';
+import {messages} from './messages';
+import {LIFESPAN_RANGE} from './specFormat';
+
+const STAY_MATERIALS = MATERIALS.filter(
+  material => material !== 'stainlessHardware',
+);
+
+/** Edits the `SpecValues` that the form holds under `spec`. */
+export const SpecFields: FC<{isForStay: boolean}> = ({isForStay}) => {
+  const formatter = useFormatter();
+  const {formatText} = formatter;
+  const [{value: material}] = useField<Material>('spec.material');
+  return (
+    <>
+      <RadioField
+        name="spec.material"
+        label={formatText(messages.material)}
+        options={createOptions(
+          formatter,
+          isForStay ? STAY_MATERIALS : MATERIALS,
+          materialMessages,
+        )}
+      />
+      {material === 'other' && (
+        <IntegerField
+          required
+          name="spec.lifespanYears"
+          label={formatText(messages.lifespan)}
+          hint={formatText(messages.lifespanHelp)}
+          range={LIFESPAN_RANGE}
+        />
+      )}
+      <InstallDateField
+        name="spec.installDate"
+        label={formatText(messages.installDate)}
+      />
+      {isForStay && (
+        <DiameterField
+          name="spec.diameter"
+          label={formatText(messages.diameter)}
+        />
+      )}
+    </>
+  );
+};
