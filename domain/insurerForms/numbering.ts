@@ -85,3 +85,8 @@ export const areInSameSection = (left = '', right = ''): boolean => {
   const prefix = getSectionPrefix(left);
   return prefix !== undefined && prefix === getSectionPrefix(right);
 };
+
+/** True when an unnumbered heading could stand between the two numbers. */
+export const canSectionChange = (left = '', right = ''): boolean =>
+  getNumberStyle(left) === getNumberStyle(right) &&
+  !areInSameSection(left, right);

@@ -1,4 +1,8 @@
-import {areInSameSection, isFirstInSequence} from './numbering';
+import {
+  areInSameSection,
+  canSectionChange,
+  isFirstInSequence,
+} from './numbering';
 import {
   endsSentence,
   isListEntry,
@@ -50,20 +54,17 @@ const resolveUnmarkedLines = (lines: readonly PastedLine[]): PastedLine[] => {
   lines.forEach((line, index) => {
     const previous = resolved[resolved.length - 1];
     const next = lines[index + 1];
+    const followsEntry = isListEntry(previous) && !line.followsBlankLine;
+    const mayStartSection =
+      canSectionChange(previous?.number, next?.number) &&
+      (mayHaveHeadings || isFirstInSequence(next?.number ?? ''));
     const isHeading =
       canBeHeading(line) &&
       isListEntry(next) &&
-      (mayHaveHeadings ||
-        line.followsBlankLine ||
-        isFirstInSequence(next?.number ?? ''));
+      (!followsEntry || mayStartSection);
     if (isHeading) {
       resolved.push({...line, kind: 'heading'});
-    } else if (
-      previous &&
-      isListEntry(previous) &&
-      isUnmarked(line) &&
-      !line.followsBlankLine
-    ) {
+    } else if (previous && followsEntry && isUnmarked(line)) {
       resolved[resolved.length - 1] = joinLines(previous, line);
     } else {
       resolved.push(line);

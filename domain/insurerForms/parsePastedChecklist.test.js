@@ -156,7 +156,7 @@ describe('headings', () => {
   });
 
   test.each([
-    'A. Deck\nA1 Swages\nHarbour Mutual Ltd\nA2 Pins',
+    'A. Deck\nA1 Swages\nPage 1 of 2\nHarbour Mutual Ltd\nA2 Pins',
     'RIG REPORT\nA. Deck\n1. Swages\n\nRIG REPORT\n2. Pins',
   ])('continues the section past the page header in %j', text => {
     expect(parseText(text).value.items).toMatchObject([
@@ -197,6 +197,14 @@ describe('wrapped lines', () => {
     expect(
       listTitles('Turnbuckles, toggles and clevis pins\n1x19 wire'),
     ).toHaveLength(2);
+  });
+
+  test('joins the description under each numbered item', () => {
+    expect(
+      listTitles(
+        'RIG REPORT\nA. Deck\nA1 Swages\nNo cracks\nA2 Pins\nAll spread\nB. Aloft\nB1 Tangs',
+      ),
+    ).toEqual(['Swages No cracks', 'Pins All spread', 'Tangs']);
   });
 
   test('keeps short lower-case lines apart', () => {

@@ -86,6 +86,7 @@ export const readPastedLines = (
     .map(normalizeLine)) {
     if (BOILERPLATE.test(line) || isColumnHeader(line)) {
       lines.push({kind: 'boilerplate', text: line, followsBlankLine});
+      followsBlankLine = true;
       continue;
     }
     const content = removeAnswerFields(line);
