@@ -53,11 +53,13 @@ export const createArchive = (fileSystem: FileSystem): ArchivePort => {
     extractArchive: async (
       archivePath,
       targetDirectory,
-      {onProgress, signal} = {},
+      {onProgress, signal, entryPaths} = {},
     ) => {
+      const includedPaths = entryPaths && new Set(entryPaths);
       const entries = Object.entries(
         unzipSync(await readBytes(archivePath), {
-          filter: ({name}) => !name.endsWith('/'),
+          filter: ({name}) =>
+            !name.endsWith('/') && (includedPaths?.has(name) ?? true),
         }),
       );
       for (const [index, [entryPath, bytes]] of entries.entries()) {

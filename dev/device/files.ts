@@ -55,6 +55,9 @@ export const createFiles = (fileSystem: FileSystem): FilesPort => {
     },
     removePath,
     readText: async path => readBlob(path).text(),
+    readLeadingBytes: async (path, byteCount) => [
+      ...new Uint8Array(await readBlob(path).slice(0, byteCount).arrayBuffer()),
+    ],
     readBase64: async path => encodeBase64(readBlob(path)),
     writeText: (path, text) => writeBlob(path, new Blob([text])),
     appendText: async (path, text) =>
