@@ -12,6 +12,8 @@ export const photoMessages = createMessages('photos', {
   marked: 'Marked',
   imageName:
     '{isMarked, select, true {Marked} other {Original}} photo, {date}{hasCaption, select, true {, {caption}} other {}}',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
   fileMissing: 'Photo missing',
   showAll: 'Show all {count, number} photos',
   thenAndNow: 'Then and now',

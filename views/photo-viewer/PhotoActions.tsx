@@ -1,0 +1,121 @@
+import type {FC} from 'react';
+import {StyleSheet} from 'react-native';
+import {Button} from '../../components/Button';
+import {IconButton} from '../../components/icons/IconButton';
+import {WrapRow} from '../../components/layout/Stack';
+import {photoMessages} from '../../components/photos/messages';
+import type {PhotoImage} from '../../components/photos/photoImages';
+import {Typography} from '../../components/Typography';
+import {getCalendarDate} from '../../domain/dates';
+import {useNavigation} from '../../helpers/navigation';
+import {useDevice, useFormatter, useShowToast} from '../../helpers/services';
+import {useColors} from '../../helpers/theme';
+import {useAskChoice} from '../../helpers/useAskChoice';
+import {commonMessages} from '../../i18n/commonMessages';
+import {getPhotoPath} from '../../store/directories';
+import {useStoreDispatch, useStoreSelector} from '../../store/hooks';
+import {
+  deletePhotoImage,
+  selectCanDeleteImage,
+} from '../../store/photoDeletion';
+import {selectIsPhotoPermanent} from '../../store/photos';
+import {messages} from './messages';
+
+const styles = StyleSheet.create({button: {flexGrow: 1}});
+
+export const PhotoActions: FC<PhotoImage> = ({photo, image}) => {
+  const dispatch = useStoreDispatch();
+  const colors = useColors();
+  const {files, share} = useDevice();
+  const {formatText} = useFormatter();
+  const {openScreen, closeScreen} = useNavigation();
+  const askChoice = useAskChoice();
+  const showToast = useShowToast();
+  const {id: photoId} = photo;
+  const {fileName} = image;
+  const isMarked = image !== photo.original;
+  const isPermanent = useStoreSelector(state =>
+    selectIsPhotoPermanent(state, photoId),
+  );
+  const canDelete = useStoreSelector(state =>
+    selectCanDeleteImage(state, photoId, fileName),
+  );
+
+  const shareImage = async (): Promise<void> => {
+    const result = await share.shareFile({
+      path: getPhotoPath(files, fileName),
+      fileName: formatText(messages.shareFileName, {
+        date: getCalendarDate(photo.takenAt),
+        isMarked,
+      }),
+      mimeType: 'image/jpeg',
+    });
+    if (result === 'unavailable') {
+      showToast({text: formatText(messages.shareUnavailable)});
+    }
+  };
+
+  const confirmDelete = async (): Promise<void> => {
+    const choice = await askChoice({
+      title: formatText(
+        isMarked ? messages.deleteCopyTitle : messages.deletePhotoTitle,
+      ),
+      message: formatText(
+        isMarked ? messages.deleteCopyText : messages.deletePhotoText,
+        {count: photo.markedCopies.length},
+      ),
+      options: [
+        {
+          value: 'delete',
+          label: formatText(commonMessages.delete),
+          variant: 'destructive',
+        },
+      ],
+    });
+    if (choice !== 'delete') {
+      return;
+    }
+    dispatch(deletePhotoImage(photoId, fileName));
+    if (!isMarked) {
+      await closeScreen();
+    }
+  };
+
+  return (
+    <>
+      {!canDelete && (
+        <Typography variant="secondary">
+          {formatText(messages.permanent)}
+        </Typography>
+      )}
+      <WrapRow gap="xs">
+        {canDelete && (
+          <IconButton
+            icon="delete"
+            label={formatText(commonMessages.delete)}
+            color={colors.alert}
+            onPress={confirmDelete}
+          />
+        )}
+        <IconButton
+          icon="share-alt"
+          label={formatText(messages.share)}
+          onPress={shareImage}
+        />
+        {!isPermanent && (
+          <Button
+            variant="secondary"
+            label={formatText(photoMessages.caption)}
+            style={styles.button}
+            onPress={() => openScreen('PhotoCaption', {photoId})}
+          />
+        )}
+        <Button
+          label={formatText(photoMessages.markUp)}
+          style={styles.button}
+          onPress={() => openScreen('PhotoMarkup', {photoId, fileName})}
+        />
+      </WrapRow>
+    </>
+  );
+};
