@@ -1,13 +1,11 @@
 import {memo} from 'react';
-import {Platform} from 'react-native';
 import Svg, {Path, Text} from 'react-native-svg';
 import {
   PATH_DEFAULTS,
   TEXT_DEFAULTS,
   type DrawingElement,
 } from '../../documents/diagram/elements';
-
-const FONT_FAMILY = Platform.OS === 'ios' ? 'System' : 'sans-serif';
+import {SVG_FONT_FAMILY} from '../../helpers/theme';
 
 interface DrawingProps {
   elements: readonly DrawingElement[];
@@ -28,7 +26,7 @@ export const Drawing = memo(({elements, width, height}: DrawingProps) => (
       ) : (
         <Text
           key={index}
-          fontFamily={FONT_FAMILY}
+          fontFamily={SVG_FONT_FAMILY}
           {...TEXT_DEFAULTS}
           {...element.attributes}>
           {element.text}

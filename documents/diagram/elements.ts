@@ -16,6 +16,7 @@ export interface TextAttributes {
   fill: string;
   /** The baseline's offset from the origin that `transform` sets. */
   y: number;
+  textAnchor?: 'start' | 'middle' | 'end';
   transform: string;
 }
 

@@ -6,6 +6,14 @@ import {createPath, type DrawingElement, type PathAttributes} from './elements';
 /** `pending` marks a defect in an unfinished inspection. */
 export type SymbolName = Condition | 'pending';
 
+export const LEGEND_CONDITIONS: SymbolName[] = [
+  'good',
+  'fair',
+  'poor',
+  'unrated',
+];
+export const LEGEND_SYMBOL_SIZE = 16;
+
 const CIRCLE = 'M-6 0 a6 6 0 1 0 12 0 a6 6 0 1 0 -12 0 Z';
 
 // Outline and glyph both differ, so a symbol reads without its color.
@@ -48,6 +56,16 @@ export const drawSymbol = (
     createPath(glyph, {stroke: colors.background, strokeWidth: 1.6, transform}),
   ];
 };
+
+export const drawLegendSymbol = (
+  name: SymbolName,
+  colors: Colors,
+): DrawingElement[] =>
+  drawSymbol(
+    name,
+    {x: LEGEND_SYMBOL_SIZE / 2, y: LEGEND_SYMBOL_SIZE / 2},
+    colors,
+  );
 
 export const drawStay = (
   path: string,

@@ -5,11 +5,11 @@ import {InstallDateField} from '../../components/forms/InstallDateField';
 import {IntegerField} from '../../components/forms/IntegerField';
 import {createOptions} from '../../components/forms/option';
 import {RadioField} from '../../components/forms/RadioField';
+import {LIFESPAN_RANGE_YEARS} from '../../domain/age';
 import {MATERIALS, type Material} from '../../domain/records/component';
 import {useFormatter} from '../../helpers/services';
 import {materialMessages} from '../../i18n/vocabulary';
 import {messages} from './messages';
-import {LIFESPAN_RANGE} from './specFormat';
 
 const STAY_MATERIALS = MATERIALS.filter(
   material => material !== 'stainlessHardware',
@@ -37,7 +37,7 @@ export const SpecFields: FC<{isForStay: boolean}> = ({isForStay}) => {
           name="spec.lifespanYears"
           label={formatText(messages.lifespan)}
           hint={formatText(messages.lifespanHelp)}
-          range={LIFESPAN_RANGE}
+          range={LIFESPAN_RANGE_YEARS}
         />
       )}
       <InstallDateField

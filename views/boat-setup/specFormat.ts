@@ -5,11 +5,10 @@ import {
   useDiameterFormat,
   useInstallDateFormat,
 } from '../../components/forms/inputFormats';
+import {LIFESPAN_RANGE_YEARS} from '../../domain/age';
 import type {Material} from '../../domain/records/component';
 import type {ComponentSpec} from '../../domain/rig/plan';
 import {useFormatter} from '../../helpers/services';
-
-export const LIFESPAN_RANGE = {min: 1, max: 100};
 
 /** A `ComponentSpec` as typed. */
 export interface SpecValues {
@@ -32,7 +31,7 @@ export const useSpecFormat = (): SpecFormat => {
   const diameterFormat = useDiameterFormat();
 
   return useMemo(() => {
-    const lifespanFormat = createIntegerFormat(formatter, LIFESPAN_RANGE);
+    const lifespanFormat = createIntegerFormat(formatter, LIFESPAN_RANGE_YEARS);
     return {
       schema: object({
         lifespanYears: string().when('material', {
@@ -52,7 +51,8 @@ export const useSpecFormat = (): SpecFormat => {
       toSpec: ({material, lifespanYears, installDate, diameter}) => ({
         material,
         lifespanYears:
-          lifespanFormat.getOptionalValue(lifespanYears) ?? LIFESPAN_RANGE.min,
+          lifespanFormat.getOptionalValue(lifespanYears) ??
+          LIFESPAN_RANGE_YEARS.min,
         installDate: dateFormat.getOptionalValue(installDate),
         diameter: diameterFormat.getOptionalValue(diameter),
       }),
