@@ -8,8 +8,8 @@ import type {
 import {sortReadings} from '../domain/tension/readingOrder';
 import {
   buildSeries,
+  compareReading,
   findLatestEntry,
-  toReadingComparison,
   type ComponentSeries,
   type SeriesContext,
   type SeriesEntry,
@@ -82,12 +82,14 @@ export const listComparisons = (
   state: RootState,
   readings: Readings,
 ): ReadingComparison[] =>
-  sortReadings(readings).flatMap(({id, componentId}) => {
-    const entry = selectSeries(state, componentId).find(
-      ({readingId}) => readingId === id,
-    );
-    return entry ? [toReadingComparison(entry)] : [];
-  });
+  sortReadings(readings).flatMap(
+    ({id, componentId}) =>
+      compareReading(
+        selectComponentReadings(state, componentId),
+        id,
+        selectSeriesContext(state, componentId),
+      ) ?? [],
+  );
 
 /** What completion stores, so that later readings cannot change the report. */
 export const selectReadingComparisons = (

@@ -9,8 +9,8 @@ import {useStoreSelector} from '../../store/hooks';
 import {selectRig} from '../../store/rig';
 import {selectComponentReadings} from '../../store/tensionReadings';
 import {EmptyState} from '../EmptyState';
-import {ActionBar} from '../layout/ActionBar';
 import {PageList} from '../layout/PageList';
+import {Toolbar} from '../Toolbar';
 import {tensionMessages} from './messages';
 import {NoStaysState} from './NoStaysState';
 import {StayTrend} from './StayTrend';
@@ -19,18 +19,14 @@ const LINKS = [
   {
     screen: 'TensionSheet',
     label: tensionMessages.tensionSheet,
-    variant: 'primary',
+    icon: 'dashboard',
   },
   {
     screen: 'HaulOutComparison',
     label: tensionMessages.compareHaulOuts,
-    variant: 'secondary',
+    icon: 'swap',
   },
-  {
-    screen: 'GaugePoints',
-    label: tensionMessages.gaugePoints,
-    variant: 'secondary',
-  },
+  {screen: 'GaugePoints', label: tensionMessages.gaugePoints, icon: 'table'},
 ] as const;
 
 /** A virtualized list with a chart for each measured stay or pair of stays. */
@@ -56,9 +52,9 @@ export const TensionTrends: FC<{boatId: Id}> = ({boatId}) => {
     return <NoStaysState />;
   }
 
-  const actions = LINKS.map(({screen, label, variant}) => ({
+  const actions = LINKS.map(({screen, label, icon}) => ({
     label: formatText(label),
-    variant,
+    icon,
     onPress: () => openScreen(screen, {boatId}),
   }));
   return (
@@ -67,7 +63,7 @@ export const TensionTrends: FC<{boatId: Id}> = ({boatId}) => {
       initialNumToRender={2}
       keyExtractor={pair => pair.map(({id}) => id).join()}
       renderItem={({item}) => <StayTrend components={item} rig={rig} />}
-      ListHeaderComponent={<ActionBar actions={actions} />}
+      ListHeaderComponent={<Toolbar actions={actions} />}
       ListEmptyComponent={
         <EmptyState
           icon="line-chart"

@@ -1,19 +1,18 @@
-import type {Dimension, Id} from '../records/common';
+import type {Id} from '../records/common';
 import type {Component} from '../records/component';
-import type {
-  GaugeCalibration,
-  ReadingComparison,
-  TensionReading,
-} from '../records/tension';
-import {findCalibration, getGaugeKey, interpolateLoad} from './calibration';
-import {getReadingChange} from './change';
+import type {ReadingComparison, TensionReading} from '../records/tension';
+import {interpolateLoad} from './calibration';
+import {getReadingChange, type ReadingWithLoad} from './change';
 import {sortReadings} from './readingOrder';
-
-const FORCE_SCALE_KEY = 'force';
+import {
+  createGaugeScale,
+  getScale,
+  type Scale,
+  type ScaleContext,
+} from './scale';
 
 export interface SeriesEntry extends ReadingComparison {
   reading: TensionReading;
-  /** Equal for comparable readings: all forces, or one gauge's units. */
   scaleKey: string;
   /** A mistaken reading is listed, but never compared or charted. */
   isMistaken: boolean;
@@ -24,61 +23,74 @@ export interface ComponentSeries {
   series: SeriesEntry[];
 }
 
-export interface SeriesContext {
-  wireDiameter?: Dimension;
-  calibrations: readonly GaugeCalibration[];
+export interface SeriesContext extends ScaleContext {
   mistakenReadingIds: ReadonlySet<Id>;
 }
 
-interface Scale {
-  key: string;
-  gaugeName?: string;
-  calibration?: GaugeCalibration;
+/** A reading with the earlier readings on its scale that it is compared with. */
+interface LinkedReading {
+  reading: TensionReading;
+  scale: Scale;
+  isMistaken: boolean;
+  previous?: TensionReading;
+  baseline?: TensionReading;
 }
 
-const createGaugeScale = (
-  gaugeName: string | undefined,
-  {calibrations, wireDiameter}: SeriesContext,
-): Scale => ({
-  key: `gauge:${getGaugeKey(gaugeName)}`,
-  gaugeName,
-  calibration: findCalibration(calibrations, gaugeName, wireDiameter),
-});
-
-/** `previousGaugeScale` is the scale of the last reading in gauge units. */
-const getScale = (
-  {unit, gaugeName}: Pick<TensionReading, 'unit' | 'gaugeName'>,
-  previousGaugeScale: Scale,
+const linkReadings = (
+  readings: readonly TensionReading[],
   context: SeriesContext,
-): Scale => {
-  if (unit !== 'gauge') {
-    return {key: FORCE_SCALE_KEY, gaugeName};
-  }
-  return gaugeName && gaugeName !== previousGaugeScale.gaugeName
-    ? createGaugeScale(gaugeName, context)
-    : previousGaugeScale;
+): LinkedReading[] => {
+  const previousByScale = new Map<string, TensionReading>();
+  const baselineByScale = new Map<string, TensionReading>();
+  let gaugeScale = createGaugeScale(undefined, context);
+  return sortReadings(readings).map(reading => {
+    const scale = getScale(reading, gaugeScale, context);
+    if (reading.unit === 'gauge') {
+      gaugeScale = scale;
+    }
+    if (context.mistakenReadingIds.has(reading.id)) {
+      return {reading, scale, isMistaken: true};
+    }
+    if (reading.retuned) {
+      // Retuning changes the wire's tension on every scale.
+      baselineByScale.clear();
+    }
+    const previous = previousByScale.get(scale.key);
+    const baseline = baselineByScale.get(scale.key);
+    previousByScale.set(scale.key, reading);
+    baselineByScale.set(scale.key, baseline ?? reading);
+    return {reading, scale, isMistaken: false, previous, baseline};
+  });
 };
 
-const createEntry = (
+const attachLoad = (
   reading: TensionReading,
-  scale: Scale,
-  previous?: SeriesEntry,
-  baseline?: SeriesEntry,
-): SeriesEntry => {
-  const load =
-    scale.calibration && interpolateLoad(scale.calibration, reading.value);
-  const current = {reading, load};
+  {calibration}: Scale,
+): ReadingWithLoad => ({
+  reading,
+  load: calibration && interpolateLoad(calibration, reading.value),
+});
+
+const createEntry = ({
+  reading,
+  scale,
+  isMistaken,
+  previous,
+  baseline,
+}: LinkedReading): SeriesEntry => {
+  const current = attachLoad(reading, scale);
   return {
     reading,
     readingId: reading.id,
     scaleKey: scale.key,
     gaugeName: scale.gaugeName,
-    isMistaken: false,
-    load,
-    sincePrevious: previous && getReadingChange(previous, current),
+    isMistaken,
+    load: current.load,
+    sincePrevious:
+      previous && getReadingChange(attachLoad(previous, scale), current),
     sinceBaseline:
       baseline && baseline !== previous
-        ? getReadingChange(baseline, current)
+        ? getReadingChange(attachLoad(baseline, scale), current)
         : undefined,
   };
 };
@@ -87,33 +99,22 @@ const createEntry = (
 export const buildSeries = (
   readings: readonly TensionReading[],
   context: SeriesContext,
-): SeriesEntry[] => {
-  const previousByScale = new Map<string, SeriesEntry>();
-  const baselineByScale = new Map<string, SeriesEntry>();
-  let gaugeScale = createGaugeScale(undefined, context);
-  return sortReadings(readings).map(reading => {
-    const scale = getScale(reading, gaugeScale, context);
-    if (reading.unit === 'gauge') {
-      gaugeScale = scale;
-    }
-    if (context.mistakenReadingIds.has(reading.id)) {
-      return {...createEntry(reading, scale), isMistaken: true};
-    }
-    if (reading.retuned) {
-      // Retuning changes the wire's tension on every scale.
-      baselineByScale.clear();
-    }
-    const baseline = baselineByScale.get(scale.key);
-    const entry = createEntry(
-      reading,
-      scale,
-      previousByScale.get(scale.key),
-      baseline,
-    );
-    previousByScale.set(scale.key, entry);
-    baselineByScale.set(scale.key, baseline ?? entry);
-    return entry;
-  });
+): SeriesEntry[] => linkReadings(readings, context).map(createEntry);
+
+/** The comparison that `buildSeries` gives one of `readings`, at less cost. */
+export const compareReading = (
+  readings: readonly TensionReading[],
+  readingId: Id,
+  context: SeriesContext,
+): ReadingComparison | undefined => {
+  const linked = linkReadings(readings, context).find(
+    ({reading}) => reading.id === readingId,
+  );
+  if (!linked) {
+    return undefined;
+  }
+  const {gaugeName, load, sincePrevious, sinceBaseline} = createEntry(linked);
+  return {readingId, gaugeName, load, sincePrevious, sinceBaseline};
 };
 
 /** React Native's TypeScript library has no `Array.prototype.findLast`. */
@@ -157,20 +158,11 @@ export const previewReading = (
   );
   return {
     previous: previous ?? findLatestEntry(series.filter(isEarlier)),
-    entry: createEntry(reading, scale, previous),
+    entry: createEntry({
+      reading,
+      scale,
+      isMistaken: false,
+      previous: previous?.reading,
+    }),
   };
 };
-
-export const toReadingComparison = ({
-  readingId,
-  gaugeName,
-  load,
-  sincePrevious,
-  sinceBaseline,
-}: SeriesEntry): ReadingComparison => ({
-  readingId,
-  gaugeName,
-  load,
-  sincePrevious,
-  sinceBaseline,
-});
