@@ -82,7 +82,7 @@ export const ItemPage: FC<ItemProps> = ({run, item}) => {
           onSelect={selectRating}
         />
       }>
-      <PageScroll key={item.id}>
+      <PageScroll key={item.id} scrollRef={scrollRef}>
         <ItemHeading
           {...{run, item, components, findings}}
           rating={answer?.rating}
