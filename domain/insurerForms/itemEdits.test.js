@@ -55,6 +55,16 @@ test.each([
     'Deck/Pins, Deck/Toggles, Deck/Swages, Aloft/Tangs',
   ],
   [
+    'an item saved at an index in another section joins it',
+    {type: 'save', item: tangs, index: 1},
+    'Deck/Swages, Deck/Tangs, Deck/Pins, Deck/Toggles',
+  ],
+  [
+    'a section typed for a moved item is kept',
+    {type: 'save', item: {...tangs, section: 'Mast'}, index: 0},
+    'Mast/Tangs, Deck/Swages, Deck/Pins, Deck/Toggles',
+  ],
+  [
     'saving an unknown item inserts it',
     {type: 'save', item: createItem('Deck', 'Vang'), index: 0},
     'Deck/Vang, Deck/Swages, Deck/Pins, Deck/Toggles, Aloft/Tangs',

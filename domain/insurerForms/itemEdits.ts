@@ -50,6 +50,21 @@ const renameSection = (
 ): InsurerItemDraft[] =>
   items.map(item => (item.section === oldSection ? {...item, section} : item));
 
+/** With `adoptsSection`, an item inserted inside a section does not split it. */
+const insertItem = (
+  items: Items,
+  item: InsurerItemDraft,
+  index: number,
+  adoptsSection: boolean,
+): InsurerItemDraft[] => {
+  const sections = items
+    .slice(Math.max(0, index - 1), index + 1)
+    .map(({section}) => section);
+  const keepsSection = !adoptsSection || sections.includes(item.section);
+  const section = keepsSection ? item.section : (sections[0] ?? item.section);
+  return [...items.slice(0, index), {...item, section}, ...items.slice(index)];
+};
+
 /** Items that `edit` does not change keep their identity. `save` also adds an item. */
 export const applyItemEdit = (
   items: Items,
@@ -57,7 +72,8 @@ export const applyItemEdit = (
 ): InsurerItemDraft[] => {
   const {item} = edit;
   const index = items.findIndex(({id}) => id === item.id);
-  const oldSection = items[index]?.section;
+  // A new item starts in the last section.
+  const oldSection = (items[index] ?? items[items.length - 1])?.section;
   const otherItems = items.filter(({id}) => id !== item.id);
 
   switch (edit.type) {
@@ -65,11 +81,12 @@ export const applyItemEdit = (
       const others = edit.renamesSection
         ? renameSection(otherItems, oldSection, item.section)
         : otherItems;
-      return [
-        ...others.slice(0, edit.index),
+      return insertItem(
+        others,
         item,
-        ...others.slice(edit.index),
-      ];
+        edit.index,
+        item.section === oldSection && edit.index !== index,
+      );
     }
     case 'moveUp':
       return moveItem(items, item, items[index - 1]);

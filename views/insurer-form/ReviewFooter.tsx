@@ -1,4 +1,5 @@
 import {useRef, type FC} from 'react';
+import {DoubleTapGuard} from '../../components/DoubleTapGuard';
 import {FieldError} from '../../components/forms/FieldError';
 import {ActionBar} from '../../components/layout/ActionBar';
 import {
@@ -40,8 +41,9 @@ export const ReviewFooter: FC<{editor: FormEditor; formId?: Id}> = ({
     }
   };
 
+  // Save appears where Next was, so a double tap on Next would skip the review.
   return (
-    <>
+    <DoubleTapGuard pageIndex={0}>
       {error && (
         <FieldError
           text={formatText(saveErrorMessages[error], {
@@ -65,6 +67,6 @@ export const ReviewFooter: FC<{editor: FormEditor; formId?: Id}> = ({
           },
         ]}
       />
-    </>
+    </DoubleTapGuard>
   );
 };

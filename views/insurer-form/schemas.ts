@@ -34,6 +34,7 @@ export const createDetailsSchema = (formatter: Formatter): AnyObjectSchema => {
         const labels = [
           ...Object.values<string | undefined>(parent),
           formatText(ratingMessages.na),
+          formatText(ratingMessages.notChecked),
         ];
         return (
           isBlank(label) ||

@@ -1,6 +1,6 @@
 import type {FC} from 'react';
 import {Circle, G, Path, Text} from 'react-native-svg';
-import {useColors} from '../../../helpers/theme';
+import {SVG_FONT_FAMILY, useColors} from '../../../helpers/theme';
 
 const FONT_SIZE = 13;
 const LINE_HEIGHT = 16;
@@ -43,7 +43,7 @@ export const Label: FC<LabelProps> = ({
           x={x}
           y={y + index * LINE_HEIGHT}
           fill={colors.text}
-          fontFamily="sans-serif"
+          fontFamily={SVG_FONT_FAMILY}
           fontSize={FONT_SIZE}
           textAnchor={anchor}>
           {line}
