@@ -5,6 +5,7 @@ import {parseFaultName, type FaultName} from './faults';
 import {createNavigation} from './navigation/createNavigation';
 import {NavigationHost} from './navigation/NavigationHost';
 import {exposePreviewControls} from './previewControls';
+import {installSample} from './sample/installSample';
 
 const startPreview = async (query: URLSearchParams): Promise<void> => {
   const rootElement = document.getElementById('root');
@@ -18,6 +19,9 @@ const startPreview = async (query: URLSearchParams): Promise<void> => {
   const faults = new Set<FaultName>();
   const navigation = createNavigation();
   const device = await createBrowserDevice(namespace, navigation, faults);
+  if (sampleName) {
+    await installSample(device, sampleName);
+  }
   query.getAll('fault').forEach(name => faults.add(parseFaultName(name)));
   exposePreviewControls(device, faults);
 
