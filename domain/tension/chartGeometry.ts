@@ -9,7 +9,6 @@ import {
 } from './chartShapes';
 
 export const CHART_HEIGHT = 190;
-export const CHART_FONT_SIZE = 12;
 
 /** An estimate: SVG text cannot be measured before it is drawn. */
 const CHARACTER_WIDTH = 6.6;

@@ -1,0 +1,55 @@
+import type {TensionChartData} from '../domain/tension/chartData';
+import {CHART_HEIGHT, layoutChart} from '../domain/tension/chartGeometry';
+import {LIGHT_COLORS, type Colors} from '../helpers/palette';
+import type {Formatter} from '../i18n/formatter';
+import {createChartText} from '../i18n/tensionChartText';
+import {createPath, type DrawingElement} from './diagram/elements';
+import {renderDrawingSvg} from './diagramSvg';
+
+const PRINTED_WIDTH = 360;
+
+export const drawTensionChart = (
+  formatter: Formatter,
+  data: TensionChartData,
+  width: number,
+  colors: Colors,
+): DrawingElement[] => {
+  const {shapes, labels} = layoutChart(data, width, createChartText(formatter));
+  const colorsByRole = {
+    grid: colors.divider,
+    firstLine: colors.action,
+    secondLine: colors.text,
+    flag: colors.alert,
+  };
+  return [
+    ...shapes.map(({role, path, strokeWidth, dashArray, isFilled}) =>
+      createPath(path, {
+        fill: isFilled ? colorsByRole[role] : 'none',
+        stroke: colorsByRole[role],
+        strokeWidth,
+        ...(dashArray && {strokeDasharray: dashArray}),
+      }),
+    ),
+    ...labels.map(({x, y, anchor, text}): DrawingElement => ({
+      tag: 'text',
+      text,
+      attributes: {
+        y,
+        transform: `translate(${x} 0)`,
+        textAnchor: anchor,
+        fill: colors.secondaryText,
+      },
+    })),
+  ];
+};
+
+/** It has a view box and no fixed size. `formatChartTitle` gives its caption. */
+export const renderTensionChartSvg = (
+  formatter: Formatter,
+  data: TensionChartData,
+): string =>
+  renderDrawingSvg(
+    drawTensionChart(formatter, data, PRINTED_WIDTH, LIGHT_COLORS),
+    PRINTED_WIDTH,
+    CHART_HEIGHT,
+  );
