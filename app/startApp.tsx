@@ -22,6 +22,7 @@ import {
   getNavigationLabels,
 } from './navigationAppearance';
 import {screens} from './screens';
+import {startMaintenance} from './startMaintenance';
 
 type Store = AppStore['store'];
 
@@ -132,5 +133,8 @@ export const startApp = (device: Device): void => {
     store.dispatch(appState === 'active' ? refreshToday() : retrySave());
   });
 
+  subscribeToValue(store, selectIsDatabaseLoaded, () =>
+    startMaintenance(store),
+  );
   syncRoot(store, device, loadDatabase());
 };

@@ -16,6 +16,7 @@ const useThemedStyles = createThemedStyles(colors => ({
     borderBottomColor: colors.divider,
     borderBottomWidth: StyleSheet.hairlineWidth,
     flexDirection: 'row',
+    gap: SPACING.xs,
   },
   content: {
     alignItems: 'center',

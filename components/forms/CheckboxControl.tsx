@@ -22,7 +22,7 @@ const useThemedStyles = createThemedStyles(colors => ({
     width: 24,
   },
   checkedBox: {backgroundColor: colors.action, borderColor: colors.action},
-  text: {flex: 1},
+  text: {flexGrow: 1, flexShrink: 1},
 }));
 
 export interface CheckboxControlProps {

@@ -4,10 +4,11 @@ import {
   type FormikHelpers,
   type FormikValues,
 } from 'formik';
-import {useRef, type ReactElement, type ReactNode} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import type {AnyObjectSchema} from 'yup';
 import {useFormatter} from '../../helpers/services';
 import {useDiscardGuard} from '../../helpers/useDiscardGuard';
+import {useExclusiveCallback} from '../../helpers/useExclusiveCallback';
 import {commonMessages} from '../../i18n/commonMessages';
 import {ActionBar} from '../layout/ActionBar';
 import {PageScroll} from '../layout/PageScroll';
@@ -43,19 +44,7 @@ export const FormScreen = <TValues extends FormikValues>({
   const form = useFormik({initialValues, validationSchema: schema, onSubmit});
   const requestClose = useDiscardGuard(form.dirty);
   // Formik's isSubmitting changes a render too late to stop a double tap.
-  const isSubmittingRef = useRef(false);
-
-  const submitOnce = async (): Promise<void> => {
-    if (isSubmittingRef.current) {
-      return;
-    }
-    isSubmittingRef.current = true;
-    try {
-      await form.submitForm();
-    } finally {
-      isSubmittingRef.current = false;
-    }
-  };
+  const submitOnce = useExclusiveCallback(form.submitForm);
 
   const footer = (
     <>

@@ -1,8 +1,10 @@
 import type {FC} from 'react';
+import {createTypicalRig} from '../../domain/rig/preview';
 import {useNavigation} from '../../helpers/navigation';
 import {useFormatter} from '../../helpers/services';
 import {useStoreSelector} from '../../store/hooks';
 import {EmptyState} from '../EmptyState';
+import {RigSketch} from '../rig-diagram/RigSketch';
 import {messages} from './messages';
 import {PageScroll} from './PageScroll';
 
@@ -27,7 +29,9 @@ export const NoBoatPrompt: FC = () => {
         />
       ) : (
         <EmptyState
-          icon="compass"
+          illustration={
+            <RigSketch rig={createTypicalRig('sloop')} height={220} />
+          }
           title={formatText(messages.noBoatTitle)}
           text={formatText(messages.noBoatText)}
           action={{

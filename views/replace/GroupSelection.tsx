@@ -1,7 +1,6 @@
 import type {FC} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {CheckboxControl} from '../../components/forms/CheckboxControl';
-import {Chip} from '../../components/forms/Chip';
 import {useSelectionField} from '../../components/forms/useSelectionField';
 import {WrapRow} from '../../components/layout/Stack';
 import type {ComponentGroup} from '../../domain/componentOrder';
@@ -15,9 +14,10 @@ const useThemedStyles = createThemedStyles(colors => ({
   group: {
     borderBottomColor: colors.divider,
     borderBottomWidth: StyleSheet.hairlineWidth,
-    paddingBottom: SPACING.md,
-    paddingTop: SPACING.xs,
+    paddingVertical: SPACING.xs,
   },
+  fittings: {paddingLeft: SPACING.xl},
+  fitting: {flexGrow: 1, minWidth: '50%'},
 }));
 
 export const GroupSelection: FC<{group: ComponentGroup; rig: Rig}> = ({
@@ -36,16 +36,16 @@ export const GroupSelection: FC<{group: ComponentGroup; rig: Rig}> = ({
           setSelected(includeSwages([parent], rig.components), checked)
         }
       />
-      <WrapRow gap="xs">
+      <WrapRow gap="none" style={styles.fittings}>
         {fittings.map(fitting => (
-          <Chip
-            key={fitting.id}
-            role="checkbox"
-            label={fitting.label}
-            accessibilityLabel={formatComponentName(formatter, fitting, rig)}
-            checked={isSelected([fitting])}
-            onPress={() => setSelected([fitting], !isSelected([fitting]))}
-          />
+          <View key={fitting.id} style={styles.fitting}>
+            <CheckboxControl
+              label={fitting.label}
+              accessibilityLabel={formatComponentName(formatter, fitting, rig)}
+              checked={isSelected([fitting])}
+              onChange={checked => setSelected([fitting], checked)}
+            />
+          </View>
         ))}
       </WrapRow>
     </View>

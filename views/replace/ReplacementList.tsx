@@ -8,6 +8,7 @@ import {groupByStay} from '../../domain/componentOrder';
 import type {Id} from '../../domain/records/common';
 import type {Rig} from '../../domain/records/inspection';
 import {useFormatter} from '../../helpers/services';
+import {SPACING} from '../../helpers/theme';
 import {GroupSelection} from './GroupSelection';
 import {messages} from './messages';
 import {ReplacementFields} from './ReplacementFields';
@@ -30,15 +31,20 @@ export const ReplacementList: FC<ReplacementListProps> = ({
       !componentId || [parent, ...fittings].some(({id}) => id === componentId),
   );
 
+  // The fields follow a short list, but precede a whole rig, which would bury them.
+  const fields = <ReplacementFields rig={rig} />;
+
   return (
     <PageList
       data={groups}
       keyExtractor={({parent}) => parent.id}
       initialNumToRender={3}
       renderItem={({item}) => <GroupSelection group={item} rig={rig} />}
+      ListFooterComponent={componentId ? fields : null}
+      ListFooterComponentStyle={{paddingTop: SPACING.lg}}
       ListHeaderComponent={
         <Stack gap="lg">
-          <ReplacementFields rig={rig} />
+          {!componentId && fields}
           <PageSection title={formatText(messages.selection)} gap="sm">
             {error && <FieldError text={error} />}
             {!componentId && <SelectionShortcuts rig={rig} />}

@@ -1,5 +1,6 @@
 import {useMemo, useState, type FC, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {BackupReminder} from '../../components/backup/BackupReminder';
 import {ComponentRow} from '../../components/condition/ComponentRow';
 import {createOptions} from '../../components/forms/option';
 import {BoatTabScreen} from '../../components/layout/BoatTabScreen';
@@ -77,6 +78,7 @@ const RigContent: FC<{boatId: Id}> = ({boatId}) => {
     <PageList
       data={viewMode === 'diagram' ? DIAGRAM_ROWS : listRows}
       renderItem={renderRow}
+      ListFooterComponent={BackupReminder}
       ListHeaderComponent={
         <>
           <RigOverview rig={rig} onShowFindings={() => setViewMode('list')} />

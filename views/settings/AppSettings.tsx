@@ -1,4 +1,5 @@
 import type {FC} from 'react';
+import {BackupSection} from '../../components/backup/BackupSection';
 import {createOptions} from '../../components/forms/option';
 import {RadioControl} from '../../components/forms/RadioControl';
 import {PageScroll} from '../../components/layout/PageScroll';
@@ -16,7 +17,7 @@ import {useStoreDispatch, useStoreSelector} from '../../store/hooks';
 import {selectSetting, settingsChanged} from '../../store/settings';
 import {messages} from './messages';
 
-const WARNING_YEAR_CHOICES = [1, 2, 3, 4, 5];
+const WARNING_YEAR_CHOICES = [1, 2, 3, 5];
 
 export const AppSettings: FC = () => {
   const formatter = useFormatter();
@@ -70,6 +71,7 @@ export const AppSettings: FC = () => {
             onChange={value => dispatch(settingsChanged({theme: value}))}
           />
         </PageSection>
+        <BackupSection />
         <ListRow
           title={formatText(messages.about)}
           description={formatText(messages.aboutDescription)}

@@ -1,0 +1,105 @@
+const {addFirstBoat, fillField, tapButton, tapRadio} = require('./steps/boats');
+const {openComponent, scrollUntilVisible} = require('./steps/components');
+const {expectAccessible} = require('./support/accessibility');
+const {openApp, pressHardwareBack} = require('./support/preview');
+const {test, expect} = require('./support/test');
+
+const CAP_SHROUD = 'Port V1 (cap shroud)';
+
+const getCheckbox = (page, name) =>
+  page.getByRole('checkbox', {name, exact: true});
+
+const confirmReplacement = async page => {
+  await tapButton(page, 'Save');
+  await tapButton(page.getByRole('dialog'), 'Replace');
+};
+
+test.beforeEach(async ({page}) => {
+  await openApp(page);
+  await addFirstBoat(page, {spreaderCounts: [3], installDate: '10 years ago'});
+});
+
+test('twelve wires and their swages are replaced in at most 8 taps', async ({
+  page,
+  topScreen,
+  tapCounter,
+}) => {
+  await tapCounter.resetCount();
+  await tapButton(page, 'Re-rig');
+  await tapRadio(page, 'Rod');
+  await getCheckbox(page, 'All stays').tap();
+  await expectAccessible(page);
+  await confirmReplacement(page);
+
+  await expect(
+    topScreen.getByText('Replaced 12 stays, 12 swages.'),
+  ).toBeVisible();
+  await expect(topScreen.getByText('Rig age: 0.0 years')).toBeVisible();
+  expect(await tapCounter.getCount()).toBeLessThanOrEqual(8);
+});
+
+test('replacing a wire ticks its swage and no other fitting', async ({
+  page,
+}) => {
+  await openComponent(page, CAP_SHROUD);
+  await tapButton(page, 'Replace');
+  await expect(getCheckbox(page, `${CAP_SHROUD}, swage`)).toBeChecked();
+  await expect(page.getByRole('checkbox', {checked: false})).toHaveText([
+    'Turnbuckle',
+    'Toggle',
+    'Chainplate',
+  ]);
+});
+
+test('the timeline of a new wire leads to the old wire’s', async ({
+  page,
+  topScreen,
+}) => {
+  await openComponent(page, CAP_SHROUD);
+  await tapButton(page, 'Replace');
+  await fillField(page, 'Note', 'Invoice 1042');
+  await confirmReplacement(page);
+  await expect(topScreen.getByText('12.0 years left')).toBeVisible();
+  await tapButton(page, 'Dismiss');
+
+  const link = page.getByRole('button', {name: 'See the part it replaced'});
+  await scrollUntilVisible(page, link);
+  await expect(link).toContainText('Invoice 1042');
+  await link.tap();
+  await expect(
+    topScreen.getByText('This part has been replaced'),
+  ).toBeVisible();
+});
+
+test('editing records the sizes that a rigger asks for', async ({
+  page,
+  topScreen,
+}) => {
+  await openComponent(page, CAP_SHROUD);
+  await tapButton(page, 'Edit');
+  await fillField(page, 'Diameter', '5/16"');
+  await fillField(page, 'Pin-to-pin length', '14,25 m');
+  await fillField(page, 'Pin size', '12');
+  await expectAccessible(page);
+  await tapButton(page, 'Save');
+  await expect(topScreen).toContainText(
+    /Diameter5\/16 inPin-to-pin length14.25 mPin size12 mm/,
+  );
+});
+
+test('material Other needs a lifespan', async ({page}) => {
+  await openComponent(page, CAP_SHROUD);
+  await tapButton(page, 'Edit');
+  await tapRadio(page, 'Other');
+  await tapButton(page, 'Save');
+  await expect(page.getByRole('textbox', {name: 'Lifespan'})).toBeFocused();
+});
+
+test('Back asks before discarding an edit', async ({page}) => {
+  await openComponent(page, CAP_SHROUD);
+  await tapButton(page, 'Edit');
+  await fillField(page, 'Label', 'Upper');
+  await pressHardwareBack(page);
+  await tapButton(page, 'Keep editing');
+  await expect(page.getByRole('textbox', {name: 'Label'})).toHaveValue('Upper');
+});
