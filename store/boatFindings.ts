@@ -1,5 +1,10 @@
-import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
-import {toTimestamp} from '../domain/dates';
+import {
+  createSelector,
+  createSlice,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
+import {compareTimestamps, toTimestamp} from '../domain/dates';
+import {getBoatDefectKey} from '../domain/inspections/findings';
 import {TEXT_LIMITS, type Id, type Table} from '../domain/records/common';
 import {
   RERATE_REASONS,
@@ -20,12 +25,11 @@ export const boatFindingsSlice = createSlice({
     boatFindingOpened: (table, {payload}: PayloadAction<BoatFinding>) => {
       table[payload.id] ??= payload;
     },
-    boatFindingResolved: (
+    boatFindingsResolved: (
       table,
-      {payload}: PayloadAction<Pick<BoatFinding, 'id' | 'resolution'>>,
+      {payload}: PayloadAction<{ids: Id[]} & Pick<BoatFinding, 'resolution'>>,
     ) => {
-      const finding = table[payload.id];
-      if (finding) {
+      for (const finding of payload.ids.flatMap(id => table[id] ?? [])) {
         finding.resolution ??= payload.resolution;
       }
     },
@@ -38,6 +42,20 @@ export const selectBoatFinding = (
   state: RootState,
   findingId: Id,
 ): BoatFinding | undefined => state.boatFindings[findingId];
+
+/** The finding and its repeats, which close together. Newest first. */
+export const selectDefectRecords = createSelector(
+  [(state: RootState) => state.boatFindings, selectBoatFinding],
+  (findings, finding): BoatFinding[] =>
+    Object.values(findings)
+      .filter(
+        record =>
+          record.boatId === finding?.boatId &&
+          record.resolution?.sequence === finding.resolution?.sequence &&
+          getBoatDefectKey(record) === getBoatDefectKey(finding),
+      )
+      .sort((left, right) => compareTimestamps(right.openedAt, left.openedAt)),
+);
 
 interface ResolutionInput {
   findingId: Id;
@@ -69,8 +87,8 @@ export const resolveBoatFinding =
     dispatch(
       transactionCommitted([
         sequenceAllocated(sequence),
-        boatFindingsSlice.actions.boatFindingResolved({
-          id: findingId,
+        boatFindingsSlice.actions.boatFindingsResolved({
+          ids: selectDefectRecords(getState(), findingId).map(({id}) => id),
           resolution: {reason, note: note.trim(), resolvedAt, sequence},
         }),
       ]),

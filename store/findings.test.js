@@ -159,6 +159,30 @@ describe('a finding on the boat', () => {
     expect(listFindings()).toEqual([]);
   });
 
+  test('recorded again as Fair stays one Poor finding with its first date', () => {
+    recordCrackedSpreader();
+    const [{openedAt}] = listFindings();
+    store.device.clock.setNow('2027-05-03T10:00');
+    const boatDefect = {rating: 'fair', description: 'cracked port spreader'};
+    runInspection(store, {
+      boatId,
+      answers: {viewAloft: {rating: 'fair', boatDefect}},
+    });
+    expect(listFindings()).toMatchObject([{rating: 'poor', openedAt}]);
+  });
+
+  test('closes together with its repeats, but not with another defect', () => {
+    recordCrackedSpreader();
+    const findingId = recordCrackedSpreader();
+    const boatDefect = {rating: 'fair', description: 'Bent wind vane'};
+    runInspection(store, {
+      boatId,
+      answers: {viewAloft: {rating: 'fair', boatDefect}},
+    });
+    store.dispatch(resolveBoatFinding({findingId, reason: 'repaired'}));
+    expect(listFindings()).toMatchObject([boatDefect]);
+  });
+
   test('does not show on another boat', () => {
     recordCrackedSpreader();
     const other = addBoat(store, {name: 'Fulmar'});

@@ -1,6 +1,8 @@
 import {rateItem, toggleComponent, updateComponentRating} from './answerEdits';
 import {findUnassignedDefect} from './answers';
 
+const WITH_COMPONENTS = {hasComponents: true, knownDefect: ''};
+
 const createAnswer = (rating, ratingsByComponentId) => ({
   rating,
   componentRatings: Object.entries(ratingsByComponentId).map(
@@ -13,24 +15,30 @@ const createAnswer = (rating, ratingsByComponentId) => ({
 
 describe('rateItem', () => {
   test('a defect on an item with no components goes on the boat', () => {
-    expect(rateItem(undefined, 'poor', false).boatDefect.rating).toBe('poor');
+    const scope = {hasComponents: false, knownDefect: 'Worn pin'};
+    expect(rateItem(undefined, 'poor', scope).boatDefect).toEqual({
+      rating: 'poor',
+      description: 'Worn pin',
+    });
   });
 
   test('a single picked component follows the new rating', () => {
     const previous = createAnswer('fair', {port: 'fair'});
-    expect(rateItem(previous, 'poor', true)).toEqual(
+    expect(rateItem(previous, 'poor', WITH_COMPONENTS)).toEqual(
       createAnswer('poor', {port: 'poor'}),
     );
   });
 
   test('Poor over several Fair components is unassigned', () => {
     const previous = createAnswer('fair', {port: 'fair', starboard: 'fair'});
-    expect(findUnassignedDefect(rateItem(previous, 'poor', true))).toBe('poor');
+    expect(
+      findUnassignedDefect(rateItem(previous, 'poor', WITH_COMPONENTS)),
+    ).toBe('poor');
   });
 
   test('Fair caps every Poor component', () => {
     const previous = createAnswer('poor', {port: 'poor', starboard: 'fair'});
-    expect(rateItem(previous, 'fair', true)).toEqual(
+    expect(rateItem(previous, 'fair', WITH_COMPONENTS)).toEqual(
       createAnswer('fair', {port: 'fair', starboard: 'fair'}),
     );
   });

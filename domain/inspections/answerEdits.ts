@@ -45,11 +45,17 @@ const changeDefectRating = (
   };
 };
 
+interface ItemScope {
+  hasComponents: boolean;
+  /** Prefills a defect on the boat, so a known one is not recorded as new. */
+  knownDefect: string;
+}
+
 /** The answer after a tap on a rating button, N/A or Skip. */
 export const rateItem = (
   previous: AnswerInput | undefined,
   rating: ItemRating,
-  hasApplicableComponents: boolean,
+  {hasComponents, knownDefect}: ItemScope,
 ): AnswerInput => {
   if (!isRating(rating) || !isDefect(rating)) {
     return {rating};
@@ -59,9 +65,9 @@ export const rateItem = (
       ? previous
       : changeDefectRating(previous, rating);
   }
-  return hasApplicableComponents
+  return hasComponents
     ? {rating}
-    : {rating, boatDefect: {rating, description: ''}};
+    : {rating, boatDefect: {rating, description: knownDefect}};
 };
 
 /** Removing a component keeps the item's rating, as an unassigned defect. */
@@ -75,11 +81,14 @@ export const toggleComponent = (
     : [...answer.componentRatings, {componentId, rating: answer.rating}],
 });
 
-export const toggleBoatDefect = (answer: DefectAnswer): DefectAnswer => ({
+export const toggleBoatDefect = (
+  answer: DefectAnswer,
+  description: string,
+): DefectAnswer => ({
   ...answer,
   boatDefect: answer.boatDefect
     ? undefined
-    : {rating: answer.rating, description: ''},
+    : {rating: answer.rating, description},
 });
 
 /** The item takes its worst defect's rating, unless one is still unassigned. */

@@ -1,6 +1,8 @@
+import {groupByKey} from '../collections';
 import {listApplicableComponents} from '../componentKinds';
 import {isDefect} from '../condition';
 import {compareTimestamps} from '../dates';
+import {getNameKey} from '../input/text';
 import type {ChecklistItem} from '../records/checklist';
 import type {Id, Table, Timestamp} from '../records/common';
 import type {Component} from '../records/component';
@@ -11,6 +13,7 @@ import type {
   LatestRating,
   Rating,
 } from '../records/inspection';
+import {QUICK_RATE_ITEM} from './quickRating';
 import {compareRatings} from './ratings';
 
 interface FindingBase {
@@ -35,6 +38,8 @@ export interface OpenComponentFinding extends FindingBase {
 export interface OpenBoatFinding extends FindingBase {
   type: 'boat';
   description: string;
+  /** Every inspection that recorded this defect on `itemId`, oldest first. */
+  inspectionIds: Id[];
 }
 
 export type OpenFinding = OpenComponentFinding | OpenBoatFinding;
@@ -64,21 +69,40 @@ export const getBoatFindingNote = (
     ({itemId}) => itemId === finding.itemId,
   )?.note ?? '';
 
+/**
+ * Equal for records of one defect: the same description on the same item. Kept
+ * quick ratings share one item id whatever page they came from, so none match.
+ */
+export const getBoatDefectKey = ({
+  id,
+  itemId,
+  description,
+}: BoatFinding): string =>
+  itemId === QUICK_RATE_ITEM.id ? id : `${itemId}/${getNameKey(description)}`;
+
+/** `records` are oldest first. The latest of the worst represents them. */
 const toBoatFinding = (
-  finding: BoatFinding,
+  records: readonly BoatFinding[],
   inspections: Table<Inspection>,
-): OpenBoatFinding => ({
-  type: 'boat',
-  id: finding.id,
-  description: finding.description,
-  rating: finding.rating,
-  note: getBoatFindingNote(finding, inspections),
-  openedAt: finding.openedAt,
-  ratedAt: finding.openedAt,
-  sourceName: finding.sourceName,
-  inspectionId: finding.inspectionId,
-  itemId: finding.itemId,
-});
+): OpenBoatFinding => {
+  const worst = records.reduce((left, right) =>
+    compareRatings(right.rating, left.rating) <= 0 ? right : left,
+  );
+  const notes = records.map(record => getBoatFindingNote(record, inspections));
+  return {
+    type: 'boat',
+    id: worst.id,
+    description: worst.description,
+    rating: worst.rating,
+    note: notes.filter(note => note !== '').pop() ?? '',
+    openedAt: (records[0] ?? worst).openedAt,
+    ratedAt: worst.openedAt,
+    sourceName: worst.sourceName,
+    inspectionId: worst.inspectionId,
+    itemId: worst.itemId,
+    inspectionIds: records.map(({inspectionId}) => inspectionId),
+  };
+};
 
 interface FindingSources {
   activeComponents: readonly Component[];
@@ -100,13 +124,14 @@ export const listOpenFindings = ({
       ? toComponentFinding(component, latest)
       : [];
   });
-  const boatFindings = unresolvedBoatFindings
-    .map(finding => toBoatFinding(finding, inspections))
-    .sort(
-      (left, right) =>
-        compareTimestamps(left.openedAt, right.openedAt) ||
-        (left.id < right.id ? -1 : 1),
-    );
+  const records = [...unresolvedBoatFindings].sort(
+    (left, right) =>
+      compareTimestamps(left.openedAt, right.openedAt) ||
+      (left.id < right.id ? -1 : 1),
+  );
+  const boatFindings = [...groupByKey(records, getBoatDefectKey).values()].map(
+    group => toBoatFinding(group, inspections),
+  );
   return [...componentFindings, ...boatFindings].sort((left, right) =>
     compareRatings(left.rating, right.rating),
   );

@@ -8,34 +8,45 @@ import {getBoatFindingNote} from '../../domain/inspections/findings';
 import type {BoatFinding} from '../../domain/records/inspection';
 import {useNavigation} from '../../helpers/navigation';
 import {useFormatter} from '../../helpers/services';
+import {selectDefectRecords} from '../../store/boatFindings';
 import {useStoreSelector} from '../../store/hooks';
 import {selectItemPhotos} from '../../store/photos';
-import {messages} from './messages';
 
-export const FindingFacts: FC<{finding: BoatFinding}> = ({finding}) => {
-  const {inspectionId} = finding;
-  const {formatText, formatDate} = useFormatter();
+/** One inspection's record of the defect. The row opens that report. */
+const DefectRecord: FC<{record: BoatFinding}> = ({record}) => {
+  const {inspectionId, itemId} = record;
+  const {formatDate} = useFormatter();
   const {openScreen} = useNavigation();
   const note = useStoreSelector(state =>
-    getBoatFindingNote(finding, state.inspections),
+    getBoatFindingNote(record, state.inspections),
   );
   const photos = useStoreSelector(state =>
-    selectItemPhotos(state, inspectionId, finding.itemId),
+    selectItemPhotos(state, inspectionId, itemId),
   );
   return (
-    <Stack gap="sm">
-      <Typography variant="title">{finding.description}</Typography>
-      <RatingBadge rating={finding.rating} />
-      {note !== '' && <Typography>{note}</Typography>}
-      <PhotoGrid photos={photos} />
+    <>
       <ListRow
-        title={formatText(messages.source, {
-          source: finding.sourceName,
-          date: formatDate(finding.openedAt),
-        })}
-        description={formatText(messages.openReport)}
-        onPress={() => openScreen('Report', {inspectionId})}
-      />
+        title={record.sourceName}
+        description={formatDate(record.openedAt)}
+        trailing={<RatingBadge rating={record.rating} />}
+        onPress={() => openScreen('Report', {inspectionId})}>
+        {note !== '' && <Typography>{note}</Typography>}
+      </ListRow>
+      <PhotoGrid photos={photos} />
+    </>
+  );
+};
+
+export const FindingFacts: FC<{finding: BoatFinding}> = ({finding}) => {
+  const records = useStoreSelector(state =>
+    selectDefectRecords(state, finding.id),
+  );
+  return (
+    <Stack gap="xs">
+      <Typography variant="title">{finding.description}</Typography>
+      {records.map(record => (
+        <DefectRecord key={record.id} record={record} />
+      ))}
     </Stack>
   );
 };

@@ -1,14 +1,47 @@
 import type {FC, ReactNode} from 'react';
-import {ListRow} from '../../components/ListRow';
+import {StyleSheet, View} from 'react-native';
+import {Icon, type IconName} from '../../components/icons/Icon';
+import {Touchable} from '../../components/Touchable';
 import {Typography} from '../../components/Typography';
 import {countItems} from '../../domain/inspections/itemCounts';
 import type {ChecklistTemplate} from '../../domain/records/checklist';
 import type {Inspection} from '../../domain/records/inspection';
 import {useFormatter} from '../../helpers/services';
-import {useColors} from '../../helpers/theme';
+import {
+  CORNER_RADIUS,
+  createThemedStyles,
+  SPACING,
+  useColors,
+} from '../../helpers/theme';
+import {useExclusiveCallback} from '../../helpers/useExclusiveCallback';
 import type {Formatter} from '../../i18n/formatter';
 import {formatCheckedCount} from '../../i18n/inspectionText';
 import {messages} from './messages';
+import {ToolList} from './ToolList';
+
+const ICONS_BY_TEMPLATE_ID: Record<string, IconName> = {
+  preSail: 'compass',
+  seasonal: 'calendar',
+  annual: 'zoom-in',
+  postStorm: 'thunderbolt',
+};
+
+const useThemedStyles = createThemedStyles(colors => ({
+  container: {
+    borderBottomColor: colors.divider,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+  },
+  row: {alignItems: 'center', flexDirection: 'row'},
+  button: {flex: 1, gap: SPACING.sm, paddingTop: SPACING.md},
+  heading: {alignItems: 'center', flexDirection: 'row', gap: SPACING.md},
+  icon: {
+    backgroundColor: colors.actionTint,
+    borderRadius: CORNER_RADIUS,
+    padding: SPACING.sm,
+  },
+  text: {flex: 1},
+  spacer: {height: SPACING.md},
+}));
 
 const formatLastCompletion = (
   formatter: Formatter,
@@ -33,33 +66,53 @@ const formatLastCompletion = (
 interface ChecklistRowProps {
   template: ChecklistTemplate;
   lastCompletion: Inspection | undefined;
-  onPress: () => void;
+  onPress: () => Promise<void>;
   actions?: ReactNode;
 }
 
 export const ChecklistRow: FC<ChecklistRowProps> = ({
   template,
   lastCompletion,
-  ...rowProps
+  onPress,
+  actions,
 }) => {
+  const styles = useThemedStyles();
   const formatter = useFormatter();
   const colors = useColors();
-  const {name, purpose, tools, items, insurerWording} = template;
+  // A double tap must not prompt about the inspection that its first tap started.
+  const pressOnce = useExclusiveCallback(onPress);
+  const {id, name, purpose, tools, items, insurerWording} = template;
   return (
-    <ListRow title={name} {...rowProps}>
-      <Typography variant="label" color={colors.action}>
-        {formatLastCompletion(formatter, items.length, lastCompletion)}
-      </Typography>
-      <Typography variant="secondary" color={colors.text}>
-        {insurerWording?.insurerName ?? purpose}
-      </Typography>
-      {tools.length > 0 && (
-        <Typography variant="secondary">
-          {formatter.formatText(messages.tools, {
-            tools: tools.join(' · '),
-          })}
-        </Typography>
+    <View style={styles.container}>
+      <View style={styles.row}>
+        <Touchable onPress={pressOnce} style={styles.button}>
+          <View style={styles.heading}>
+            <View style={styles.icon}>
+              <Icon
+                name={ICONS_BY_TEMPLATE_ID[id] ?? 'file-protect'}
+                size={24}
+                color={colors.action}
+              />
+            </View>
+            <View style={styles.text}>
+              <Typography variant="strong">{name}</Typography>
+              <Typography variant="secondary">
+                {formatLastCompletion(formatter, items.length, lastCompletion)}
+              </Typography>
+            </View>
+            <Icon name="right" size={14} color={colors.secondaryText} />
+          </View>
+          <Typography variant="secondary" color={colors.text}>
+            {insurerWording?.insurerName ?? purpose}
+          </Typography>
+        </Touchable>
+        {actions}
+      </View>
+      {tools.length > 0 ? (
+        <ToolList tools={tools} />
+      ) : (
+        <View style={styles.spacer} />
       )}
-    </ListRow>
+    </View>
   );
 };

@@ -63,13 +63,13 @@ export const useCloseOpenInspection = (
           variant: 'primary',
         },
         {
-          value: 'complete',
-          label: formatText(inspectionMessages.complete, {unanswered}),
-        },
-        {
           value: 'discard',
           label: formatText(commonMessages.discard),
           variant: 'destructive',
+        },
+        {
+          value: 'complete',
+          label: formatText(inspectionMessages.complete, {unanswered}),
         },
       ],
     });

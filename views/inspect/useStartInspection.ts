@@ -1,4 +1,3 @@
-import {useRef} from 'react';
 import {useStore} from 'react-redux';
 import type {ChecklistTemplate} from '../../domain/records/checklist';
 import type {Id} from '../../domain/records/common';
@@ -22,7 +21,6 @@ export const useStartInspection = (
   const {openScreen} = useNavigation();
   const askChoice = useAskChoice();
   const closeOpenInspection = useCloseOpenInspection(boatId);
-  const isStartingRef = useRef(false);
 
   const confirmInsuranceNotice = async ({
     ratingScheme,
@@ -48,9 +46,7 @@ export const useStartInspection = (
     return choice !== undefined;
   };
 
-  const confirmAndStart = async (
-    template: ChecklistTemplate,
-  ): Promise<void> => {
+  return async template => {
     if (
       (await confirmInsuranceNotice(template)) &&
       (await closeOpenInspection())
@@ -61,16 +57,6 @@ export const useStartInspection = (
       if (result.ok) {
         await openScreen('Runner', {inspectionId: result.value});
       }
-    }
-  };
-
-  // A double tap must not prompt about the inspection that its first tap started.
-  return async template => {
-    if (!isStartingRef.current) {
-      isStartingRef.current = true;
-      await confirmAndStart(template).finally(() => {
-        isStartingRef.current = false;
-      });
     }
   };
 };

@@ -4,7 +4,7 @@ import {
   TextControl,
   type TextControlProps,
 } from '../../components/forms/TextControl';
-import {useReportInvalidField} from '../../helpers/invalidFields';
+import {useReportInvalidField} from './invalidFields';
 import {useFormatter} from '../../helpers/services';
 
 interface AutosavedTextProps extends TextControlProps {

@@ -12,11 +12,17 @@ import {DefectRatingControl} from './DefectRatingControl';
 import type {DefectEditorProps} from './inspectionRun';
 import {messages} from './messages';
 
+export interface BoatDefectEditorProps extends DefectEditorProps {
+  /** The description of this item's open finding on the boat, or empty. */
+  knownDefect: string;
+}
+
 /** "Somewhere else": a defect that becomes a finding on the boat. */
-export const BoatDefectEditor: FC<DefectEditorProps> = ({
+export const BoatDefectEditor: FC<BoatDefectEditorProps> = ({
   run,
   answer,
   onChange,
+  knownDefect,
 }) => {
   const {formatText} = useFormatter();
   const {boatDefect} = answer;
@@ -27,7 +33,7 @@ export const BoatDefectEditor: FC<DefectEditorProps> = ({
         label={label}
         description={formatText(messages.somewhereElseHint)}
         checked={boatDefect !== undefined}
-        onChange={() => onChange(toggleBoatDefect(answer))}
+        onChange={() => onChange(toggleBoatDefect(answer, knownDefect))}
       />
       {boatDefect && (
         <ConditionPanel rating={boatDefect.rating} label={label}>

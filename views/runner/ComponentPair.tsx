@@ -1,6 +1,7 @@
 import type {FC} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {CheckboxControl} from '../../components/forms/CheckboxControl';
+import {Columns} from '../../components/layout/Columns';
 import {LocationControl} from '../../components/ratings/LocationControl';
 import {Typography} from '../../components/Typography';
 import {
@@ -27,8 +28,6 @@ const useThemedStyles = createThemedStyles(colors => ({
     gap: SPACING.sm,
     paddingVertical: SPACING.xs,
   },
-  row: {flexDirection: 'row', gap: SPACING.sm},
-  cell: {flex: 1},
 }));
 
 interface ComponentDefectProps extends DefectEditorProps {
@@ -91,17 +90,21 @@ export const ComponentPair: FC<ComponentPairProps> = ({
   const formatter = useFormatter();
   return (
     <View style={styles.pair}>
-      <View style={styles.row}>
-        {components.map(component => (
-          <View key={component.id} style={styles.cell}>
+      <Columns>
+        {components.map(component => {
+          const name = formatComponentName(formatter, component, namingContext);
+          return (
             <CheckboxControl
-              label={formatComponentName(formatter, component, namingContext)}
+              key={component.id}
+              // The plain words start their own line, so both columns read alike.
+              label={name.replace(' (', '\n(')}
+              accessibilityLabel={name}
               checked={findComponentRating(answer, component.id) !== undefined}
               onChange={() => onChange(toggleComponent(answer, component.id))}
             />
-          </View>
-        ))}
-      </View>
+          );
+        })}
+      </Columns>
       {components.map(component => (
         <ComponentDefect
           key={component.id}

@@ -14,22 +14,22 @@ import {useFormatter} from '../../helpers/services';
 import {formatRating} from '../../i18n/inspectionText';
 import {useStoreSelector} from '../../store/hooks';
 import {selectRigWithHistory} from '../../store/rig';
-import {BoatDefectEditor} from './BoatDefectEditor';
+import {BoatDefectEditor, type BoatDefectEditorProps} from './BoatDefectEditor';
 import {ComponentPair} from './ComponentPair';
-import type {DefectEditorProps} from './inspectionRun';
 import {messages} from './messages';
 
 const styles = StyleSheet.create({
   link: {alignSelf: 'flex-start', paddingHorizontal: 0},
 });
 
-interface DefectPickerProps extends DefectEditorProps {
+interface DefectPickerProps extends BoatDefectEditorProps {
   /** The components that the item applies to. */
   components: readonly Component[];
 }
 
 export const DefectPicker: FC<DefectPickerProps> = ({
   components,
+  knownDefect,
   ...editorProps
 }) => {
   const {run, answer, onChange} = editorProps;
@@ -69,7 +69,7 @@ export const DefectPicker: FC<DefectPickerProps> = ({
           />
         ),
       )}
-      <BoatDefectEditor {...editorProps} />
+      <BoatDefectEditor knownDefect={knownDefect} {...editorProps} />
       {isAssigned && !components.every(isNamed) && (
         <CheckboxControl
           label={formatText(messages.othersGood)}

@@ -1,4 +1,6 @@
 import type {FC} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {CONDITION_ICONS} from '../../components/condition/ConditionBadge';
 import {Icon} from '../../components/icons/Icon';
 import {Stack} from '../../components/layout/Stack';
 import {ListRow} from '../../components/ListRow';
@@ -12,6 +14,32 @@ import {messages} from './messages';
 
 const GUIDANCE_FIELDS = ['lookFor', 'howTo', 'failure'] as const;
 
+const styles = StyleSheet.create({
+  line: {flexDirection: 'row'},
+  icon: {paddingTop: 2},
+  text: {flex: 1},
+});
+
+/** The first line describes an amber rating, and the second a red one. */
+const FailureLines: FC<{text: string}> = ({text}) => {
+  const colors = useColors();
+  return text.split('\n').map((line, index) => {
+    const condition = index === 0 ? 'fair' : 'poor';
+    return (
+      <Stack key={line} gap="sm" style={styles.line}>
+        <View style={styles.icon}>
+          <Icon
+            name={CONDITION_ICONS[condition]}
+            size={18}
+            color={colors.condition[condition].solid}
+          />
+        </View>
+        <Typography style={styles.text}>{line}</Typography>
+      </Stack>
+    );
+  });
+};
+
 /** An owner's insurer form has no guidance, so empty fields are left out. */
 export const ItemGuidance: FC<{item: ChecklistItem}> = ({item}) => {
   const {formatText} = useFormatter();
@@ -21,11 +49,15 @@ export const ItemGuidance: FC<{item: ChecklistItem}> = ({item}) => {
   return (
     <>
       {GUIDANCE_FIELDS.filter(field => item[field] !== '').map(field => (
-        <Stack key={field} gap="none">
+        <Stack key={field} gap="xs">
           <Typography variant="strong" role="heading">
             {formatText(messages[field])}
           </Typography>
-          <Typography>{item[field]}</Typography>
+          {field === 'failure' ? (
+            <FailureLines text={item.failure} />
+          ) : (
+            <Typography>{item[field]}</Typography>
+          )}
         </Stack>
       ))}
       {article && (

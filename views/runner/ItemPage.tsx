@@ -36,9 +36,12 @@ export const ItemPage: FC<ItemProps> = ({run, item}) => {
     selectOpenFindings(state, rig.boat.id),
   );
   const findings = listItemFindings(openFindings, item);
+  const knownDefect =
+    findings.find(finding => finding.type === 'boat')?.description ?? '';
   const {answer, selectRating, editDefects} = useItemAnswer(
     {run, item},
     components,
+    knownDefect,
   );
   const hasDefect = isDefectAnswer(answer);
 
@@ -88,7 +91,10 @@ export const ItemPage: FC<ItemProps> = ({run, item}) => {
           rating={answer?.rating}
         />
         {hasDefect && (
-          <DefectPicker {...{run, answer, components}} onChange={editDefects} />
+          <DefectPicker
+            {...{run, answer, components, knownDefect}}
+            onChange={editDefects}
+          />
         )}
         {findings.map(finding => (
           <CarriedFinding key={finding.id} finding={finding} rig={rig} />

@@ -1,10 +1,7 @@
 import type {FC} from 'react';
 import {Screen} from '../../components/layout/Screen';
 import type {ScreenParams} from '../../device/ports/screens';
-import {
-  InvalidFieldsContext,
-  useInvalidFields,
-} from '../../helpers/invalidFields';
+import {InvalidFieldsContext, useInvalidFields} from './invalidFields';
 import {selectInspectionTemplate} from '../../store/checklistSnapshots';
 import {useStoreSelector} from '../../store/hooks';
 import {selectOpenInspection} from '../../store/openInspections';

@@ -11,10 +11,12 @@ import {ProgressIndicator} from '../../components/ProgressIndicator';
 import {useBackInterceptor, useNavigation} from '../../helpers/navigation';
 import {useFormatter} from '../../helpers/services';
 import {SPACING} from '../../helpers/theme';
+import {commonMessages} from '../../i18n/commonMessages';
 import {selectOpenItemCounts} from '../../store/draftAnswers';
 import {useStoreSelector} from '../../store/hooks';
 import type {InspectionRun} from './inspectionRun';
 import {messages} from './messages';
+import {useKeyboard} from './useKeyboard';
 import {usePageNavigation} from './usePageNavigation';
 
 const styles = StyleSheet.create({
@@ -46,6 +48,7 @@ export const RunnerFrame: FC<RunnerFrameProps> = ({
   const {total, unanswered} = useStoreSelector(state =>
     selectOpenItemCounts(state, inspectionId),
   );
+  const {isKeyboardVisible, dismissKeyboard} = useKeyboard();
   const isFirstPage = currentItemIndex === 0;
   const isSummary = currentItemIndex === total;
   const position = formatText(messages.position, {
@@ -57,6 +60,14 @@ export const RunnerFrame: FC<RunnerFrameProps> = ({
   const showPreviousPage = (): void => showPage(currentItemIndex - 1);
   useBackInterceptor(true, isFirstPage ? closeRunner : showPreviousPage);
 
+  // The rating buttons and the keyboard together would cover the field.
+  const keyboardFooter = (
+    <Button
+      variant="secondary"
+      label={formatText(commonMessages.done)}
+      onPress={dismissKeyboard}
+    />
+  );
   const footer = (
     <DoubleTapGuard pageIndex={currentItemIndex}>
       {ratingButtons}
@@ -78,7 +89,7 @@ export const RunnerFrame: FC<RunnerFrameProps> = ({
     <Screen
       title={run.template.name}
       subtitle={run.rig.boat.name}
-      footer={footer}>
+      footer={isKeyboardVisible ? keyboardFooter : footer}>
       <View style={contentStyles.column}>
         <WrapRow style={styles.header}>
           <Button

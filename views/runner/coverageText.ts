@@ -1,14 +1,34 @@
 import {groupByKey} from '../../domain/collections';
 import type {OpenFinding} from '../../domain/inspections/findings';
 import {RATINGS_BY_SCHEME} from '../../domain/inspections/ratings';
-import type {Component} from '../../domain/records/component';
+import {STAY_KINDS, type Component} from '../../domain/records/component';
+import type {Rig} from '../../domain/records/inspection';
+import {formatComponentCounts} from '../../i18n/componentCounts';
 import {formatComponentName} from '../../i18n/componentNames';
 import type {Formatter} from '../../i18n/formatter';
 import {formatRating} from '../../i18n/inspectionText';
 import type {InspectionRun} from './inspectionRun';
-import {kindCountMessages, messages} from './messages';
+import {messages, stayCountMessages} from './messages';
 
 const MIN_COUNT_FOR_ALL = 3;
+
+/** Stays are counted by kind, and a part of no standard kind is named. */
+const listPhrases = (
+  formatter: Formatter,
+  components: readonly Component[],
+  rig: Rig,
+): string[] =>
+  [...groupByKey(components, ({kind}) => kind)].flatMap(([kind, group]) => {
+    if (kind === 'other') {
+      return group.map(other =>
+        formatComponentName(formatter, other, rig, 'short'),
+      );
+    }
+    const stayKind = STAY_KINDS.find(candidate => candidate === kind);
+    return stayKind
+      ? formatter.formatText(stayCountMessages[stayKind], {count: group.length})
+      : formatComponentCounts(formatter, group);
+  });
 
 /** Names what a Good would rate: `Good covers all 10 turnbuckles.` */
 export const formatCoverage = (
@@ -23,14 +43,7 @@ export const formatCoverage = (
   const covered = components.filter(
     component => !findings.some(({id}) => id === component.id),
   );
-  const phrases = [...groupByKey(covered, ({kind}) => kind)].flatMap(
-    ([kind, group]) =>
-      kind === 'other'
-        ? group.map(other =>
-            formatComponentName(formatter, other, rig, 'short'),
-          )
-        : formatText(kindCountMessages[kind], {count: group.length}),
-  );
+  const phrases = listPhrases(formatter, covered, rig);
   const isWholeKind =
     phrases.length === 1 &&
     covered.length === components.length &&

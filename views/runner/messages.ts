@@ -1,4 +1,4 @@
-import type {ComponentKind} from '../../domain/records/component';
+import type {STAY_KINDS} from '../../domain/records/component';
 import {createMessages} from '../../i18n/createMessages';
 
 export const messages = createMessages('runner', {
@@ -60,19 +60,17 @@ export const messages = createMessages('runner', {
   inspectorName: 'Inspected by',
 });
 
-export const kindCountMessages = createMessages<
-  Exclude<ComponentKind, 'other'>
->('runner.kindCount', {
-  capShroud: '{count, plural, one {# cap shroud} other {# cap shrouds}}',
-  intermediate: '{count, plural, one {# intermediate} other {# intermediates}}',
-  lower: '{count, plural, one {# lower} other {# lowers}}',
-  forestay: '{count, plural, one {# forestay} other {# forestays}}',
-  backstay: '{count, plural, one {# backstay} other {# backstays}}',
-  innerForestay:
-    '{count, plural, one {# inner forestay} other {# inner forestays}}',
-  runner: '{count, plural, one {# runner} other {# runners}}',
-  swage: '{count, plural, one {# swage} other {# swages}}',
-  turnbuckle: '{count, plural, one {# turnbuckle} other {# turnbuckles}}',
-  toggle: '{count, plural, one {# toggle} other {# toggles}}',
-  chainplate: '{count, plural, one {# chainplate} other {# chainplates}}',
-});
+export const stayCountMessages = createMessages<(typeof STAY_KINDS)[number]>(
+  'runner.stayCount',
+  {
+    capShroud: '{count, plural, one {# cap shroud} other {# cap shrouds}}',
+    intermediate:
+      '{count, plural, one {# intermediate} other {# intermediates}}',
+    lower: '{count, plural, one {# lower} other {# lowers}}',
+    forestay: '{count, plural, one {# forestay} other {# forestays}}',
+    backstay: '{count, plural, one {# backstay} other {# backstays}}',
+    innerForestay:
+      '{count, plural, one {# inner forestay} other {# inner forestays}}',
+    runner: '{count, plural, one {# runner} other {# runners}}',
+  },
+);

@@ -46,6 +46,7 @@ const useAnswerOnOpen = (
 export const useItemAnswer = (
   {run, item}: ItemProps,
   applicableComponents: readonly Component[],
+  knownDefect: string,
 ): ItemAnswer => {
   const itemKey = {inspectionId: run.inspection.id, itemId: item.id};
   const dispatch = useStoreDispatch();
@@ -101,7 +102,10 @@ export const useItemAnswer = (
   return {
     answer,
     selectRating: rating => {
-      const input = rateItem(answer, rating, applicableComponents.length > 0);
+      const input = rateItem(answer, rating, {
+        hasComponents: applicableComponents.length > 0,
+        knownDefect,
+      });
       if (isDefect(rating) || (isGood(rating) && item.measurement)) {
         confirmAndSave(input);
       } else {
