@@ -1,0 +1,28 @@
+import type {PrintableDocument} from '../model';
+
+// Control, bidirectional and surrogate code units, and the characters that are
+// reserved in file systems or URIs.
+const UNSAFE_CHARACTERS =
+  // eslint-disable-next-line no-control-regex
+  /[\x00-\x1f\x7f\u200e\u200f\u202a-\u202e\u2066-\u2069\ud800-\udfff*?"<>|#%]/g;
+const PATH_SEPARATORS = /[/\\:]/g;
+
+// Two parts of 3-byte characters and the date fit in a 255-byte file name.
+const MAX_PART_LENGTH = 38;
+
+const sanitizePart = (text: string): string =>
+  text
+    .replace(PATH_SEPARATORS, '-')
+    .replace(UNSAFE_CHARACTERS, ' ')
+    .replace(/\s+/g, ' ')
+    .replace(/^[\s.-]+/, '')
+    .slice(0, MAX_PART_LENGTH)
+    .replace(/[\s.-]+$/, '');
+
+/** For example `S-V R&R - Pre-Sail Quick Check - 2027-05-03.pdf`. */
+export const getPdfFileName = ({
+  boatName,
+  title,
+  date,
+}: Pick<PrintableDocument, 'boatName' | 'title' | 'date'>): string =>
+  `${[boatName, title, date].map(sanitizePart).filter(Boolean).join(' - ')}.pdf`;

@@ -1,0 +1,118 @@
+import {countItems} from '../../domain/inspections/itemCounts';
+import {RATINGS_BY_SCHEME} from '../../domain/inspections/ratings';
+import {
+  BOAT_DETAIL_FIELDS,
+  type BoatDetailField,
+} from '../../domain/records/boat';
+import type {ChecklistTemplate} from '../../domain/records/checklist';
+import type {Inspection} from '../../domain/records/inspection';
+import type {InspectionReport} from '../../domain/reports/types';
+import {createMessages} from '../../i18n/createMessages';
+import type {Formatter} from '../../i18n/formatter';
+import {formatCheckedCount} from '../../i18n/inspectionText';
+import {methodMessages} from '../../i18n/vocabulary';
+import type {Block, Fact} from '../model';
+import {listDetailFacts, listRigFacts} from './boatFacts';
+import {factMessages} from './messages';
+import {createRatingCell} from './reportText';
+
+const messages = createMessages('reportCover', {
+  vesselAndPolicy: 'Vessel and policy',
+  vessel: 'Vessel',
+  items: 'Items',
+});
+
+/** The policy is printed only on an insurer's form: a rigger does not need it. */
+export const listPrintedDetailFields = ({
+  insurerWording,
+}: ChecklistTemplate): readonly BoatDetailField[] =>
+  insurerWording
+    ? BOAT_DETAIL_FIELDS
+    : ['make', 'year', 'hullNumber', 'ownerName'];
+
+const fillMissingText = ({formatText}: Formatter, facts: Fact[]): Fact[] =>
+  facts.map(fact => ({
+    ...fact,
+    text: fact.text || formatText(factMessages.notRecorded),
+  }));
+
+const listInspectionFacts = (
+  formatter: Formatter,
+  {startedAt, completedAt, inspectorName = '', method, answers}: Inspection,
+): Fact[] => {
+  const {formatText, formatDate} = formatter;
+  const start = formatDate(startedAt);
+  const end = formatDate(completedAt);
+  return fillMissingText(formatter, [
+    {
+      label: formatText(factMessages.date),
+      text:
+        start === end ? end : formatText(factMessages.dateRange, {start, end}),
+    },
+    {label: formatText(factMessages.inspector), text: inspectorName},
+    {
+      label: formatText(factMessages.method),
+      text: method ? formatText(methodMessages[method]) : '',
+    },
+    {
+      label: formatText(messages.items),
+      text: formatCheckedCount(formatter, countItems(answers)),
+      isStrong: true,
+    },
+  ]);
+};
+
+export const createFactBlocks = (
+  formatter: Formatter,
+  report: InspectionReport,
+): Block[] => {
+  const {formatText} = formatter;
+  const {template, rig, inspection} = report;
+  const details = listDetailFacts(
+    formatter,
+    rig.boat,
+    listPrintedDetailFields(template),
+  );
+  const vessel = {label: formatText(messages.vessel), text: rig.boat.name};
+  const vesselBlocks: Block[] = template.insurerWording
+    ? [
+        {type: 'subheading', text: formatText(messages.vesselAndPolicy)},
+        {
+          type: 'facts',
+          facts: fillMissingText(formatter, [vessel, ...details]),
+        },
+      ]
+    : [{type: 'facts', facts: details.filter(({text}) => text !== '')}];
+  return [
+    ...vesselBlocks,
+    {type: 'facts', facts: listRigFacts(formatter, report)},
+    {type: 'facts', facts: listInspectionFacts(formatter, inspection)},
+  ];
+};
+
+export const createCountsBlock = (
+  formatter: Formatter,
+  {inspection, template}: InspectionReport,
+): Block => {
+  const counts = countItems(inspection.answers);
+  const ratings = {
+    ...RATINGS_BY_SCHEME[template.ratingScheme],
+    na: 'na',
+    notChecked: 'notChecked',
+  } as const;
+  return {
+    type: 'counts',
+    counts: (['good', 'fair', 'poor', 'na', 'notChecked'] as const).map(key => {
+      const {text, condition} = createRatingCell(
+        formatter,
+        ratings[key],
+        template,
+      );
+      return {
+        label: text,
+        text: formatter.formatNumber(counts[key]),
+        condition: counts[key] > 0 ? condition : undefined,
+      };
+    }),
+  };
+};

@@ -1,0 +1,175 @@
+import {getAgeYears} from '../../domain/age';
+import {isStay} from '../../domain/componentKinds';
+import {pairBySide} from '../../domain/componentOrder';
+import {countItems} from '../../domain/inspections/itemCounts';
+import {BOAT_DETAIL_FIELDS} from '../../domain/records/boat';
+import type {
+  InspectionWithTemplate,
+  RigSummaryReport,
+} from '../../domain/reports/types';
+import {listChartData} from '../../domain/tension/chartData';
+import {formatComponentCounts} from '../../i18n/componentCounts';
+import {formatComponentName} from '../../i18n/componentNames';
+import {createMessages} from '../../i18n/createMessages';
+import type {Formatter} from '../../i18n/formatter';
+import {formatCheckedCount} from '../../i18n/inspectionText';
+import {methodMessages} from '../../i18n/vocabulary';
+import type {Block, Cell, Fact, PrintableDocument} from '../model';
+import {
+  createSection,
+  createTable,
+  joinText,
+  type ColumnDefinition,
+} from './blocks';
+import {listDetailFacts, listRigFacts} from './boatFacts';
+import {createFindingBlocks} from './findings';
+import {createInventorySection} from './inventory';
+import {createReadingSection} from './measurements';
+import {factMessages, limitMessages} from './messages';
+import {createOverviewBlocks} from './openItems';
+import {listDefectCounts} from './reportText';
+
+const DOCUMENT_ID = 'rig-summary';
+
+const messages = createMessages('rigSummaryDocument', {
+  title: 'Rig Summary',
+  subtitle: 'The standing rigging as recorded up to {date}',
+  ageLimitReached: 'At or past the insurer’s age limit: {components}',
+  findings: 'Open findings',
+  inspections: 'Latest inspections',
+  noInspections: 'No checklist inspection has been completed.',
+});
+
+const INSPECTION_COLUMNS: ColumnDefinition[] = [
+  {name: 'checklist', weight: 30},
+  {name: 'date', weight: 14},
+  {name: 'result', weight: 32, isSecondary: true},
+  {name: 'inspector', weight: 24, isSecondary: true},
+];
+
+const listVesselFacts = (
+  formatter: Formatter,
+  {rig: {boat}}: RigSummaryReport,
+): Fact[] => {
+  const {formatText} = formatter;
+  const years = boat.insurerAgeLimitYears;
+  return [
+    ...listDetailFacts(formatter, boat, BOAT_DETAIL_FIELDS),
+    {
+      label: formatText(factMessages.ageLimit),
+      text: years ? formatText(factMessages.ageLimitYears, {years}) : '',
+    },
+  ].filter(({text}) => text !== '');
+};
+
+const listAgeLimitLines = (
+  formatter: Formatter,
+  {rig, date}: RigSummaryReport,
+): Cell[] => {
+  const limitYears = rig.boat.insurerAgeLimitYears ?? Infinity;
+  const stays = rig.components
+    .filter(isStay)
+    .filter(
+      ({installDate}) =>
+        installDate && getAgeYears(installDate, date) >= limitYears,
+    );
+  const text = formatter.formatText(messages.ageLimitReached, {
+    components: formatComponentCounts(formatter, stays),
+  });
+  return stays.length > 0 ? [{text, isStrong: true}] : [];
+};
+
+const createInspectionRow = (
+  formatter: Formatter,
+  {inspection, template}: InspectionWithTemplate,
+): Cell[] => {
+  const {completedAt, answers, inspectorName, method} = inspection;
+  const counts = countItems(answers);
+  const defectCounts = listDefectCounts(formatter, counts, template);
+  const methodText = method && formatter.formatText(methodMessages[method]);
+  return [
+    {text: template.name},
+    {text: formatter.formatDate(completedAt)},
+    {
+      text: [
+        formatCheckedCount(formatter, counts),
+        ...defectCounts.map(({text}) => text),
+      ].join(', '),
+    },
+    {text: joinText([inspectorName, methodText], ' · ')},
+  ];
+};
+
+const createInspectionBlocks = (
+  formatter: Formatter,
+  {latestInspections}: RigSummaryReport,
+): Block[] =>
+  latestInspections.length > 0
+    ? createTable(
+        formatter,
+        INSPECTION_COLUMNS,
+        latestInspections.map(entry => createInspectionRow(formatter, entry)),
+      )
+    : [{type: 'paragraph', text: formatter.formatText(messages.noInspections)}];
+
+/** The latest scale of each stay or pair that has a trend to show. */
+const createChartsBlock = (
+  formatter: Formatter,
+  {rig, series}: RigSummaryReport,
+): Block => ({
+  type: 'charts',
+  charts: pairBySide(
+    series.map(({component}) => component),
+    rig.components,
+  ).flatMap(pair => {
+    const [stay] = pair;
+    const [data] = listChartData(
+      series.filter(({component}) => pair.includes(component)),
+    );
+    if (!stay || !data?.lines.some(({points}) => points.length > 1)) {
+      return [];
+    }
+    const side = pair.length > 1 ? 'center' : stay.side;
+    return {title: formatComponentName(formatter, {...stay, side}, rig), data};
+  }),
+});
+
+export const createRigSummaryDocument = (
+  formatter: Formatter,
+  report: RigSummaryReport,
+): PrintableDocument => {
+  const {formatText, formatDate} = formatter;
+  const {rig, date} = report;
+  return {
+    id: DOCUMENT_ID,
+    boatId: rig.boat.id,
+    boatName: rig.boat.name,
+    title: formatText(messages.title),
+    subtitle: formatText(messages.subtitle, {date: formatDate(date)}),
+    date,
+    blocks: [
+      {type: 'facts', facts: listVesselFacts(formatter, report)},
+      {type: 'facts', facts: listRigFacts(formatter, report)},
+      ...createOverviewBlocks(
+        formatter,
+        report,
+        listAgeLimitLines(formatter, report),
+      ),
+      ...createSection(
+        'heading',
+        formatText(messages.inspections),
+        createInspectionBlocks(formatter, report),
+      ),
+      ...createSection(
+        'heading',
+        formatText(messages.findings),
+        createFindingBlocks(formatter, report),
+      ),
+      ...createReadingSection(formatter, report),
+      createChartsBlock(formatter, report),
+      ...createInventorySection(formatter, report),
+      {type: 'footnote', text: formatText(limitMessages.hiddenParts)},
+      {type: 'footnote', text: formatText(limitMessages.origin)},
+    ],
+  };
+};

@@ -1,0 +1,53 @@
+import {useField} from 'formik';
+import type {FC} from 'react';
+import {CheckboxControl} from '../../components/forms/CheckboxControl';
+import {CheckboxField} from '../../components/forms/CheckboxField';
+import {FieldFrame} from '../../components/forms/FieldFrame';
+import {Stack} from '../../components/layout/Stack';
+import {formatSubject} from '../../documents/reports/reportText';
+import type {Id} from '../../domain/records/common';
+import type {InspectionReport} from '../../domain/reports/types';
+import {useFormatter} from '../../helpers/services';
+import {formatTension} from '../../i18n/tensionText';
+import {messages} from './messages';
+
+export const MistakenReadingFields: FC<{report: InspectionReport}> = ({
+  report,
+}) => {
+  const formatter = useFormatter();
+  const {formatText} = formatter;
+  const [{value: isEnabled}] = useField<boolean>('hasMistakenReadings');
+  const [{value: readingIds}, {error, touched}, {setValue}] =
+    useField<Id[]>('mistakenReadingIds');
+
+  const toggleReading = (readingId: Id, checked: boolean): void => {
+    const otherIds = readingIds.filter(id => id !== readingId);
+    setValue(checked ? [...otherIds, readingId] : otherIds);
+  };
+
+  return (
+    <Stack>
+      <CheckboxField
+        name="hasMistakenReadings"
+        label={formatText(messages.mistaken)}
+        description={formatText(messages.mistakenHint)}
+      />
+      {isEnabled && (
+        <FieldFrame
+          label={formatText(messages.mistakenReadings)}
+          error={touched ? error : undefined}
+          required>
+          {report.readings.map(({reading}) => (
+            <CheckboxControl
+              key={reading.id}
+              label={formatSubject(formatter, report, reading)}
+              description={formatTension(formatter, reading)}
+              checked={readingIds.includes(reading.id)}
+              onChange={checked => toggleReading(reading.id, checked)}
+            />
+          ))}
+        </FieldFrame>
+      )}
+    </Stack>
+  );
+};

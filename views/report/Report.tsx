@@ -1,0 +1,48 @@
+import {useMemo, type FC} from 'react';
+import {BoatDetailsLink} from '../../components/document-preview/BoatDetailsLink';
+import {DocumentScreen} from '../../components/document-preview/DocumentScreen';
+import {createInspectionDocument} from '../../documents/reports/inspectionDocument';
+import type {Id} from '../../domain/records/common';
+import {useNavigation} from '../../helpers/navigation';
+import {useFormatter} from '../../helpers/services';
+import {useStoreSelector} from '../../store/hooks';
+import {
+  selectAddendum,
+  selectInspectionReport,
+} from '../../store/reports/inspectionReport';
+import {messages} from './messages';
+
+export const Report: FC<{inspectionId: Id}> = ({inspectionId}) => {
+  const formatter = useFormatter();
+  const {formatText} = formatter;
+  const {openScreen} = useNavigation();
+  const report = useStoreSelector(state =>
+    selectInspectionReport(state, inspectionId),
+  );
+  const addendum = useStoreSelector(state =>
+    selectAddendum(state, inspectionId),
+  );
+  const document = useMemo(
+    () =>
+      report &&
+      addendum &&
+      createInspectionDocument(formatter, report, addendum),
+    [addendum, formatter, report],
+  );
+
+  return (
+    <DocumentScreen
+      title={formatText(messages.title)}
+      document={document}
+      actions={[
+        {
+          label: formatText(messages.addCorrection),
+          onPress: () => openScreen('Correction', {inspectionId}),
+        },
+      ]}>
+      {addendum && (
+        <BoatDetailsLink boat={addendum.boat} inspectionId={inspectionId} />
+      )}
+    </DocumentScreen>
+  );
+};

@@ -1,0 +1,6 @@
+import {createMessages} from '../../i18n/createMessages';
+
+export const messages = createMessages('report', {
+  title: 'Report',
+  addCorrection: 'Add correction',
+});

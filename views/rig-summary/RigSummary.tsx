@@ -1,0 +1,27 @@
+import {useMemo, type FC} from 'react';
+import {BoatDetailsLink} from '../../components/document-preview/BoatDetailsLink';
+import {DocumentScreen} from '../../components/document-preview/DocumentScreen';
+import {createRigSummaryDocument} from '../../documents/reports/rigSummaryDocument';
+import type {Id} from '../../domain/records/common';
+import {useFormatter} from '../../helpers/services';
+import {useStoreSelector} from '../../store/hooks';
+import {selectRigSummaryReport} from '../../store/reports/rigSummary';
+import {messages} from './messages';
+
+export const RigSummary: FC<{boatId: Id}> = ({boatId}) => {
+  const formatter = useFormatter();
+  const report = useStoreSelector(state =>
+    selectRigSummaryReport(state, boatId),
+  );
+  const document = useMemo(
+    () => report && createRigSummaryDocument(formatter, report),
+    [formatter, report],
+  );
+  return (
+    <DocumentScreen
+      title={formatter.formatText(messages.title)}
+      document={document}>
+      {report && <BoatDetailsLink boat={report.rig.boat} />}
+    </DocumentScreen>
+  );
+};
