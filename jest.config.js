@@ -18,6 +18,8 @@ module.exports = {
   preset: '@react-native/jest-preset',
   testMatch: ['**/*.test.js'],
   testPathIgnorePatterns: ['/node_modules/', '<rootDir>/build/'],
+  // d3 ships only .mjs files. This adds to the preset's transforms.
+  transform: {'\\.mjs$': 'babel-jest'},
   transformIgnorePatterns: [
     `node_modules/(?!(${untranspiledPackages.join('|')})/)`,
   ],

@@ -36,6 +36,7 @@ const checkNativeLibraries = () => {
   const linkedLibraries = JSON.parse(runReactNative('config')).dependencies;
   const nativeNames = Object.keys(dependencies).filter(
     name =>
+      name !== 'react-native' &&
       readJson(path.join(MODULES_DIRECTORY, name, 'package.json'))
         .codegenConfig,
   );
@@ -63,7 +64,6 @@ const buildBundle = platform => {
     'entry-file': 'index.js',
     'bundle-output': bundlePath,
     'sourcemap-output': `${bundlePath}.map`,
-    'sourcemap-sources-root': PROJECT_DIRECTORY,
     'assets-dest': platformDirectory,
   });
   runCommand(
@@ -85,7 +85,7 @@ const buildBundle = platform => {
   return {
     bytecodeByteCount: fs.statSync(bytecodePath).size,
     modulePaths: readJson(`${bundlePath}.map`).sources.map(sourcePath =>
-      sourcePath.replaceAll(path.sep, '/'),
+      path.relative(PROJECT_DIRECTORY, sourcePath).replaceAll(path.sep, '/'),
     ),
   };
 };
