@@ -45,8 +45,8 @@ test('formatChange adds the change in load', () => {
 });
 
 test.each([
-  [false, 'Reading down 20% since the first, on 1 May 2020'],
-  [true, 'Reading down 20% since retuning, on 1 May 2020'],
+  [false, 'Reading down 20% since the first on 1 May 2020'],
+  [true, 'Reading down 20% since retuning on 1 May 2020'],
 ])(
   'formatSinceBaseline names the baseline when retuned is %s',
   (retuned, expectedText) => {

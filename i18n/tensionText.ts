@@ -19,8 +19,8 @@ const messages = createMessages('tensionText', {
   readingChange: 'Reading {change}',
   readingAndLoadChange: 'Reading {change}, load {loadChange}',
   sincePrevious: '{change} since {date}',
-  sinceFirst: '{change} since the first, on {date}',
-  sinceRetuned: '{change} since retuning, on {date}',
+  sinceFirst: '{change} since the first on {date}',
+  sinceRetuned: '{change} since retuning on {date}',
   flag: 'Changed over {percent}%',
 });
 
@@ -52,7 +52,8 @@ export const formatLastReading = (
 ): string =>
   formatter.formatText(messages.lastReading, {
     tension: formatTensionWithLoad(formatter, reading, load),
-    date: formatter.formatDate(reading.takenAt),
+    // In a narrow column the date wraps as a whole.
+    date: formatter.formatDate(reading.takenAt).replace(/ /g, '\u00a0'),
   });
 
 /** `up 0.8%`, `down 17%`, `unchanged`. */
@@ -95,7 +96,7 @@ export const formatSincePrevious = (
     date: formatter.formatDate(change.from.takenAt),
   });
 
-/** `Reading down 20% since the first, on 3 May 2024`. */
+/** `Reading down 20% since the first on 3 May 2024`. */
 export const formatSinceBaseline = (
   formatter: Formatter,
   change: ReadingChange,

@@ -1,6 +1,7 @@
 import {openInspection, skipRemainingAndComplete} from '../testing/inspections';
 import {createTensionStore} from '../testing/tension';
 import {selectInspectionTemplate} from './checklistSnapshots';
+import {componentsSaved} from './components';
 import {addCorrection} from './corrections';
 import {saveDiameterText, selectLastDiameters} from './diameters';
 import {selectDraftAnswer} from './draftAnswers';
@@ -89,6 +90,14 @@ describe("an open inspection's tension page", () => {
     typeTension('450');
     typeTension('450', 'kg');
     expect(listInvalidItemIds()).toEqual([]);
+  });
+
+  test('keeps the reading of a stay that was replaced meanwhile', () => {
+    typeTension('25');
+    const stay = store.getState().components[store.portId];
+    store.dispatch(componentsSaved([{...stay, status: 'replaced'}]));
+    typeTension('25', 'kg');
+    expect(store.getPortSeries()[0].reading.unit).toBe('gauge');
   });
 
   test('leaves the state identical when nothing changed', () => {

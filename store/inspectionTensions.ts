@@ -58,15 +58,15 @@ export const saveItemTensions =
     if (!boatId) {
       return createFailure('readOnly');
     }
-    if (
-      Object.keys(textByComponentId).some(
-        id => state.components[id]?.boatId !== boatId,
-      )
-    ) {
-      return createFailure('componentNotFound');
-    }
+    // A stay that was replaced meanwhile keeps its reading, and takes no new one.
+    const activeTextById = Object.fromEntries(
+      Object.entries(textByComponentId).filter(([componentId]) => {
+        const component = state.components[componentId];
+        return component?.boatId === boatId && component.status === 'active';
+      }),
+    );
     const {measurements, invalidTextByComponentId} = parseMeasurements(
-      textByComponentId,
+      activeTextById,
       text => parseTension(text, unit),
     );
     const originals = listItemReadings(state, inspectionId, itemId);
@@ -90,7 +90,7 @@ export const saveItemTensions =
     }
     const clearedReadings = originals.filter(
       ({componentId}) =>
-        componentId in textByComponentId &&
+        componentId in activeTextById &&
         !measurements.some(
           measurement => measurement.componentId === componentId,
         ),

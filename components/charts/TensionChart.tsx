@@ -1,6 +1,6 @@
 import {useMemo, useState, type FC} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {drawTensionChart} from '../../documents/tensionChartSvg';
+import {drawTensionChart} from '../../documents/drawTensionChart';
 import type {TensionChartData} from '../../domain/tension/chartData';
 import {CHART_HEIGHT} from '../../domain/tension/chartGeometry';
 import {useFormatter} from '../../helpers/services';

@@ -76,39 +76,22 @@ export const TensionRows: FC<MeasuringPageProps> = ({
     validationSchema: object({gaugeName: gaugeNameSchema}),
     onSubmit: () => {},
   });
-  const {unit, retuned, textByComponentId} = form.values;
+  const {values} = form;
   // An invalid name has its own error, and must not keep readings from being stored.
-  const gaugeName = gaugeNameSchema.isValidSync(form.values.gaugeName)
-    ? form.values.gaugeName
+  const gaugeName = gaugeNameSchema.isValidSync(values.gaugeName)
+    ? values.gaugeName
     : '';
 
   useEffect(() => {
     const result = dispatch(
-      saveItemTensions({
-        inspectionId,
-        itemId,
-        unit,
-        gaugeName,
-        retuned,
-        textByComponentId,
-      }),
+      saveItemTensions({...values, inspectionId, itemId, gaugeName}),
     );
     if (!result.ok) {
       showToast({
         text: formatter.formatText(readingErrorMessages[result.error]),
       });
     }
-  }, [
-    dispatch,
-    formatter,
-    showToast,
-    inspectionId,
-    itemId,
-    unit,
-    gaugeName,
-    retuned,
-    textByComponentId,
-  ]);
+  }, [dispatch, formatter, showToast, inspectionId, itemId, gaugeName, values]);
 
   return rig ? (
     <FormikProvider value={form}>

@@ -24,7 +24,7 @@ const LINKS = [
   {
     screen: 'HaulOutComparison',
     label: tensionMessages.compareHaulOuts,
-    icon: 'swap',
+    icon: 'split-cells',
   },
   {screen: 'GaugePoints', label: tensionMessages.gaugePoints, icon: 'table'},
 ] as const;

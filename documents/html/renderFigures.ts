@@ -9,7 +9,7 @@ import {formatViewpointTitle, symbolMessages} from '../diagram/diagramText';
 import {drawDiagram} from '../diagram/drawDiagram';
 import {LEGEND_CONDITIONS} from '../diagram/symbols';
 import type {DiagramBlock, DocumentChart, DocumentPhoto} from '../model';
-import {drawTensionChart} from '../tensionChartSvg';
+import {drawTensionChart} from '../drawTensionChart';
 import {markup, type Markup} from './markup';
 import {renderGrid, renderRow, renderSymbolText} from './renderCell';
 import {renderDrawing} from './renderDrawing';

@@ -18,6 +18,17 @@ const formatPosition = ({x, y}: Position): string =>
 const getCirclePath = (radius: number): string =>
   `m${-radius} 0a${radius} ${radius} 0 1 0 ${2 * radius} 0a${radius} ${radius} 0 1 0 ${-2 * radius} 0`;
 
+const getSquarePath = (halfSide: number): string =>
+  `m${-halfSide} ${-halfSide}h${2 * halfSide}v${2 * halfSide}h${-2 * halfSide}z`;
+
+/** Markers shrink as a line gains points, so that they do not hide it. */
+const getMarkerSize = (markerCount: number): number => {
+  if (markerCount <= 15) {
+    return 4;
+  }
+  return markerCount <= 60 ? 2 : 0.5;
+};
+
 /** One path for all markers keeps a long series to a few native views. */
 const repeatPath = (
   relativePath: string,
@@ -33,13 +44,14 @@ export const createLineShapes = (
   markers: readonly Position[],
 ): ChartShape[] => {
   const path = `M${vertices.map(formatPosition).join('L')}`;
+  const size = getMarkerSize(markers.length);
   // An open square stays visible around a dot when both sides read the same.
   return lineIndex === 0
     ? [
         {role: 'firstLine', path, strokeWidth: 2},
         {
           role: 'firstLine',
-          path: repeatPath(getCirclePath(3), markers),
+          path: repeatPath(getCirclePath(0.75 * size), markers),
           strokeWidth: 1,
           isFilled: true,
         },
@@ -48,8 +60,8 @@ export const createLineShapes = (
         {role: 'secondLine', path, strokeWidth: 1.5, dashArray: '5 4'},
         {
           role: 'secondLine',
-          path: repeatPath('m-4 -4h8v8h-8z', markers),
-          strokeWidth: 1.5,
+          path: repeatPath(getSquarePath(size), markers),
+          strokeWidth: size / 3,
         },
       ];
 };

@@ -1,5 +1,6 @@
+import type {FormikHelpers} from 'formik';
 import {useState, type FC} from 'react';
-import {Button} from '../../components/Button';
+import {DeleteButton} from '../../components/DeleteButton';
 import {DiameterField} from '../../components/forms/DiameterField';
 import {FormScreen} from '../../components/forms/FormScreen';
 import {useDiameterFormat} from '../../components/forms/inputFormats';
@@ -10,10 +11,8 @@ import type {ScreenParams} from '../../device/ports/screens';
 import type {Id} from '../../domain/records/common';
 import {FORCE_UNITS} from '../../domain/records/tension';
 import {useNavigation} from '../../helpers/navigation';
-import {useFormatter, useShowToast} from '../../helpers/services';
-import {useAskChoice} from '../../helpers/useAskChoice';
+import {useFormatter} from '../../helpers/services';
 import {useUnitSystem} from '../../helpers/useUnitSystem';
-import {commonMessages} from '../../i18n/commonMessages';
 import {tensionUnitMessages} from '../../i18n/vocabulary';
 import {
   calibrationDeleted,
@@ -41,8 +40,6 @@ export const GaugePointsForm: FC<ScreenParams['GaugePointsForm']> = ({
   const {formatText} = formatter;
   const dispatch = useStoreDispatch();
   const {closeScreen} = useNavigation();
-  const askChoice = useAskChoice();
-  const showToast = useShowToast();
   const diameterFormat = useDiameterFormat();
   const defaultLoadUnit = useUnitSystem() === 'metric' ? 'kg' : 'lbf';
   const latestGaugeName = useStoreSelector(state =>
@@ -57,7 +54,10 @@ export const GaugePointsForm: FC<ScreenParams['GaugePointsForm']> = ({
       : createBlankValues(latestGaugeName ?? '', defaultLoadUnit),
   );
 
-  const savePoints = async (values: GaugePointsValues): Promise<void> => {
+  const savePoints = async (
+    values: GaugePointsValues,
+    {setFieldError}: FormikHelpers<GaugePointsValues>,
+  ): Promise<void> => {
     const wireDiameter = diameterFormat.getValue(values.wireDiameter);
     if (!wireDiameter) {
       return;
@@ -73,26 +73,16 @@ export const GaugePointsForm: FC<ScreenParams['GaugePointsForm']> = ({
     if (result.ok) {
       await closeScreen();
     } else {
-      showToast({text: formatText(errorMessages[result.error])});
+      setFieldError(
+        result.error === 'duplicate' ? 'wireDiameter' : 'points',
+        formatText(errorMessages[result.error]),
+      );
     }
   };
 
-  const confirmDeletion = async (id: Id): Promise<void> => {
-    const choice = await askChoice({
-      title: formatText(messages.deleteTitle),
-      message: formatText(messages.deleteMessage),
-      options: [
-        {
-          value: 'delete',
-          label: formatText(commonMessages.delete),
-          variant: 'destructive',
-        },
-      ],
-    });
-    if (choice === 'delete') {
-      dispatch(calibrationDeleted(id));
-      await closeScreen();
-    }
+  const deletePoints = async (id: Id): Promise<void> => {
+    dispatch(calibrationDeleted(id));
+    await closeScreen();
   };
 
   return (
@@ -115,11 +105,13 @@ export const GaugePointsForm: FC<ScreenParams['GaugePointsForm']> = ({
       <PointFields />
       <StaySizeField boatId={boatId} />
       {calibrationId ? (
-        <Button
-          variant="destructive"
-          icon="delete"
+        <DeleteButton
           label={formatText(messages.deletePoints)}
-          onPress={() => confirmDeletion(calibrationId)}
+          confirmation={{
+            title: formatText(messages.deleteTitle),
+            message: formatText(messages.deleteMessage),
+          }}
+          onDelete={() => deletePoints(calibrationId)}
         />
       ) : null}
     </FormScreen>

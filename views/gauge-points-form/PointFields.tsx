@@ -1,6 +1,7 @@
 import {useFormikContext} from 'formik';
 import type {FC} from 'react';
 import {Button} from '../../components/Button';
+import {FieldError} from '../../components/forms/FieldError';
 import {TensionField} from '../../components/forms/TensionField';
 import {useFocusChain} from '../../components/forms/useFocusChain';
 import {Columns} from '../../components/layout/Columns';
@@ -13,7 +14,7 @@ import {messages} from './messages';
 
 export const PointFields: FC = () => {
   const {formatText} = useFormatter();
-  const {values, setFieldValue} = useFormikContext<GaugePointsValues>();
+  const {values, errors, setFieldValue} = useFormikContext<GaugePointsValues>();
   const {points, loadUnit} = values;
   const focusChain = useFocusChain(points.length * 2);
   return (
@@ -37,6 +38,7 @@ export const PointFields: FC = () => {
           />
         </Columns>
       ))}
+      {typeof errors.points === 'string' && <FieldError text={errors.points} />}
       {points.length < MAX_GAUGE_POINTS && (
         <Button
           variant="secondary"

@@ -43,7 +43,7 @@ export const HaulOutComparison: FC<ScreenParams['HaulOutComparison']> = ({
         />
       ) : (
         <EmptyState
-          icon="swap"
+          icon="split-cells"
           title={formatText(messages.emptyTitle)}
           text={formatText(messages.emptyText)}
           action={{

@@ -1,6 +1,6 @@
 import {useState, type FC} from 'react';
 import {object, string} from 'yup';
-import {Button} from '../../components/Button';
+import {DeleteButton} from '../../components/DeleteButton';
 import {FormScreen} from '../../components/forms/FormScreen';
 import {
   createTensionFormat,
@@ -17,8 +17,6 @@ import type {TensionReading} from '../../domain/records/tension';
 import type {Result} from '../../domain/result';
 import {useNavigation} from '../../helpers/navigation';
 import {useFormatter, useShowToast} from '../../helpers/services';
-import {useAskChoice} from '../../helpers/useAskChoice';
-import {commonMessages} from '../../i18n/commonMessages';
 import {formatTension} from '../../i18n/tensionText';
 import {selectComponent} from '../../store/components';
 import {useStoreDispatch, useStoreSelector} from '../../store/hooks';
@@ -42,7 +40,6 @@ export const TensionForm: FC<ScreenParams['TensionForm']> = ({
   const {formatText} = formatter;
   const dispatch = useStoreDispatch();
   const {closeScreen} = useNavigation();
-  const askChoice = useAskChoice();
   const showToast = useShowToast();
   const dateFormat = useCalendarDateFormat();
   const componentName = useComponentName(componentId);
@@ -111,26 +108,6 @@ export const TensionForm: FC<ScreenParams['TensionForm']> = ({
     }
   };
 
-  const confirmDeletion = async (reading: TensionReading): Promise<void> => {
-    const choice = await askChoice({
-      title: formatText(messages.deleteTitle),
-      message: formatText(messages.deleteMessage, {
-        tension: formatTension(formatter, reading),
-        date: formatter.formatDate(reading.takenAt),
-      }),
-      options: [
-        {
-          value: 'delete',
-          label: formatText(commonMessages.delete),
-          variant: 'destructive',
-        },
-      ],
-    });
-    if (choice === 'delete') {
-      await closeOnSuccess(dispatch(deleteReading(reading.id)));
-    }
-  };
-
   return (
     <FormScreen
       {...{title, initialValues, schema}}
@@ -138,11 +115,16 @@ export const TensionForm: FC<ScreenParams['TensionForm']> = ({
       onSubmit={saveReading}>
       <TensionFormFields component={component} original={original} />
       {original && (
-        <Button
-          variant="destructive"
-          icon="delete"
+        <DeleteButton
           label={formatText(messages.deleteReading)}
-          onPress={() => confirmDeletion(original)}
+          confirmation={{
+            title: formatText(messages.deleteTitle),
+            message: formatText(messages.deleteMessage, {
+              tension: formatTension(formatter, original),
+              date: formatter.formatDate(original.takenAt),
+            }),
+          }}
+          onDelete={() => closeOnSuccess(dispatch(deleteReading(original.id)))}
         />
       )}
     </FormScreen>

@@ -10,7 +10,7 @@ export const messages = createMessages('tensionSheet', {
   saved:
     '{count, plural, one {# reading} other {# readings}} saved{flaggedCount, plural, =0 {} other {, # flagged}}.',
   compare: 'Compare',
-  draftKept: 'Not saved yet. The sheet is kept for you to finish.',
+  draftKept: 'Tension sheet kept as a draft.',
   cancelTitle: 'Leave the tension sheet?',
   cancelMessage: 'Its readings have not been saved.',
   keepDraft: 'Finish later',

@@ -1,12 +1,9 @@
 import type {TensionChartData} from '../domain/tension/chartData';
 import {CHART_HEIGHT, layoutChart} from '../domain/tension/chartGeometry';
-import {LIGHT_COLORS, type Colors} from '../helpers/palette';
+import type {Colors} from '../helpers/palette';
 import type {Formatter} from '../i18n/formatter';
 import {createChartText} from '../i18n/tensionChartText';
 import {createPath, type DrawingElement} from './diagram/elements';
-import {renderDrawingSvg} from './diagramSvg';
-
-const PRINTED_WIDTH = 360;
 
 export const drawTensionChart = (
   formatter: Formatter,
@@ -42,14 +39,3 @@ export const drawTensionChart = (
     })),
   ];
 };
-
-/** It has a view box and no fixed size. `formatChartTitle` gives its caption. */
-export const renderTensionChartSvg = (
-  formatter: Formatter,
-  data: TensionChartData,
-): string =>
-  renderDrawingSvg(
-    drawTensionChart(formatter, data, PRINTED_WIDTH, LIGHT_COLORS),
-    PRINTED_WIDTH,
-    CHART_HEIGHT,
-  );
