@@ -30,19 +30,21 @@ export const CellText: FC<CellTextProps> = ({
   const alignment = {textAlign: align};
   return (
     <View>
-      <View style={styles.line}>
-        {condition && (
-          <View style={styles.icon}>
-            <Icon name={CONDITION_ICONS[condition]} size={15} color={color} />
-          </View>
-        )}
-        <Typography
-          variant={isStrong || condition ? strongVariant : plainVariant}
-          color={color}
-          style={[styles.text, alignment]}>
-          {text}
-        </Typography>
-      </View>
+      {text !== '' && (
+        <View style={styles.line}>
+          {condition && (
+            <View style={styles.icon}>
+              <Icon name={CONDITION_ICONS[condition]} size={15} color={color} />
+            </View>
+          )}
+          <Typography
+            variant={isStrong || condition ? strongVariant : plainVariant}
+            color={color}
+            style={[styles.text, alignment]}>
+            {text}
+          </Typography>
+        </View>
+      )}
       {detail ? (
         <Typography variant="secondary" style={alignment}>
           {detail}

@@ -12,7 +12,6 @@ const useThemedStyles = createThemedStyles(colors => ({
   row: {
     borderBottomColor: colors.divider,
     borderBottomWidth: StyleSheet.hairlineWidth,
-    gap: 2,
     paddingVertical: SPACING.sm,
   },
   cells: {flexDirection: 'row', gap: SPACING.sm},
@@ -65,9 +64,7 @@ export const TableRow: FC<TableRowProps> = ({columns, cells}) => {
   const inlineEntries = entries.filter(
     ({column}) => isWideLayout || !column.isSecondary,
   );
-  const foldedEntries = entries.filter(
-    entry => !inlineEntries.includes(entry) && entry.cell.text !== '',
-  );
+  const foldedEntries = entries.filter(entry => !inlineEntries.includes(entry));
   return (
     <View accessible style={styles.row}>
       <View style={styles.cells}>
@@ -85,7 +82,7 @@ export const TableRow: FC<TableRowProps> = ({columns, cells}) => {
       {foldedEntries.map(({column, cell}) => (
         <CellText
           key={column.title}
-          cell={{...cell, text: `${column.title}: ${cell.text}`}}
+          cell={{...cell, text: cell.text && `${column.title}: ${cell.text}`}}
           isSecondary
         />
       ))}

@@ -26,9 +26,9 @@ const renderFinding = ({title, rating, source, note}: FindingBlock): Markup =>
   markup`<div class="finding">
     <div class="row">
       <div class="cell strong">${title}</div>
-      <div class="cell" style="width:18%">${renderCellContent(rating)}</div>
+      <div class="cell right" style="width:26%">${renderCellContent(rating)}</div>
     </div>
-    <p class="footnote">${source}</p>
+    <p class="detail">${source}</p>
     ${note && markup`<p>${note}</p>`}
   </div>`;
 

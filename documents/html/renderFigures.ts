@@ -21,6 +21,8 @@ const CHART_WIDTH = 360;
 
 const messages = createMessages('documentFigure', {
   photoMissing: 'Photo missing',
+  diagramHelp:
+    'Where port and starboard overlap, the worse one shows. The mark at the foot of a stay is its worst fitting.',
 });
 
 export interface FigureContext {
@@ -82,7 +84,7 @@ export const renderDiagram = (
   );
   const firstRow = renderRow('diagram', figures.slice(0, VIEWS_PER_ROW));
   return [
-    markup`${firstRow}<div class="legend">${legend}</div>`,
+    markup`${firstRow}<div class="legend">${legend}<div class="detail">${formatter.formatText(messages.diagramHelp)}</div></div>`,
     ...renderGrid('diagram', figures.slice(VIEWS_PER_ROW), VIEWS_PER_ROW),
   ];
 };

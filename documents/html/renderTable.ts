@@ -1,4 +1,5 @@
-import type {Column, Fact, TableBlock, TableCell} from '../model';
+import type {Fact, TableBlock, TableCell} from '../model';
+import {layoutColumns, type ColumnLayout} from './columnLayout';
 import {markup, type Markup} from './markup';
 import {renderCellContent, renderRow} from './renderCell';
 
@@ -9,7 +10,7 @@ export interface Fragment extends Markup {
 }
 
 // iOS does not repeat a table's header, so a short table stays on one page.
-const MAX_UNBROKEN_ROW_COUNT = 6;
+const MAX_UNBROKEN_ROW_COUNT = 9;
 
 const renderTickBox = (isTicked: boolean): Markup =>
   markup`<svg class="tick-box" viewBox="0 0 12 12" fill="none" stroke="currentColor"><path d="M.5 .5h11v11H.5z"/>${
@@ -24,36 +25,25 @@ const renderOption = (cell: TableCell, isTicked: boolean): Markup =>
   }`;
 
 const renderColumns = (
-  columns: Column[],
-  renderContents: (column: Column, columnIndex: number) => Markup[],
-): Markup[] => {
-  const totalWeight = columns.reduce((sum, {weight}) => sum + weight, 0);
-  return columns.flatMap((column, columnIndex) => {
-    const contents = renderContents(column, columnIndex);
-    const percent = (100 * column.weight) / totalWeight / contents.length;
-    const className = column.options ? 'option' : column.align;
-    return contents.map(
-      content =>
-        markup`<div class="cell ${className}" style="width:${percent.toFixed(2)}%">${content}</div>`,
-    );
-  });
-};
+  layouts: ColumnLayout[],
+  renderContent: (layout: ColumnLayout) => Markup,
+): Markup[] =>
+  layouts.map(
+    layout =>
+      markup`<div class="cell ${layout.className}" style="width:${layout.widthPercent.toFixed(2)}%">${renderContent(layout)}</div>`,
+  );
 
-const renderHeader = (columns: Column[]): Markup =>
-  markup`<div class="row table-header">${renderColumns(columns, column =>
-    (column.options ?? [column.title]).map(title => markup`${title}`),
-  )}</div>`;
+const renderHeader = (layouts: ColumnLayout[]): Markup =>
+  markup`<div class="row table-header">${renderColumns(layouts, ({title}) => markup`${title}`)}</div>`;
 
-const renderTableRow = (columns: Column[], cells: TableCell[]): Markup =>
+const renderTableRow = (layouts: ColumnLayout[], cells: TableCell[]): Markup =>
   markup`<div class="row table-row ruled">${renderColumns(
-    columns,
-    ({options}, columnIndex) => {
+    layouts,
+    ({columnIndex, optionIndex}) => {
       const cell = cells[columnIndex] ?? {text: ''};
-      return options
-        ? options.map((_, index) =>
-            renderOption(cell, index === cell.optionIndex),
-          )
-        : [renderCellContent(cell)];
+      return optionIndex === undefined
+        ? renderCellContent(cell)
+        : renderOption(cell, optionIndex === cell.optionIndex);
     },
   )}</div>`;
 
@@ -65,12 +55,18 @@ const renderTotal = (total: Fact): Markup =>
 
 /** Each row is its own block: WebKit ignores `break-inside` on a `<tr>`. */
 export const renderTable = ({columns, rows, total}: TableBlock): Fragment[] => {
+  const layouts = layoutColumns(columns);
   const isUnbroken = rows.length <= MAX_UNBROKEN_ROW_COUNT;
+  const lastIndex = rows.length - 1;
+  // Neither the first nor the last row is left alone on a page.
+  const keepsWithNextRow = (index: number): boolean =>
+    isUnbroken || index === 0 || index === lastIndex - 1;
   return [
-    {...renderHeader(columns), keepsWithNext: true},
+    {...renderHeader(layouts), keepsWithNext: true},
     ...rows.map((cells, index) => ({
-      ...renderTableRow(columns, cells),
-      keepsWithNext: index < rows.length - 1 ? isUnbroken : Boolean(total),
+      ...renderTableRow(layouts, cells),
+      keepsWithNext:
+        index < lastIndex ? keepsWithNextRow(index) : Boolean(total),
     })),
     ...(total ? [renderTotal(total)] : []),
   ];

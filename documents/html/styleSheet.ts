@@ -57,9 +57,11 @@ ${conditionRules}
 .counts .cell { padding: 5px 8px; }
 .counts .cell + .cell { border-left: ${RULE}; }
 .count { font-size: 20px; font-weight: 700; line-height: 1.15; }
-.notice { margin-top: 10px; padding: 6px 10px; border: 1px solid; border-left-width: 5px; }
+.footnote { padding: 8px 0 0; }
+.notice { margin: 10px 0 2px; padding: 6px 10px; border: 1px solid; border-left-width: 5px; }
 .notice-line { padding-top: 2px; }
-.finding { padding-top: 10px; }
+.finding { padding-top: 12px; }
+.finding .rated { display: inline-block; }
 .finding .row { border-bottom: 1px solid ${outline}; font-size: 12.5px; }
 .figures .cell { padding: 6px 6px 4px 0; }
 .figures .cell + .cell { padding: 6px 0 4px 6px; }
@@ -67,8 +69,8 @@ ${conditionRules}
 img { display: block; max-width: 100%; max-height: 250px; border: ${RULE}; }
 .missing-photo { padding: 56px 12px; border: 1px dashed ${outline}; text-align: center; }
 .diagram { padding-top: 10px; text-align: center; }
-.diagram .cell { padding: 0; }
-.diagram svg { display: block; width: 100%; height: 300px; }
+.diagram .cell { padding: 0 3px; vertical-align: bottom; }
+.diagram svg { display: block; width: 100%; max-height: 258px; }
 .legend { padding-top: 6px; font-size: 10.5px; text-align: center; }
 .legend .rated { display: inline-block; margin: 0 9px; font-weight: 400; }
 .signatures .cell { padding: 44px 20px 0 0; }

@@ -26,9 +26,10 @@ const messages = createMessages('reportAddendum', {
   wholeInspection: 'The inspection as a whole',
   mistakenReading: 'Marked as mistaken: {subject}, {tension}',
   events: 'Since this inspection',
-  rated: 'Rated',
+  rated: 'Rated {rating}',
   resolved: 'Finding closed',
   replaced: 'Replaced',
+  installed: 'new part installed {date}',
   retired: 'Removed from the rig',
   details: 'Details entered afterwards',
   photos: 'Photos marked up afterwards',
@@ -93,15 +94,23 @@ const createEventRow = (
   event: LaterEvent,
 ): Cell[] => {
   const {formatText, formatDate} = formatter;
-  const {type, rating, reason, note} = event;
-  const {text, condition} = rating
-    ? createRatingCell(formatter, rating)
-    : {text: formatText(messages[type]), condition: undefined};
+  const {type, rating, sourceName, reason, note} = event;
+  const ratingCell = rating && createRatingCell(formatter, rating);
+  const text = formatText(messages[type], {rating: ratingCell?.text ?? ''});
   const reasonText = reason && formatText(reasonMessages[reason]).toLowerCase();
+  const installText =
+    event.installDate &&
+    formatText(messages.installed, {
+      date: formatter.formatInstallDate(event.installDate),
+    });
   return [
     {text: formatDate(event.occurredAt)},
     {text: formatSubject(formatter, report, event)},
-    {text: joinText([text, reasonText], ': '), condition, detail: note},
+    {
+      text: joinText([text, reasonText, installText], ': '),
+      condition: ratingCell?.condition,
+      detail: joinText([sourceName, note], ' · '),
+    },
   ];
 };
 

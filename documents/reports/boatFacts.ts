@@ -5,9 +5,8 @@ import type {CalendarDate} from '../../domain/records/common';
 import type {Component} from '../../domain/records/component';
 import type {Rig} from '../../domain/records/inspection';
 import type {RigReport} from '../../domain/reports/types';
-import {formatMastName} from '../../i18n/componentNames';
 import type {Formatter} from '../../i18n/formatter';
-import {formatLife, formatYears} from '../../i18n/statusText';
+import {formatLife, formatRigAge} from '../../i18n/statusText';
 import {materialMessages, rigTypeMessages} from '../../i18n/vocabulary';
 import type {Cell, Fact} from '../model';
 import {joinText} from './blocks';
@@ -18,26 +17,19 @@ export const listDetailFacts = (
   {formatText}: Formatter,
   {details}: Boat,
   fields: readonly BoatDetailField[],
+  defaults: Partial<Record<BoatDetailField, string>> = {},
 ): Fact[] =>
   fields.map(field => ({
     label: formatText(boatDetailMessages[field]),
-    text: details[field]?.value ?? '',
+    text: details[field]?.value ?? defaults[field] ?? '',
   }));
 
-const formatSpreaders = (formatter: Formatter, {masts}: Rig): string =>
-  masts
-    .map(mast =>
-      joinText(
-        [
-          masts.length > 1 && formatMastName(formatter, mast),
-          formatter.formatText(factMessages.spreaders, {
-            count: mast.spreaderCount,
-          }),
-        ],
-        ': ',
-      ),
-    )
-    .join('\n');
+/** `3 + 1 spreaders`, from bow to stern. */
+const formatSpreaders = ({formatText}: Formatter, {masts}: Rig): string =>
+  formatText(factMessages.spreaders, {
+    counts: masts.map(({spreaderCount}) => spreaderCount).join(' + '),
+    total: masts.reduce((sum, {spreaderCount}) => sum + spreaderCount, 0),
+  });
 
 const createAgeCell = (
   formatter: Formatter,
@@ -52,22 +44,22 @@ const createAgeCell = (
   if (!oldest) {
     return {text: formatLife(formatter, {state: 'unknown'})};
   }
-  const age = formatYears(formatter, getAgeYears(oldest, date));
   const undatedCount = components.length - installDates.length;
-  return undatedCount > 0
-    ? {
-        text: formatText(factMessages.minimumAge, {age}),
-        detail: formatText(factMessages.undatedCount, {
-          count: undatedCount,
-          total: components.length,
-        }),
-      }
-    : {
-        text: age,
-        detail: formatText(factMessages.oldestDate, {
-          date: formatInstallDate(oldest),
-        }),
-      };
+  return {
+    text: formatRigAge(formatter, {
+      rigAgeYears: getAgeYears(oldest, date),
+      hasUndatedStay: undatedCount > 0,
+    }),
+    detail:
+      undatedCount > 0
+        ? formatText(factMessages.undatedCount, {
+            count: undatedCount,
+            total: components.length,
+          })
+        : formatText(factMessages.oldestDate, {
+            date: formatInstallDate(oldest),
+          }),
+  };
 };
 
 /** The rig's type, materials and ages. An unstayed rig has no rig age. */

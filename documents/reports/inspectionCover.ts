@@ -18,7 +18,6 @@ import {createRatingCell} from './reportText';
 
 const messages = createMessages('reportCover', {
   vesselAndPolicy: 'Vessel and policy',
-  vessel: 'Vessel',
   items: 'Items',
 });
 
@@ -72,14 +71,14 @@ export const createFactBlocks = (
     formatter,
     rig.boat,
     listPrintedDetailFields(template),
+    {insurerName: template.insurerWording?.insurerName},
   );
-  const vessel = {label: formatText(messages.vessel), text: rig.boat.name};
   const vesselBlocks: Block[] = template.insurerWording
     ? [
         {type: 'subheading', text: formatText(messages.vesselAndPolicy)},
         {
           type: 'facts',
-          facts: fillMissingText(formatter, [vessel, ...details]),
+          facts: fillMissingText(formatter, details),
         },
       ]
     : [{type: 'facts', facts: details.filter(({text}) => text !== '')}];

@@ -18,9 +18,10 @@ import {createDocumentPhoto, formatItem, formatSubject} from './reportText';
 const messages = createMessages('inspectionDocument', {
   subtitle: 'Standing rigging inspection report, {date}',
   insurerSubtitle: 'Standing rigging inspection for {insurer}, {date}',
-  correctedTitle: 'This report has been corrected',
-  correctedText:
-    '{count, plural, one {A correction dated {date} is} other {# corrections, the latest dated {date}, are}} in the addendum at the end.',
+  corrected:
+    'Corrected on {date}: see {count, plural, one {the correction} other {the # corrections}} in the addendum at the end.',
+  addendumPointer:
+    'Corrections, repairs and defects recorded after this inspection are in the addendum at the end.',
   notCheckedCount: 'Not checked: {notChecked} of {total} items',
   findings: 'Findings',
   defects: 'Defects',
@@ -46,17 +47,11 @@ const createCorrectedNotice = (
   if (!latest) {
     return [];
   }
-  const text = formatText(messages.correctedText, {
+  const title = formatText(messages.corrected, {
     count: corrections.length,
     date: formatDate(latest.createdAt),
   });
-  return [
-    {
-      type: 'notice',
-      title: formatText(messages.correctedTitle),
-      lines: [{text}],
-    },
-  ];
+  return [{type: 'notice', title, lines: []}];
 };
 
 const createOtherPhotoBlocks = (
@@ -108,11 +103,14 @@ const createBodyBlocks = (
     text: formatText(messages.notCheckedCount, {notChecked, total}),
   };
 
-  const overview = createOverviewBlocks(
-    formatter,
-    report,
-    notChecked > 0 ? [notCheckedLine] : [],
-  );
+  const overview: Block[] = [
+    ...createOverviewBlocks(
+      formatter,
+      report,
+      notChecked > 0 ? [notCheckedLine] : [],
+    ),
+    {type: 'footnote', text: formatText(messages.addendumPointer)},
+  ];
   const findings = createFindingBlocks(formatter, report);
   const items = createItemBlocks(formatter, report);
   const evidence = [

@@ -4,8 +4,8 @@ import {formatComponentName, formatMastName} from '../../i18n/componentNames';
 import {createMessages} from '../../i18n/createMessages';
 import type {Formatter} from '../../i18n/formatter';
 import {formatRating} from '../../i18n/inspectionText';
-import {formatLife, formatStatusWord, formatYears} from '../../i18n/statusText';
-import {materialMessages} from '../../i18n/vocabulary';
+import {formatLife, formatYears} from '../../i18n/statusText';
+import {conditionMessages, materialMessages} from '../../i18n/vocabulary';
 import type {Block, Cell} from '../model';
 import {
   createSection,
@@ -18,48 +18,56 @@ import type {AnyReport} from './reportText';
 const messages = createMessages('reportInventory', {
   title: 'Component inventory',
   noMast: 'Elsewhere on the boat',
-  rated: 'Rated {rating}',
+  overdue: 'Overdue',
+  pendingDefect: 'Now {rating} in an unfinished inspection',
 });
 
 const COLUMNS: ColumnDefinition[] = [
-  {name: 'component', weight: 26},
-  {name: 'material', weight: 16, isSecondary: true},
+  {name: 'component', weight: 27},
+  {name: 'material', weight: 15.5, isSecondary: true},
   {name: 'installed', weight: 11, isSecondary: true},
   {name: 'age', weight: 9, isSecondary: true},
-  {name: 'life', weight: 17, isSecondary: true},
-  {name: 'condition', weight: 21},
+  {name: 'life', weight: 18, isSecondary: true},
+  {name: 'condition', weight: 19.5},
 ];
 
 // A rating from the reported inspection needs no source: the report is its source.
 const createConditionCell = (
   formatter: Formatter,
-  {inspection, template}: AnyReport,
-  status: ComponentStatus,
+  {inspection, template, findings}: AnyReport,
+  {component, condition, life, latestRating}: ComponentStatus,
 ): Cell => {
-  const {condition, life, latestRating} = status;
-  if (!latestRating) {
-    return {condition, text: formatStatusWord(formatter, status)};
-  }
-  const isOwnRating = latestRating.inspectionId === inspection?.id;
-  const isOverdue = life.state === 'overdue';
-  const rating = formatRating(
-    formatter,
-    latestRating.rating,
-    isOwnRating ? template : undefined,
+  const {formatText, formatDate} = formatter;
+  const source =
+    latestRating?.inspectionId === inspection?.id ? undefined : latestRating;
+  const ratingWord = latestRating
+    ? formatRating(
+        formatter,
+        latestRating.rating,
+        source ? undefined : template,
+      )
+    : formatText(conditionMessages.unrated);
+  const ratingText = joinText(
+    [ratingWord, source && formatDate(source.ratedAt)],
+    ', ',
   );
+  const pendingDefect = findings.find(
+    ({componentId, origin}) =>
+      componentId === component.id && origin === 'unfinishedInspection',
+  );
+  const isOverdue = life.state === 'overdue';
+  const details = [
+    isOverdue && ratingText,
+    source?.sourceName,
+    pendingDefect &&
+      formatText(messages.pendingDefect, {
+        rating: formatRating(formatter, pendingDefect.rating),
+      }),
+  ];
   return {
     condition,
-    text: isOverdue
-      ? formatStatusWord(formatter, {...status, latestRating: undefined})
-      : rating,
-    detail: joinText(
-      [
-        isOverdue && formatter.formatText(messages.rated, {rating}),
-        !isOwnRating && latestRating.sourceName,
-        !isOwnRating && formatter.formatDate(latestRating.ratedAt),
-      ],
-      ', ',
-    ),
+    text: isOverdue ? formatText(messages.overdue) : ratingText,
+    detail: joinText(details, '\n'),
   };
 };
 

@@ -14,9 +14,9 @@ import {findReportComponent, formatSubject} from './reportText';
 
 const messages = createMessages('reportComments', {
   rating: '{rating}: {subject}',
-  defect: '{rating}: {subject} (finding {number})',
+  defect: '{rating}: {subject} (finding\u00a0{number})',
   rerating: '{rating}: {subject} ({reason})',
-  stillOpen: 'Still {rating}: {subject} (finding {number})',
+  stillOpen: 'Still {rating}: {subject} (finding\u00a0{number})',
   revision: 'First rated {rating}, then changed: {reason}',
 });
 
@@ -36,8 +36,10 @@ const listRatingLines = (
     };
     if (isDefect(named.rating)) {
       const index = report.findings.findIndex(
-        ({componentId, itemIds}) =>
-          componentId === named.componentId && itemIds.includes(itemId),
+        ({origin, componentId, itemIds}) =>
+          origin === 'current' &&
+          componentId === named.componentId &&
+          itemIds.includes(itemId),
       );
       return formatText(messages.defect, {...values, number: index + 1});
     }
@@ -56,10 +58,9 @@ const listStillOpenLines = (
 ): string[] => {
   const isRelevant = ({componentId, itemIds}: ListedFinding): boolean => {
     const match = findReportComponent(report, componentId);
-    return (
-      itemIds.includes(item.id) ||
-      listApplicableComponents(item, match ? [match.component] : []).length > 0
-    );
+    return match
+      ? listApplicableComponents(item, [match.component]).length > 0
+      : itemIds.includes(item.id);
   };
   return report.findings.flatMap((finding, index) =>
     finding.origin === 'otherInspection' && isRelevant(finding)
@@ -108,7 +109,6 @@ export const createCommentCell = (
     text: joinText(
       [
         ...listRatingLines(formatter, report, answer),
-        ...stillOpenLines,
         revision &&
           formatText(messages.revision, {
             rating: formatRating(
@@ -119,6 +119,7 @@ export const createCommentCell = (
             reason: formatText(reasonMessages[revision.reason]).toLowerCase(),
           }),
         answer.note,
+        ...stillOpenLines,
       ],
       '\n',
     ),

@@ -29,12 +29,12 @@ const listFormColumns = (
   {name: 'item', weight: 30},
   {
     name: 'result',
-    weight: 40,
+    weight: 20,
     options: FORM_RATINGS.map(rating =>
       formatRating(formatter, rating, template),
     ),
   },
-  {name: 'comments', weight: 30, isSecondary: true},
+  {name: 'comments', weight: 36, isSecondary: true},
 ];
 
 interface SectionRows {

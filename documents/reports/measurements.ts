@@ -9,7 +9,6 @@ import {formatDiameterChange} from '../../i18n/diameterText';
 import type {Formatter} from '../../i18n/formatter';
 import {
   formatChange,
-  formatFlag,
   formatSinceBaseline,
   formatTension,
   formatTensionWithLoad,
@@ -27,20 +26,21 @@ const messages = createMessages('reportMeasurements', {
   readings: 'Tension readings',
   diameters: 'Diameters',
   firstReading: 'No earlier reading on this scale',
+  flagged: '{change} (flagged)',
   retuned: 'Retuned',
 });
 
 const READING_COLUMNS: ColumnDefinition[] = [
-  {name: 'component', weight: 21},
-  {name: 'reading', weight: 21},
-  {name: 'previous', weight: 16, isSecondary: true},
-  {name: 'change', weight: 42, isSecondary: true},
+  {name: 'component', weight: 18},
+  {name: 'reading', weight: 22},
+  {name: 'previous', weight: 15, isSecondary: true},
+  {name: 'change', weight: 45, isSecondary: true},
 ];
 
 const DIAMETER_COLUMNS: ColumnDefinition[] = [
-  {name: 'component', weight: 21},
-  {name: 'measured', weight: 21},
-  {name: 'change', weight: 58, isSecondary: true},
+  {name: 'component', weight: 18},
+  {name: 'measured', weight: 22},
+  {name: 'change', weight: 60, isSecondary: true},
 ];
 
 const createChangeCell = (
@@ -48,7 +48,7 @@ const createChangeCell = (
   {sincePrevious, sinceBaseline}: ReportReading,
 ): Cell => {
   const appendFlag = (text: string, {isFlagged}: ReadingChange): string =>
-    joinText([text, isFlagged && formatFlag(formatter)], ' · ');
+    isFlagged ? formatter.formatText(messages.flagged, {change: text}) : text;
   return {
     text: sincePrevious
       ? appendFlag(formatChange(formatter, sincePrevious), sincePrevious)

@@ -40,12 +40,11 @@ export const columnMessages = createMessages('reportColumn', {
 export const factMessages = createMessages('reportFact', {
   rig: 'Rig',
   spreaders:
-    '{count, plural, =0 {unstayed} one {# spreader} other {# spreaders}}',
+    '{total, plural, =0 {Unstayed} one {{counts} spreader} other {{counts} spreaders}}',
   length: 'Length',
   stays: 'Stays',
   rigAge: 'Rig age',
   chainplateAge: 'Chainplate age',
-  minimumAge: 'At least {age}',
   oldestDate: 'Oldest installed {date}',
   undatedCount: '{count} of {total} undated',
   inspector: 'Inspected by',

@@ -1,11 +1,10 @@
 import {getRatingCondition} from '../../domain/condition';
-import {compareRatings} from '../../domain/inspections/ratings';
 import type {RigReport} from '../../domain/reports/types';
 import {summarizeAges} from '../../domain/rigStatus';
+import {FLAG_THRESHOLD_PERCENT} from '../../domain/tension/change';
 import {formatComponentCounts} from '../../i18n/componentCounts';
 import {createMessages} from '../../i18n/createMessages';
 import type {Formatter} from '../../i18n/formatter';
-import {formatFlag} from '../../i18n/tensionText';
 import type {Block, Cell} from '../model';
 import {createFindingRatingCell} from './findings';
 import {formatSubject, type AnyReport} from './reportText';
@@ -15,7 +14,8 @@ const MAX_FINDING_LINE_COUNT = 4;
 
 const messages = createMessages('reportOpenItems', {
   title: 'Open and overdue items',
-  noFindings: 'No open findings are on record.',
+  noFindings:
+    '{isInspection, select, true {No finding was open when this inspection was completed} other {No finding is open}}',
   finding:
     '{rating}: {subject} (finding {number}{origin, select, otherInspection {, open since {date}} unfinishedInspection {, unfinished inspection} other {}})',
   moreFindings: '{count} more findings, {total} in all',
@@ -23,28 +23,31 @@ const messages = createMessages('reportOpenItems', {
   nearingEndOfLife: 'Near end of life: {components}',
   unknownAge: 'Age unknown: {components}',
   flaggedReadings:
-    '{flag}: {count, plural, one {# tension reading} other {# tension readings}}',
+    'Changed or drifted over {percent}%: {count, plural, one {# tension reading} other {# tension readings}}',
   unrated:
     'Not rated{isInspection, select, true { in this inspection} other {}}: {count} of {total} components',
 });
 
-/** Worst first, so that a red finding is never behind "more findings". */
 const listFindingLines = (formatter: Formatter, report: AnyReport): Cell[] => {
   const {formatText, formatDate} = formatter;
-  const lines = [...report.findings]
-    .sort((left, right) => compareRatings(left.rating, right.rating))
-    .map(finding => ({
-      condition: getRatingCondition(finding.rating),
-      text: formatText(messages.finding, {
-        rating: createFindingRatingCell(formatter, report, finding).text,
-        subject: formatSubject(formatter, report, finding, 'short'),
-        number: report.findings.indexOf(finding) + 1,
-        origin: finding.origin,
-        date: formatDate(finding.openedAt),
-      }),
-    }));
+  const lines = report.findings.map((finding, index) => ({
+    condition: getRatingCondition(finding.rating),
+    text: formatText(messages.finding, {
+      rating: createFindingRatingCell(formatter, report, finding).text,
+      subject: formatSubject(formatter, report, finding, 'short'),
+      number: index + 1,
+      origin: finding.origin,
+      date: formatDate(finding.openedAt),
+    }),
+  }));
   if (lines.length === 0) {
-    return [{text: formatText(messages.noFindings)}];
+    return [
+      {
+        text: formatText(messages.noFindings, {
+          isInspection: report.inspection !== undefined,
+        }),
+      },
+    ];
   }
   if (lines.length <= MAX_FINDING_LINE_COUNT) {
     return lines;
@@ -86,7 +89,7 @@ const listReadingLines = (
       sincePrevious?.isFlagged || sinceBaseline?.isFlagged,
   ).length;
   const text = formatter.formatText(messages.flaggedReadings, {
-    flag: formatFlag(formatter),
+    percent: FLAG_THRESHOLD_PERCENT,
     count,
   });
   return count > 0 ? [{text}] : [];

@@ -6,9 +6,10 @@ import {
   type ComponentResult,
 } from '../inspections/results';
 import type {Id, Table, Timestamp} from '../records/common';
-import type {Component} from '../records/component';
+import type {Component, InstallDate} from '../records/component';
 import type {
   BoatFinding,
+  ChecklistSnapshot,
   Inspection,
   Rating,
   RerateReason,
@@ -21,92 +22,129 @@ export interface LaterEvent {
   /** Absent for a defect on the boat, which has a `description` instead. */
   componentId?: Id;
   description?: string;
+  /** Set, with `sourceName`, when `type` is `rated`. */
   rating?: Rating;
+  sourceName?: string;
   reason?: RerateReason;
+  /** The new component's, when `type` is `replaced`. */
+  installDate?: InstallDate;
   note: string;
 }
 
-interface LaterRecords {
-  /** The ids of the components in the inspection's rig snapshots. */
-  componentIds: readonly Id[];
-  /** The boat's completed inspections. */
+interface SequencedEvent extends LaterEvent {
+  sequence: number;
+}
+
+/** The records of the inspection's boat, as they are today. */
+interface BoatRecords {
   inspections: readonly Inspection[];
-  /** The boat's components today, including replaced and retired ones. */
+  checklistSnapshots: Table<ChecklistSnapshot>;
+  /** Includes replaced and retired components. */
   components: readonly Component[];
-  boatFindings: Table<BoatFinding>;
+  boatFindings: readonly BoatFinding[];
 }
 
 const listWorstNamedResults = ({answers}: Inspection): ComponentResult[] =>
-  listWorstResults(
-    answers
-      .filter(answer => answer.componentRatings.length > 0)
-      .flatMap(listNamedResults),
-  );
+  listWorstResults(answers.flatMap(listNamedResults));
 
-// Inspections overlap in time, so the rating's own sequence decides, not the
-// completion order. A repair that predates the reported defect is never listed.
-const listLaterResults = (
+const listRatingEvents = (
   inspection: Inspection,
-  inspections: readonly Inspection[],
-): ComponentResult[] => {
-  const defectSequences = new Map(
+  {checklistSnapshots}: BoatRecords,
+): SequencedEvent[] => {
+  const source = {
+    type: 'rated',
+    sourceName:
+      checklistSnapshots[inspection.checklistSnapshotId]?.template.name,
+  } as const;
+  return [
+    ...listWorstNamedResults(inspection)
+      .filter(({rating, reason}) => isDefect(rating) || reason !== undefined)
+      .map(result => ({...source, ...result, occurredAt: result.ratedAt})),
+    ...inspection.answers.flatMap(({boatDefect, note, sequence, answeredAt}) =>
+      boatDefect
+        ? {...source, ...boatDefect, note, sequence, occurredAt: answeredAt}
+        : [],
+    ),
+  ];
+};
+
+// Inspections overlap in time, so completion order alone could list a repair
+// that was made before the reported defect was found.
+const listLaterRatingEvents = (
+  inspection: Inspection,
+  records: BoatRecords,
+): SequencedEvent[] => {
+  const defectSequences = new Map<Id | undefined, number>(
     listWorstNamedResults(inspection)
       .filter(({rating}) => isDefect(rating))
       .map(({componentId, sequence}) => [componentId, sequence]),
   );
-  return inspections
-    .filter(other => other.id !== inspection.id)
+  return records.inspections
+    .filter(
+      ({id, answers}) =>
+        id !== inspection.id &&
+        answers.some(
+          answer => answer.componentRatings.length > 0 || answer.boatDefect,
+        ),
+    )
     .flatMap(other =>
-      listWorstNamedResults(other).filter(
+      listRatingEvents(other, records).filter(
         ({componentId, rating, sequence}) =>
           sequence >
             (defectSequences.get(componentId) ?? inspection.sequence) ||
           (isDefect(rating) && other.sequence > inspection.sequence),
       ),
-    )
-    .filter(({rating, reason}) => isDefect(rating) || reason !== undefined)
-    .sort((left, right) => left.sequence - right.sequence);
+    );
+};
+
+const listResolutionEvents = (
+  inspection: Inspection,
+  {boatFindings}: BoatRecords,
+): SequencedEvent[] => {
+  // Repeated records of one defect close together, with one sequence.
+  const eventsBySequence = new Map<number, SequencedEvent>();
+  for (const {description, resolution} of boatFindings) {
+    if (resolution && resolution.sequence > inspection.sequence) {
+      eventsBySequence.set(resolution.sequence, {
+        ...resolution,
+        type: 'resolved',
+        occurredAt: resolution.resolvedAt,
+        description,
+      });
+    }
+  }
+  return [...eventsBySequence.values()];
 };
 
 const listRemovalEvents = (
-  componentIds: ReadonlySet<Id>,
-  components: readonly Component[],
+  componentIds: ReadonlySet<Id | undefined>,
+  {components}: BoatRecords,
 ): LaterEvent[] =>
-  components.flatMap(({id, status, removal}) =>
+  components.flatMap(({id, status, removal, replacedById}) =>
     removal && status !== 'active' && componentIds.has(id)
       ? {
           type: status,
           occurredAt: removal.recordedAt,
           componentId: id,
           note: removal.note,
+          installDate: components.find(other => other.id === replacedById)
+            ?.installDate,
         }
       : [],
   );
 
-const listBoatFindingEvents = (
-  inspection: Inspection,
-  {inspections, boatFindings}: LaterRecords,
+// A removal has no sequence, so it is placed by time. The other events keep
+// their order, which a clock set back cannot change.
+const mergeByTime = (
+  sequencedEvents: readonly LaterEvent[],
+  removals: readonly LaterEvent[],
 ): LaterEvent[] => {
-  const laterInspectionIds = new Set(
-    inspections
-      .filter(({sequence}) => sequence > inspection.sequence)
-      .map(({id}) => id),
-  );
-  const events: LaterEvent[] = [];
-  for (const finding of Object.values(boatFindings)) {
-    const {boatId, inspectionId, description, rating, resolution} = finding;
-    if (laterInspectionIds.has(inspectionId)) {
-      const occurredAt = finding.openedAt;
-      events.push({type: 'rated', occurredAt, description, rating, note: ''});
-    }
-    if (
-      resolution &&
-      boatId === inspection.boatId &&
-      resolution.sequence > inspection.sequence
-    ) {
-      const {resolvedAt: occurredAt, reason, note} = resolution;
-      events.push({type: 'resolved', occurredAt, description, reason, note});
-    }
+  const events = [...sequencedEvents];
+  for (const removal of removals) {
+    const index = events.findIndex(
+      ({occurredAt}) => compareTimestamps(occurredAt, removal.occurredAt) > 0,
+    );
+    events.splice(index === -1 ? events.length : index, 0, removal);
   }
   return events;
 };
@@ -114,27 +152,16 @@ const listBoatFindingEvents = (
 /** Oldest first. New defects are included: repairs alone would be better news. */
 export const listLaterEvents = (
   inspection: Inspection,
-  records: LaterRecords,
+  inspectedComponents: readonly Component[],
+  records: BoatRecords,
 ): LaterEvent[] => {
-  const results = listLaterResults(inspection, records.inspections);
-  return [
-    ...results.map(
-      ({componentId, rating, reason, note, ratedAt}): LaterEvent => ({
-        type: 'rated',
-        occurredAt: ratedAt,
-        componentId,
-        rating,
-        reason,
-        note,
-      }),
-    ),
-    ...listBoatFindingEvents(inspection, records),
-    ...listRemovalEvents(
-      new Set([
-        ...records.componentIds,
-        ...results.map(({componentId}) => componentId),
-      ]),
-      records.components,
-    ),
-  ].sort((left, right) => compareTimestamps(left.occurredAt, right.occurredAt));
+  const events = [
+    ...listLaterRatingEvents(inspection, records),
+    ...listResolutionEvents(inspection, records),
+  ].sort((left, right) => left.sequence - right.sequence);
+  const componentIds = new Set([
+    ...inspectedComponents.map(({id}) => id),
+    ...events.map(({componentId}) => componentId),
+  ]);
+  return mergeByTime(events, listRemovalEvents(componentIds, records));
 };

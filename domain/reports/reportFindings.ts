@@ -73,15 +73,21 @@ const listBoatFindings = (
       : [],
   );
 
-/** Every defect that `answers` record, red first. */
+/** Every defect that `answers` record. */
 export const listAnswerFindings = (
   answers: readonly Answer[],
   source: FindingSource,
-): ReportFinding[] =>
-  [
-    ...listComponentFindings(answers, source),
-    ...listBoatFindings(answers, source),
-  ].sort((left, right) => compareRatings(left.rating, right.rating));
+): ReportFinding[] => [
+  ...listComponentFindings(answers, source),
+  ...listBoatFindings(answers, source),
+];
+
+export const sortWorstFirst = <TFinding extends ReportFinding>(
+  findings: readonly TFinding[],
+): TFinding[] =>
+  [...findings].sort((left, right) =>
+    compareRatings(left.rating, right.rating),
+  );
 
 export const toReportFinding = (finding: OpenFinding): ReportFinding => ({
   ...(finding.type === 'component'
@@ -96,6 +102,13 @@ export const toReportFinding = (finding: OpenFinding): ReportFinding => ({
   itemIds: [finding.itemId],
 });
 
+const isSameFinding = (open: OpenFinding, finding: ReportFinding): boolean =>
+  finding.componentId
+    ? open.id === finding.componentId
+    : open.type === 'boat' &&
+      open.inspectionIds.includes(finding.inspectionId) &&
+      finding.itemIds.includes(open.itemId);
+
 /** The inspection's own defects, then the others that were open at completion. */
 export const listInspectionFindings = (
   answers: readonly Answer[],
@@ -105,7 +118,7 @@ export const listInspectionFindings = (
   ...listAnswerFindings(answers, source).map(finding => ({
     ...finding,
     openedAt:
-      findingsAtCompletion.find(({id}) => id === finding.componentId)
+      findingsAtCompletion.find(open => isSameFinding(open, finding))
         ?.openedAt ?? finding.openedAt,
   })),
   ...findingsAtCompletion

@@ -42,7 +42,7 @@ export interface RigReport {
   namingRigs: Rig[];
   date: CalendarDate;
   statuses: ComponentStatus[];
-  /** A finding's number is its index plus one. */
+  /** Red before amber. A finding's number is its index plus one. */
   findings: ListedFinding[];
   readings: ReportReading[];
 }

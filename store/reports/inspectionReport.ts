@@ -5,7 +5,10 @@ import type {Id} from '../../domain/records/common';
 import type {Inspection, Rig} from '../../domain/records/inspection';
 import {listLaterEvents} from '../../domain/reports/laterEvents';
 import {listReportDiameters} from '../../domain/reports/reportDiameters';
-import {listInspectionFindings} from '../../domain/reports/reportFindings';
+import {
+  listInspectionFindings,
+  sortWorstFirst,
+} from '../../domain/reports/reportFindings';
 import {
   isFindingPhoto,
   pickImageAtCompletion,
@@ -149,7 +152,7 @@ export const selectInspectionReport = createSelector(
         date,
         inspection.warningYears,
       ),
-      findings,
+      findings: sortWorstFirst(findings),
       readings: sortInRigOrder(
         rig,
         readings,
@@ -171,6 +174,7 @@ export const selectAddendum = createSelector(
     selectSnapshotRigs,
     selectCurrentRig,
     selectBoatInspections,
+    (state: RootState) => state.checklistSnapshots,
     (state: RootState) => state.boatFindings,
     selectCorrections,
     selectToday,
@@ -180,6 +184,7 @@ export const selectAddendum = createSelector(
     snapshotRigs,
     currentRig,
     inspections,
+    checklistSnapshots,
     boatFindings,
     corrections,
     today,
@@ -189,13 +194,17 @@ export const selectAddendum = createSelector(
       today,
       boat: currentRig.boat,
       corrections,
-      events: listLaterEvents(inspection, {
-        componentIds: snapshotRigs.flatMap(({components}) =>
-          components.map(({id}) => id),
-        ),
-        inspections,
-        components: currentRig.components,
-        boatFindings,
-      }),
+      events: listLaterEvents(
+        inspection,
+        snapshotRigs.flatMap(({components}) => components),
+        {
+          inspections,
+          checklistSnapshots,
+          components: currentRig.components,
+          boatFindings: Object.values(boatFindings).filter(
+            ({boatId}) => boatId === inspection.boatId,
+          ),
+        },
+      ),
     },
 );

@@ -4,6 +4,7 @@ import {QUICK_RATE_TEMPLATE_ID} from '../../domain/records/checklist';
 import type {Photo} from '../../domain/records/photo';
 import {
   listAnswerFindings,
+  sortWorstFirst,
   toReportFinding,
 } from '../../domain/reports/reportFindings';
 import {pickLatestImage} from '../../domain/reports/reportPhotos';
@@ -117,7 +118,7 @@ export const selectRigSummaryReport = createSelector(
       namingRigs: [rig],
       date: today,
       statuses,
-      findings: [
+      findings: sortWorstFirst([
         ...openFindings.map((finding, index): ListedFinding => {
           const photo = findingPhotos[index];
           return {
@@ -127,7 +128,7 @@ export const selectRigSummaryReport = createSelector(
           };
         }),
         ...unfinishedFindings,
-      ],
+      ]),
       readings: series.flatMap(stay => findLatestEntry(stay.series) ?? []),
       series,
       latestInspections,
