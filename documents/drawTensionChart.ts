@@ -1,5 +1,5 @@
 import type {TensionChartData} from '../domain/tension/chartData';
-import {CHART_HEIGHT, layoutChart} from '../domain/tension/chartGeometry';
+import {layoutChart} from '../domain/tension/chartGeometry';
 import type {Colors} from '../helpers/palette';
 import type {Formatter} from '../i18n/formatter';
 import {createChartText} from '../i18n/tensionChartText';

@@ -113,10 +113,42 @@ const parseSingleUnitLength = (
   return createDimension(quantity, unit);
 };
 
-const pickFirstInRange = (
-  candidates: readonly Dimension[],
+const listDiameters = (input: string, unitSystem: UnitSystem): Dimension[] => {
+  const {quantityText, unit} = splitUnit(input.replace(DIAMETER_AFFIXES, ''));
+  const quantity = parseQuantity(quantityText, BOTH_SEPARATORS);
+  if (!quantity) {
+    return [];
+  }
+  const prefersInches =
+    unitSystem === 'imperial' || FRACTION.test(quantityText);
+  const impliedUnits: InputUnit[] = prefersInches ? ['in', 'mm'] : ['mm', 'in'];
+  return (unit ? [unit] : impliedUnits).map(item =>
+    createDimension(quantity, item),
+  );
+};
+
+const listLengths = (input: string, unitSystem: UnitSystem): Dimension[] => {
+  const length =
+    parseFeetAndInches(input) ??
+    parseSingleUnitLength(input, LENGTH_UNITS[unitSystem]);
+  return length ? [length] : [];
+};
+
+/** Returns the first interpretation of `text` that is within the range. */
+const parseDimension = (
+  text: string,
   {min, max}: {min: number; max: number},
+  listCandidates: (input: string) => Dimension[],
 ): DimensionResult => {
+  const input = normalizeInput(text);
+  if (input === '') {
+    return createSuccess(undefined);
+  }
+  const candidates =
+    input.length > MAX_INPUT_LENGTH ? [] : listCandidates(input);
+  if (candidates.length === 0) {
+    return createFailure('notADimension');
+  }
   const dimension = candidates.find(
     ({millimeters}) => millimeters >= min && millimeters <= max,
   );
@@ -130,44 +162,19 @@ const pickFirstInRange = (
 export const parseDiameter = (
   text: string,
   unitSystem: UnitSystem,
-): DimensionResult => {
-  const input = normalizeInput(text);
-  if (input === '') {
-    return createSuccess(undefined);
-  }
-  const {quantityText, unit} = splitUnit(input.replace(DIAMETER_AFFIXES, ''));
-  const quantity =
-    input.length <= MAX_INPUT_LENGTH &&
-    parseQuantity(quantityText, BOTH_SEPARATORS);
-  if (!quantity) {
-    return createFailure('notADimension');
-  }
-  const prefersInches =
-    unitSystem === 'imperial' || FRACTION.test(quantityText);
-  const impliedUnits: InputUnit[] = prefersInches ? ['in', 'mm'] : ['mm', 'in'];
-  return pickFirstInRange(
-    (unit ? [unit] : impliedUnits).map(item => createDimension(quantity, item)),
-    DIAMETER_RANGE_MILLIMETERS,
+): DimensionResult =>
+  parseDimension(text, DIAMETER_RANGE_MILLIMETERS, input =>
+    listDiameters(input, unitSystem),
   );
-};
 
 /** A bare number is in `unitSystem`'s unit: meters or feet. */
 export const parseLength = (
   text: string,
   unitSystem: UnitSystem,
-): DimensionResult => {
-  const input = normalizeInput(text);
-  if (input === '') {
-    return createSuccess(undefined);
-  }
-  const dimension =
-    input.length <= MAX_INPUT_LENGTH &&
-    (parseFeetAndInches(input) ??
-      parseSingleUnitLength(input, LENGTH_UNITS[unitSystem]));
-  return dimension
-    ? pickFirstInRange([dimension], LENGTH_RANGE_MILLIMETERS)
-    : createFailure('notADimension');
-};
+): DimensionResult =>
+  parseDimension(text, LENGTH_RANGE_MILLIMETERS, input =>
+    listLengths(input, unitSystem),
+  );
 
 /** Text that parses back to `dimension` in either unit system. */
 export const toDimensionText = (dimension: Dimension | undefined): string =>

@@ -1,7 +1,7 @@
 import type {DecimalString} from '../records/quote';
 import {createFailure, createSuccess, type Result} from '../result';
 import {parseDecimal, type DecimalError} from './decimal';
-import {normalizeInput} from './text';
+import {MAX_INPUT_LENGTH, normalizeInput} from './text';
 
 export type PriceError =
   DecimalError | 'blank' | 'otherCurrency' | 'tooLarge' | 'tooManyDecimals';
@@ -72,6 +72,9 @@ export const parsePrice = (
   const input = normalizeInput(text);
   if (input === '') {
     return createFailure('blank');
+  }
+  if (input.length > MAX_INPUT_LENGTH) {
+    return createFailure('notANumber');
   }
   const [, prefix, amountText = '', suffix] =
     PRICE_PARTS.exec(input.replace(PER_UNIT_SUFFIX, '')) ?? [];
