@@ -1,5 +1,7 @@
 const {expect} = require('@playwright/test');
 
+const PORT_D1F = 'Port D1F (forward lower)';
+
 const getButton = (page, name) => page.getByRole('button', {name, exact: true});
 
 /** Shows `3 of 15` and opens the jump list. */
@@ -17,7 +19,7 @@ const expectPosition = (page, position) =>
   );
 
 const chooseChecklist = async (page, name) => {
-  await page.getByRole('tab', {name: 'Inspect'}).tap();
+  await page.getByRole('tab', {name: 'Inspect', exact: true}).tap();
   await page.getByRole('button').filter({hasText: name}).tap();
 };
 
@@ -63,10 +65,15 @@ const recordDefect = async (page, {rating = 'Poor', component, note}) => {
   }
 };
 
-/** Skips every unanswered item and ends on the report. */
-const finishInspection = async page => {
+const openSummary = async page => {
   await getPositionButton(page).tap();
   await getButton(page, 'Go to summary').tap();
+  await expect(getButton(page, 'Previous item')).toBeEnabled();
+};
+
+/** Skips every unanswered item and ends on the report. */
+const finishInspection = async page => {
+  await openSummary(page);
   await page
     .getByRole('button', {name: /^Complete inspection$|and complete$/})
     .tap();
@@ -85,7 +92,7 @@ const runGoodPreSail = async page => {
 const runPreSailWithDefect = async (page, defect = {}) => {
   await startChecklist(page);
   await jumpToItem(page, 'Shrouds');
-  await recordDefect(page, {component: 'Port D1F (forward lower)', ...defect});
+  await recordDefect(page, {component: PORT_D1F, ...defect});
   await finishInspection(page);
 };
 
@@ -93,8 +100,11 @@ module.exports = {
   chooseChecklist,
   expectPosition,
   finishInspection,
+  getButton,
   getRatingButton,
   jumpToItem,
+  openSummary,
+  PORT_D1F,
   rateItem,
   rateItems,
   recordDefect,

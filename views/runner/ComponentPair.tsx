@@ -1,7 +1,7 @@
 import type {FC} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {CheckboxControl} from '../../components/forms/CheckboxControl';
-import {Columns} from '../../components/layout/Columns';
+import {WrapRow} from '../../components/layout/Stack';
 import {LocationControl} from '../../components/ratings/LocationControl';
 import {Typography} from '../../components/Typography';
 import {
@@ -21,6 +21,9 @@ import {DefectRatingControl} from './DefectRatingControl';
 import type {DefectEditorProps} from './inspectionRun';
 import {messages} from './messages';
 
+// Scaled with the system text size, so a pair stacks before its words break.
+const MIN_CELL_WIDTH = 120;
+
 const useThemedStyles = createThemedStyles(colors => ({
   pair: {
     borderBottomColor: colors.divider,
@@ -28,6 +31,7 @@ const useThemedStyles = createThemedStyles(colors => ({
     gap: SPACING.sm,
     paddingVertical: SPACING.xs,
   },
+  cell: {flex: 1},
 }));
 
 interface ComponentDefectProps extends DefectEditorProps {
@@ -87,24 +91,30 @@ export const ComponentPair: FC<ComponentPairProps> = ({
 }) => {
   const {answer, onChange, namingContext} = defectProps;
   const styles = useThemedStyles();
+  const {fontScale} = useWindowDimensions();
   const formatter = useFormatter();
   return (
     <View style={styles.pair}>
-      <Columns>
+      <WrapRow>
         {components.map(component => {
           const name = formatComponentName(formatter, component, namingContext);
           return (
-            <CheckboxControl
+            <View
               key={component.id}
-              // The plain words start their own line, so both columns read alike.
-              label={name.replace(' (', '\n(')}
-              accessibilityLabel={name}
-              checked={findComponentRating(answer, component.id) !== undefined}
-              onChange={() => onChange(toggleComponent(answer, component.id))}
-            />
+              style={[styles.cell, {minWidth: MIN_CELL_WIDTH * fontScale}]}>
+              <CheckboxControl
+                // The plain words start their own line, so both columns read alike.
+                label={name.replace(' (', '\n(')}
+                accessibilityLabel={name}
+                checked={
+                  findComponentRating(answer, component.id) !== undefined
+                }
+                onChange={() => onChange(toggleComponent(answer, component.id))}
+              />
+            </View>
           );
         })}
-      </Columns>
+      </WrapRow>
       {components.map(component => (
         <ComponentDefect
           key={component.id}
