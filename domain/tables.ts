@@ -64,12 +64,19 @@ export const isSameDatabase = (left: Database, right: Database): boolean =>
   TABLE_NAMES.every(tableName => left[tableName] === right[tableName]);
 
 export const omitBoat = (database: Database, boatId: Id): Database =>
-  createDatabase(tableName =>
-    listRecords(database, tableName).filter(
+  createDatabase(tableName => {
+    if (tableName === 'settings') {
+      return listRecords(database, tableName).map(settings =>
+        settings.currentBoatId === boatId
+          ? {...settings, currentBoatId: undefined}
+          : settings,
+      );
+    }
+    return listRecords(database, tableName).filter(
       (record: AnyRecord) =>
         (tableName === 'boats' ? record.id : record.boatId) !== boatId,
-    ),
-  );
+    );
+  });
 
 export const collectPhotoFileNames = (database: Database): Set<string> =>
   new Set(Object.values(database.photos).flatMap(listPhotoFileNames));

@@ -1,15 +1,10 @@
 import type {FilesPort} from '../device/ports/files';
+import {SHARE_CACHE_DIRECTORY_NAME} from '../device/ports/share';
 import type {Id} from '../domain/records/common';
-
-/** Its contents go into every backup archive. */
-export const getMediaDirectory = (files: FilesPort): string =>
-  `${files.documentDirectory}/media`;
-
-export const PHOTO_DIRECTORY_NAME = 'photos';
 
 /** Flat: originals, marked copies and thumbnails of every boat. */
 export const getPhotoDirectory = (files: FilesPort): string =>
-  `${getMediaDirectory(files)}/${PHOTO_DIRECTORY_NAME}`;
+  `${files.documentDirectory}/photos`;
 
 export const getPhotoPath = (files: FilesPort, fileName: string): string =>
   `${getPhotoDirectory(files)}/${fileName}`;
@@ -31,3 +26,6 @@ export const getDeletionLogDirectory = (files: FilesPort): string =>
 /** Unfinished snapshots, exports and imports. It is cleared at launch. */
 export const getStagingDirectory = (files: FilesPort): string =>
   `${files.documentDirectory}/staging`;
+
+export const getShareCacheDirectory = (files: FilesPort): string =>
+  `${files.cacheDirectory}/${SHARE_CACHE_DIRECTORY_NAME}`;

@@ -1,5 +1,6 @@
 import {collectPhotoFileNames, mapTables} from '../domain/tables';
 import {getPhotoPath} from '../store/directories';
+import {createMemoryDevice} from './memoryDevice';
 import {createTestStore} from './testStore';
 
 /** The store's tables as plain JSON, for comparing across restarts. */
@@ -19,3 +20,21 @@ export const getPhotoContents = ({getState, device: {files}}) =>
       files.contents.get(getPhotoPath(files, fileName))?.toString('hex'),
     ]),
   );
+
+/** A new device with the rows and files of `source`, and its own series of ids. */
+export const cloneDevice = source => {
+  const device = createMemoryDevice({idSeed: 'clone'});
+  source.storage.rows.forEach((text, key) =>
+    device.storage.rows.set(key, text),
+  );
+  source.files.contents.forEach((bytes, path) =>
+    device.files.putFile(path, bytes),
+  );
+  return device;
+};
+
+/** The storage keys and file paths whose name or content has one of `texts`. */
+export const findTraces = ({storage, files}, texts) =>
+  [...storage.rows, ...files.contents]
+    .filter(entry => texts.some(text => entry.join().includes(text)))
+    .map(([name]) => name);

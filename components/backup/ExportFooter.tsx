@@ -1,5 +1,5 @@
-import type {FC} from 'react';
-import {useFormatter, useShowToast} from '../../helpers/services';
+import {useState, type FC} from 'react';
+import {useFormatter} from '../../helpers/services';
 import type {
   ExportDestination,
   ExportOptions,
@@ -7,6 +7,7 @@ import type {
 } from '../../store/backup/exportFile';
 import {ActionBar} from '../layout/ActionBar';
 import {Stack} from '../layout/Stack';
+import {Notice} from '../Notice';
 import {backupMessages} from './messages';
 import {ProblemNotice} from './ProblemNotice';
 import {TaskProgress} from './TaskProgress';
@@ -14,7 +15,7 @@ import {useBackupTask} from './useBackupTask';
 
 interface ExportFooterProps {
   saveLabel: string;
-  /** The toast after a save. Sharing has none: its outcome is not known. */
+  /** Shown after a save, but not after sharing, whose outcome is not known. */
   savedText: string;
   createExport: (options: ExportOptions) => ExportThunk;
 }
@@ -26,16 +27,14 @@ export const ExportFooter: FC<ExportFooterProps> = ({
   createExport,
 }) => {
   const {formatText} = useFormatter();
-  const showToast = useShowToast();
+  const [isSaved, setIsSaved] = useState(false);
   const {fraction, problem, runTask, cancelTask} = useBackupTask();
 
   const runExport = async (destination: ExportDestination): Promise<void> => {
     const result = await runTask(options =>
       createExport({...options, destination}),
     );
-    if (result.ok && destination === 'save') {
-      showToast({text: savedText});
-    }
+    setIsSaved(result.ok && destination === 'save');
   };
 
   if (fraction !== undefined) {
@@ -48,8 +47,9 @@ export const ExportFooter: FC<ExportFooterProps> = ({
     );
   }
   return (
-    <Stack>
+    <Stack aria-live="polite">
       {problem && <ProblemNotice problem={problem} />}
+      {isSaved && <Notice text={savedText} />}
       <ActionBar
         actions={[
           {

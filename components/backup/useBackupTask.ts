@@ -37,9 +37,12 @@ export const useBackupTask = (): BackupTask => {
       }
       const controller = new AbortController();
       controllerRef.current = controller;
+      let shownPercent: number | undefined;
       const onProgress = (fraction: number): void => {
+        const percent = Math.floor(fraction * 100);
         // A native progress event can arrive after its task has ended.
-        if (controllerRef.current === controller) {
+        if (controllerRef.current === controller && percent !== shownPercent) {
+          shownPercent = percent;
           setState({fraction});
         }
       };

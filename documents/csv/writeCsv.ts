@@ -22,20 +22,19 @@ export interface CsvTable {
   rowSources: (() => CsvRow[])[];
 }
 
+/** Papa's own formula escape would also turn `-2,5` into text. */
+const formatCell = (cell: CsvCell = '', decimalSeparator: string): string => {
+  if (typeof cell === 'number') {
+    return String(cell).replace('.', decimalSeparator);
+  }
+  return FORMULA_PATTERN.test(cell) ? `'${cell}` : cell;
+};
+
 /** Spreadsheets that use a decimal comma expect semicolons between cells. */
 const serializeRows = (rows: CsvCell[][], decimalSeparator: string): string => {
-  // Papa escapes strings only, so a negative number passed this way stays one.
-  const localizeCell = (cell: CsvCell): unknown =>
-    typeof cell === 'number'
-      ? {toString: () => String(cell).replace('.', decimalSeparator)}
-      : cell;
   const text = Papa.unparse(
-    rows.map(row => row.map(localizeCell)),
-    {
-      delimiter: decimalSeparator === ',' ? ';' : ',',
-      escapeFormulae: FORMULA_PATTERN,
-      newline: LINE_END,
-    },
+    rows.map(row => row.map(cell => formatCell(cell, decimalSeparator))),
+    {delimiter: decimalSeparator === ',' ? ';' : ',', newline: LINE_END},
   );
   return rows.length > 0 ? text + LINE_END : '';
 };

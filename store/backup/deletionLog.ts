@@ -1,5 +1,4 @@
 import type {FilesPort} from '../../device/ports/files';
-import {SHARE_CACHE_DIRECTORY_NAME} from '../../device/ports/share';
 import type {Id} from '../../domain/records/common';
 import type {Database} from '../../domain/records/database';
 import {listPhotoFileNames} from '../../domain/records/photo';
@@ -13,6 +12,7 @@ import {
   getOrphanDirectory,
   getPdfDirectory,
   getPhotoDirectory,
+  getShareCacheDirectory,
 } from '../directories';
 import {isRecordList} from '../persistence/readRows';
 import {
@@ -116,9 +116,7 @@ export const finishBoatDeletion = async (
   if (!database.boats[boatId]) {
     await removePhotoFiles(files, photoFileNames, database);
     await files.removePath(getPdfDirectory(files, boatId));
-    await files.removePath(
-      `${files.cacheDirectory}/${SHARE_CACHE_DIRECTORY_NAME}`,
-    );
+    await files.removePath(getShareCacheDirectory(files));
     await removeBoatFromLocalCopies(files, boatId, database);
   }
   await files.removePath(getLogPath(files, boatId));

@@ -1,5 +1,7 @@
 import {toTimestamp} from '../../domain/dates';
-import {getMediaDirectory, getPhotoDirectory} from '../directories';
+import {BackupError} from '../backupError';
+import {getPhotoDirectory} from '../directories';
+import {selectIsDatabaseLoaded} from '../runtime';
 import {settingsChanged, settingsSlice} from '../settings';
 import {RECORDS_FILE_NAME} from './archiveContents';
 import {exportFile, type ExportOptions, type ExportThunk} from './exportFile';
@@ -27,6 +29,9 @@ export const exportBackup =
       path: string,
       directory: string,
     ): Promise<void> => {
+      if (!selectIsDatabaseLoaded(getState())) {
+        throw new BackupError('nothingReadable');
+      }
       await restoreOrphanFiles(files, getState());
       await setAsideOrphanFiles(files, getState);
       // The file records itself as the last backup, for whoever imports it.
@@ -37,8 +42,9 @@ export const exportBackup =
       await requireFreeSpace(files, sumByteCounts(photoFiles.values()));
       await writeRecordsFile(files, recordsPath, recordsFile);
       await files.createDirectory(getPhotoDirectory(files));
+      // Android reports progress and cancels only between a directory's children.
       await archive.createArchive(
-        [recordsPath, getMediaDirectory(files)],
+        [getPhotoDirectory(files), recordsPath],
         path,
         options,
       );

@@ -36,23 +36,28 @@ export const planPhotoImport = async (
   return targetNames;
 };
 
+/** Extracting is the first half of the progress, and moving files the second. */
 export const extractPhotos = (
   device: Device,
   archive: StagedArchive,
   targetNames: TargetNames,
-  options: TaskOptions,
+  {onProgress, signal}: TaskOptions,
 ): Promise<void> =>
   withStagingDirectory(device, async directory => {
     const {files} = device;
     await device.archive
-      .extractArchive(archive.path, directory, options)
+      .extractArchive(archive.path, directory, {
+        signal,
+        onProgress: fraction => onProgress?.(fraction / 2),
+      })
       .catch(() => {
         throw new BackupError('damagedFile');
       });
     const extractedPaths = await indexExtractedFiles(files, directory);
     await files.createDirectory(getPhotoDirectory(files));
-    for (const [name, targetName] of targetNames) {
-      throwIfAborted(options.signal);
+    for (const [index, [name, targetName]] of [...targetNames].entries()) {
+      throwIfAborted(signal);
+      onProgress?.((1 + index / targetNames.size) / 2);
       const sourcePath = extractedPaths.get(name);
       if (!sourcePath) {
         throw new BackupError('damagedFile');

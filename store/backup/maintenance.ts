@@ -1,6 +1,6 @@
 import {getCalendarDate, toTimestamp} from '../../domain/dates';
 import {hasOwnerRecords} from '../../domain/tables';
-import {getStagingDirectory} from '../directories';
+import {getShareCacheDirectory, getStagingDirectory} from '../directories';
 import {ignoreFailure} from '../ignoreFailure';
 import type {AppThunk} from '../types';
 import {resumeBoatDeletions} from './deletionLog';
@@ -49,6 +49,7 @@ export const repairFiles =
   (_dispatch, getState, {device: {files}, enqueueFileTask}) =>
     enqueueFileTask(async () => {
       await ignoreFailure(files.removePath(getStagingDirectory(files)));
+      await ignoreFailure(files.removePath(getShareCacheDirectory(files)));
       await ignoreFailure(restoreOrphanFiles(files, getState()));
       await ignoreFailure(resumeBoatDeletions(files, getState()));
       await ignoreFailure(setAsideOrphanFiles(files, getState));

@@ -56,6 +56,10 @@ const requireRecordsWithinLimit = (byteCount: number): void => {
   }
 };
 
+const rejectAsDamaged = (): never => {
+  throw new BackupError('damagedFile');
+};
+
 const stageRecords = async (
   files: FilesPort,
   path: string,
@@ -63,7 +67,9 @@ const stageRecords = async (
 ): Promise<StagedImport> => {
   const byteCount = await files.getByteCount(path);
   requireRecordsWithinLimit(byteCount);
-  const parsed = parseRecordsFile(await files.readText(path));
+  // iOS refuses to read invalid UTF-8.
+  const text = await files.readText(path).catch(rejectAsDamaged);
+  const parsed = parseRecordsFile(text);
   if (!parsed.ok) {
     throw new BackupError(parsed.error);
   }
@@ -86,10 +92,6 @@ const stageRecords = async (
   throwIfAborted(signal);
   const missingPhotoCount = countIncompletePhotos(database, availableFiles);
   return {database, createdAt, missingPhotoCount, archive};
-};
-
-const rejectAsDamaged = (): never => {
-  throw new BackupError('damagedFile');
 };
 
 /** Extracts only the records, so a large archive is refused quickly. */
@@ -142,9 +144,14 @@ const stageFile = async (
 
 const stageDocument = async (
   device: Device,
-  {byteCount = 0, copyToCache}: PickedDocument,
+  document: PickedDocument,
   signal?: AbortSignal,
 ): Promise<StagedImport> => {
+  // Android's picker fails to copy an empty file.
+  if (document.byteCount === 0) {
+    throw new BackupError('emptyFile');
+  }
+  const {byteCount = 0, copyToCache} = document;
   if (byteCount > IMPORT_LIMITS.archiveByteCount) {
     throw new BackupError('tooLarge');
   }

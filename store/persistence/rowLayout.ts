@@ -88,23 +88,32 @@ const insertRecords = (rows: Row[], records: AnyRecord[]): Row[] => {
   });
 };
 
+const updateRows = (
+  rows: Row[],
+  previousTable: Table<AnyRecord>,
+  table: Table<AnyRecord>,
+): Row[] => {
+  if (table === previousTable) {
+    return rows;
+  }
+  const ids = Object.keys(table);
+  const changedIds = ids.filter(id => table[id] !== previousTable[id]);
+  const isInsertOnly = ids.length - changedIds.length === countRecords(rows);
+  return insertRecords(
+    isInsertOnly ? rows : rows.map(row => refreshRow(row, table)),
+    changedIds.filter(id => !previousTable[id]).flatMap(id => table[id] ?? []),
+  );
+};
+
 /** Rows that do not change keep their identity, for `listChangedRows`. */
 export const updateLayout = (
   layout: RowLayout,
   database: Database,
 ): RowLayout => ({
   database,
-  rows: mapTables(tableName => {
-    const previousTable: Table<AnyRecord> = layout.database[tableName];
-    const table: Table<AnyRecord> = database[tableName];
-    if (table === previousTable) {
-      return layout.rows[tableName];
-    }
-    return insertRecords(
-      layout.rows[tableName].map(row => refreshRow(row, table)),
-      Object.values(table).filter(({id}) => !previousTable[id]),
-    );
-  }),
+  rows: mapTables(name =>
+    updateRows(layout.rows[name], layout.database[name], database[name]),
+  ),
 });
 
 export const listAllRows = (layout: RowLayout): Row[] =>

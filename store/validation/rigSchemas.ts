@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import {LIFESPAN_RANGE_YEARS} from '../../domain/age';
 import {
   BOAT_DETAIL_FIELDS,
   MAST_POSITIONS,
@@ -18,7 +19,7 @@ import {
   type InstallDate,
 } from '../../domain/records/component';
 import type {RigSnapshot} from '../../domain/records/inspection';
-import {MAX_MAST_COUNT} from '../../domain/rig/layout';
+import {MAX_MAST_COUNT, SPREADER_COUNTS} from '../../domain/rig/layout';
 import {
   boatRecordFields,
   calendarDateSchema,
@@ -33,9 +34,10 @@ import {
   titleSchema,
 } from './commonSchemas';
 
-const MAX_SPREADER_COUNT = 3;
-
-const yearCountSchema = createIntegerSchema(1, 100);
+const yearCountSchema = createIntegerSchema(
+  LIFESPAN_RANGE_YEARS.min,
+  LIFESPAN_RANGE_YEARS.max,
+);
 
 export const boatSchema = createObjectSchema<Boat>({
   id: idSchema,
@@ -58,7 +60,7 @@ export const mastSchema = createObjectSchema<Mast>({
   ...boatRecordFields,
   position: v.picklist(MAST_POSITIONS),
   sortIndex: createIntegerSchema(0, MAX_MAST_COUNT - 1),
-  spreaderCount: createIntegerSchema(0, MAX_SPREADER_COUNT),
+  spreaderCount: v.picklist([0, ...SPREADER_COUNTS]),
   status: v.picklist(['active', 'retired']),
 });
 

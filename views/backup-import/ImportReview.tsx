@@ -26,7 +26,9 @@ export const ImportReview = memo<ImportReviewProps>(({staged, current}) => {
   const formatter = useFormatter();
   const {formatText, formatNumber} = formatter;
   const {database, createdAt, missingPhotoCount} = staged;
-  const comparisons = compareDatabases(current, database);
+  const comparisons = compareDatabases(current, database).filter(
+    ({currentCount, incomingCount}) => currentCount + incomingCount > 0,
+  );
   const boatNames = Object.values(database.boats).map(({name}) => name);
 
   return (

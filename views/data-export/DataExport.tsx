@@ -23,6 +23,7 @@ export const DataExport: FC = () => {
       title={formatText(backupMessages.exportData)}
       footer={
         <ExportFooter
+          key={content}
           saveLabel={formatText(messages.save)}
           savedText={formatText(messages.saved)}
           createExport={options =>

@@ -1,0 +1,200 @@
+import {listApplicableComponents} from '../domain/componentKinds';
+import {resolveBoatFinding} from '../store/boatFindings';
+import {saveBoatDetails} from '../store/boats';
+import {selectInspectionTemplate} from '../store/checklistSnapshots';
+import {replaceComponents} from '../store/componentEditing';
+import {addCorrection} from '../store/corrections';
+import {saveCalibration} from '../store/gaugeCalibrations';
+import {saveItemDiameter} from '../store/inspecting/editInspection';
+import {saveItemTensions} from '../store/inspectionTensions';
+import {saveInsurerForm} from '../store/insurerForms';
+import {sheetDraftChanged} from '../store/tensionDrafts';
+import {addReading} from '../store/tensionEditing';
+import {addBoat, findComponent} from './boats';
+import {
+  createDefectAnswer,
+  openInspection,
+  rateComponent,
+  runInspection,
+  skipRemainingAndComplete,
+  unwrapResult,
+} from './inspections';
+import {markPhoto, takePhoto} from './photos';
+import {createTestStore} from './testStore';
+
+const BOAT_DETAILS = {
+  make: '',
+  year: '1988',
+  hullNumber: 'HULL-0042',
+  ownerName: '',
+  insurerName: '',
+  policyNumber: '',
+};
+const WIRE_DIAMETER = {millimeters: 8, unit: 'mm', text: '8 mm'};
+const READING_OPTIONS = {
+  unit: 'gauge',
+  gaugeName: 'Deck gauge',
+  retuned: false,
+};
+
+const addInsurerInspection = (app, boatId, stay) => {
+  const templateId = unwrapResult(
+    app.dispatch(
+      saveInsurerForm({
+        name: 'Rig declaration',
+        insurerName: 'Example Mutual',
+        ratingLabels: {pass: 'OK', attention: 'Watch', fail: 'Renew'},
+        declaration: 'I inspected the rig myself.',
+        items: [
+          {
+            id: 'wires',
+            section: 'A',
+            number: '1',
+            title: 'Wires',
+            appliesTo: ['lower'],
+          },
+          {
+            id: 'spars',
+            section: 'A',
+            number: '2',
+            title: 'Spars',
+            appliesTo: [],
+          },
+        ],
+      }),
+    ),
+  );
+  return runInspection(app, {
+    boatId,
+    templateId,
+    answers: {
+      wires: createDefectAnswer(stay.id, 'fail', {
+        note: 'Two broken strands',
+        location: 'lowerEnd',
+      }),
+      spars: {
+        rating: 'attention',
+        boatDefect: {rating: 'attention', description: 'Loose spreader'},
+      },
+    },
+  });
+};
+
+const addMeasurements = (app, boatId, stay) => {
+  const {dispatch, getState} = app;
+  const componentId = stay.id;
+  const points = [
+    {reading: 20, load: 300},
+    {reading: 35, load: 900},
+  ];
+  const {gaugeName} = READING_OPTIONS;
+  unwrapResult(
+    dispatch(
+      saveCalibration({
+        gaugeName,
+        wireDiameter: WIRE_DIAMETER,
+        loadUnit: 'kg',
+        points,
+        stayIds: [componentId],
+      }),
+    ),
+  );
+  unwrapResult(
+    dispatch(
+      addReading({
+        ...READING_OPTIONS,
+        componentId,
+        value: 30,
+        date: '2026-04-01',
+      }),
+    ),
+  );
+
+  const inspectionId = openInspection(app, {boatId, templateId: 'annual'});
+  const {items} = selectInspectionTemplate(getState(), inspectionId);
+  const getPage = measurement => ({
+    inspectionId,
+    itemId: items.find(
+      item =>
+        item.measurement === measurement &&
+        listApplicableComponents(item, [stay]).length > 0,
+    ).id,
+  });
+  const textByComponentId = {[componentId]: '25'};
+  unwrapResult(
+    dispatch(
+      saveItemTensions({
+        ...getPage('tension'),
+        ...READING_OPTIONS,
+        textByComponentId,
+      }),
+    ),
+  );
+  unwrapResult(
+    dispatch(
+      saveItemDiameter({
+        ...getPage('diameter'),
+        componentId,
+        diameter: WIRE_DIAMETER,
+      }),
+    ),
+  );
+  skipRemainingAndComplete(app, inspectionId);
+  dispatch(
+    sheetDraftChanged({
+      ...READING_OPTIONS,
+      boatId,
+      dateText: '',
+      textByComponentId,
+    }),
+  );
+};
+
+/**
+ * A saved store with records in every table, made by the app's own thunks.
+ * `rig` is the sloop Måke, and `stay` its port D1F, which is rated Fail.
+ * `otherRig` is the catboat Wren.
+ */
+export const createPopulatedStore = async options => {
+  const app = await createTestStore(options);
+  const otherRig = addBoat(app, {
+    name: 'Wren',
+    rigType: 'cat',
+    spreaderCounts: [0],
+  });
+  const [otherComponent] = otherRig.components;
+  rateComponent(app, otherComponent.id, 'good');
+  await takePhoto(app, {
+    boatId: otherRig.boat.id,
+    componentId: otherComponent.id,
+  });
+
+  const rig = addBoat(app, {
+    name: 'Måke',
+    spreaderCounts: [1],
+    installDate: '2016-06-15',
+  });
+  const boatId = rig.boat.id;
+  const stay = findComponent(rig, 'D1F', 'port');
+  app.dispatch(saveBoatDetails(boatId, BOAT_DETAILS, 10));
+  const componentIds = [findComponent(rig, 'Forestay').id];
+  app.dispatch(replaceComponents(boatId, {componentIds, note: 'Kinked'}));
+  addMeasurements(app, boatId, stay);
+  const inspectionId = addInsurerInspection(app, boatId, stay);
+  unwrapResult(
+    app.dispatch(addCorrection({inspectionId, note: 'Seen from the deck'})),
+  );
+  const [findingId] = Object.keys(app.getState().boatFindings);
+  unwrapResult(
+    app.dispatch(resolveBoatFinding({findingId, reason: 'repaired'})),
+  );
+  const {id: photoId} = await takePhoto(app, {boatId, componentId: stay.id});
+  const photo = await markPhoto(app, photoId);
+  const openInspectionId = openInspection(app, {
+    boatId,
+    answers: {shrouds: {rating: 'good'}},
+  });
+
+  await app.saveChanges();
+  return {...app, rig, otherRig, stay, photo, openInspectionId};
+};
