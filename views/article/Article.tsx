@@ -21,7 +21,7 @@ export const Article: FC<ScreenParams['Article']> = ({articleId}) => {
           <ArticleBody markdown={article.body} />
           <PageSection title={formatText(messages.sources)} gap="sm">
             <Typography variant="secondary">
-              {article.sources.join(' · ')}
+              {article.sources.join('\n')}
             </Typography>
             <Typography variant="secondary">
               {formatText(messages.caveat)}
