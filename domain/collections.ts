@@ -2,8 +2,13 @@ import type {Id, Table} from './records/common';
 
 export const indexById = <TRecord extends {id: Id}>(
   records: readonly TRecord[],
-): Table<TRecord> =>
-  Object.fromEntries(records.map(record => [record.id, record]));
+): Table<TRecord> => {
+  const table: Table<TRecord> = {};
+  for (const record of records) {
+    table[record.id] = record;
+  }
+  return table;
+};
 
 /** Keeps input order. Hermes has no `Map.groupBy`. */
 export const groupByKey = <TItem, TKey>(

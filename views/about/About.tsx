@@ -1,6 +1,5 @@
 import type {FC} from 'react';
 import {Image, StyleSheet} from 'react-native';
-import {displayName} from '../../app.json';
 import appIcon from '../../assets/app-icon.png';
 import {PageScroll} from '../../components/layout/PageScroll';
 import {PageSection} from '../../components/layout/PageSection';
@@ -24,7 +23,9 @@ export const About: FC = () => {
       <PageScroll>
         <Stack gap="xs" style={styles.identity}>
           <Image aria-hidden source={appIcon} style={styles.icon} />
-          <Typography variant="title">{displayName}</Typography>
+          <Typography variant="title">
+            {formatText(messages.appName)}
+          </Typography>
           <Typography variant="secondary">
             {formatText(messages.version, {version})}
           </Typography>

@@ -19,7 +19,7 @@ export const ChoiceSheet: FC<ChoiceSheetParams> = ({
   const {closeScreen} = useNavigation();
   const hasChosenRef = useRef(false);
 
-  // Covers every way of dismissing the sheet, including the hardware button.
+  // The hardware back button dismisses the sheet without calling `chooseOption`.
   useEffect(
     () => () => {
       if (!hasChosenRef.current) {
@@ -29,7 +29,7 @@ export const ChoiceSheet: FC<ChoiceSheetParams> = ({
     [onResult],
   );
 
-  const chooseOption = async (optionIndex: number): Promise<void> => {
+  const chooseOption = async (optionIndex?: number): Promise<void> => {
     if (hasChosenRef.current) {
       return;
     }
@@ -40,7 +40,7 @@ export const ChoiceSheet: FC<ChoiceSheetParams> = ({
   };
 
   return (
-    <Sheet title={title}>
+    <Sheet title={title} onRequestClose={() => chooseOption()}>
       {message ? <Typography>{message}</Typography> : null}
       <Stack gap="sm">
         {options.map((option, index) => (
@@ -54,7 +54,7 @@ export const ChoiceSheet: FC<ChoiceSheetParams> = ({
         <Button
           variant="link"
           label={cancelLabel ?? formatText(commonMessages.cancel)}
-          onPress={closeScreen}
+          onPress={() => chooseOption()}
         />
       </Stack>
     </Sheet>
