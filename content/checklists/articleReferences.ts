@@ -2,7 +2,7 @@ import {groupByKey} from '../../domain/collections';
 import {BUNDLED_TEMPLATES} from '.';
 import {ITEM_DEFINITIONS} from './items';
 
-export interface ArticleReference {
+interface ArticleReference {
   itemId: string;
   title: string;
   /** `number` is the item's own number, or its one-based position. */

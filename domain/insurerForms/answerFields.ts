@@ -13,7 +13,7 @@ const COLUMN_TITLES = [
   'remarks',
 ];
 
-export interface AnswerFieldReader {
+interface AnswerFieldReader {
   /** True for a table's header row: `Item Pass Fail Comments`. */
   isColumnHeader: (line: string) => boolean;
   /**

@@ -1,4 +1,4 @@
-export interface NumberPrefix {
+interface NumberPrefix {
   /** Without punctuation: `2.1`, `B3`, `a`. */
   number: string;
   /** The text that follows the number. */

@@ -14,6 +14,7 @@ import {joinLines, joinWrappedLines} from './wrappedLines';
 // Excludes capitalized labels such as `D1F` and `PBO`.
 const MIN_HEADING_LENGTH = 4;
 const MAX_HEADING_LENGTH = 60;
+const MAX_HEADING_RATIO = 0.6;
 
 const canBeHeading = (line: PastedLine): boolean =>
   line.kind === 'plain' &&
@@ -26,9 +27,12 @@ const HEADING_STYLES: ((line: PastedLine) => boolean)[] = [
   ({title}) => title === title.toUpperCase(),
 ];
 
-/** A style that every line has distinguishes no heading. */
+/** A style that most lines have is the style of the items. */
 const markStyledHeadings = (lines: readonly PastedLine[]): PastedLine[] => {
-  const styles = HEADING_STYLES.filter(hasStyle => !lines.every(hasStyle));
+  const styles = HEADING_STYLES.filter(
+    hasStyle =>
+      lines.filter(hasStyle).length / lines.length <= MAX_HEADING_RATIO,
+  );
   return lines.map(line =>
     canBeHeading(line) && styles.some(hasStyle => hasStyle(line))
       ? {...line, kind: 'heading'}

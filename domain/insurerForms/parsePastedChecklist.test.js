@@ -150,6 +150,7 @@ describe('headings', () => {
       ['B. Deck|4|Swages', 'C. Aloft|5|Tangs'],
     ],
     ['SWAGES\nTANGS', ['||SWAGES', '||TANGS']],
+    ['SWAGES\nTANGS\n1x19 WIRE', ['||SWAGES', '||TANGS', '||1x19 WIRE']],
     ['Swages:\nTangs:', ['||Swages', '||Tangs']],
   ])('reads %j', (text, expectedRows) => {
     expect(listRows(text)).toEqual(expectedRows);

@@ -5,7 +5,7 @@ import {findNumberPrefixes} from './numbering';
  * `question` has no marker but ends in an answer field. `boilerplate` is a page
  * number, a column header or an email header.
  */
-export type LineKind =
+type LineKind =
   | 'numbered'
   | 'bullet'
   | 'subBullet'
