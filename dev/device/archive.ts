@@ -2,6 +2,9 @@ import {unzipSync, zipSync} from 'fflate';
 import type {ArchiveEntry, ArchivePort} from '../../device/ports/archive';
 import {getBaseName, getParentPath, type FileSystem} from './fileSystem';
 
+const containsPath = (parentPath: string, path: string): boolean =>
+  `${path}/`.startsWith(parentPath.replace(/\/?$/, '/'));
+
 export const createArchive = (fileSystem: FileSystem): ArchivePort => {
   const readBytes = async (path: string): Promise<Uint8Array> =>
     new Uint8Array(await fileSystem.readBlob(path).arrayBuffer());
@@ -55,11 +58,11 @@ export const createArchive = (fileSystem: FileSystem): ArchivePort => {
       targetDirectory,
       {onProgress, signal, entryPaths} = {},
     ) => {
-      const includedPaths = entryPaths && new Set(entryPaths);
       const entries = Object.entries(
         unzipSync(await readBytes(archivePath), {
           filter: ({name}) =>
-            !name.endsWith('/') && (includedPaths?.has(name) ?? true),
+            !name.endsWith('/') &&
+            (entryPaths?.some(path => containsPath(path, name)) ?? true),
         }),
       );
       for (const [index, [entryPath, bytes]] of entries.entries()) {

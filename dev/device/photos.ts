@@ -11,6 +11,20 @@ import type {FileSystem} from './fileSystem';
 const PICKER_OPTIONS = {maxLongSide: 4096, quality: 0.9};
 const CAPTURE_QUALITY = 0.9;
 
+/** As on Android, the result has only the pixels that the screen would show. */
+const renderElement = (element: HTMLElement): Promise<HTMLCanvasElement> =>
+  html2canvas(element, {
+    scale: window.devicePixelRatio,
+    logging: false,
+    ignoreElements: candidate => candidate.matches('[data-top-screen=false]'),
+    // `Image` draws a CSS background, which html2canvas rasterizes at 1x. Its
+    // transparent `img` twin is drawn at full resolution.
+    onclone: (_document, clone) =>
+      clone.querySelectorAll('img').forEach(image => {
+        image.style.opacity = '1';
+      }),
+  });
+
 export const createPhotos = (
   fileSystem: FileSystem,
   faults: Faults,
@@ -75,12 +89,7 @@ export const createPhotos = (
       if (!(view instanceof HTMLElement)) {
         throw new Error('`view` is not a mounted element.');
       }
-      // As on Android, the view is drawn at screen density and then stretched.
-      const canvas = await html2canvas(view, {
-        scale: window.devicePixelRatio,
-        logging: false,
-      });
-      return writeJpeg(canvas, size, CAPTURE_QUALITY);
+      return writeJpeg(await renderElement(view), size, CAPTURE_QUALITY);
     },
     openSystemSettings: async () => {
       console.info("A phone opens Stayward's system settings here.");

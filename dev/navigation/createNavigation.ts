@@ -49,13 +49,18 @@ export const createNavigation = (): BrowserNavigation => {
   };
 
   const closeScreen = async (screenId: string): Promise<void> => {
-    const isStackRoot = (page: ScreenInstance): boolean =>
-      page === state.pages.find(({tabName}) => tabName === page.tabName);
+    const {pages, sheets} = state;
+    const tabName = pages.find(page => page.screenId === screenId)?.tabName;
+    // The root of a stack cannot be closed.
+    const stack = [
+      ...pages.filter(page => page.tabName === tabName).slice(1),
+      ...sheets,
+    ];
+    const index = stack.findIndex(screen => screen.screenId === screenId);
+    const closedScreens = index < 0 ? [] : stack.slice(index);
     updateState({
-      pages: state.pages.filter(
-        page => page.screenId !== screenId || isStackRoot(page),
-      ),
-      sheets: state.sheets.filter(sheet => sheet.screenId !== screenId),
+      pages: pages.filter(page => !closedScreens.includes(page)),
+      sheets: sheets.filter(sheet => !closedScreens.includes(sheet)),
     });
   };
 

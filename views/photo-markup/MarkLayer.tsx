@@ -1,5 +1,5 @@
 import {memo, type FC} from 'react';
-import {Platform, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import Svg, {G, Path, Text} from 'react-native-svg';
 import type {Size} from '../../domain/photos/imageSize';
 import {
@@ -9,12 +9,12 @@ import {
   type TextMark,
 } from '../../domain/photos/marks';
 import {layOutText} from '../../domain/photos/textLayout';
+import {SVG_FONT_FAMILY} from '../../helpers/theme';
 import {MARK_PAINT} from './markPaint';
 
 const STROKE_WIDTH = 8;
 const OUTLINE_WIDTH = 12;
 const TEXT_OUTLINE_EM = 0.16;
-const FONT_FAMILY = Platform.OS === 'ios' ? 'System' : 'sans-serif';
 
 const StrokeShape = memo<{mark: StrokeMark} & Size>(({mark, ...canvas}) => {
   const {fill, outline} = MARK_PAINT[mark.color];
@@ -35,7 +35,7 @@ const TextShape = memo<{mark: TextMark} & Size>(({mark, ...canvas}) => {
       x,
       y,
       fontSize,
-      fontFamily: FONT_FAMILY,
+      fontFamily: SVG_FONT_FAMILY,
       fontWeight: '600',
       textAnchor: 'middle',
     } as const;
