@@ -12,18 +12,29 @@ const PICKER_OPTIONS = {maxLongSide: 4096, quality: 0.9};
 const CAPTURE_QUALITY = 0.9;
 
 /** As on Android, the result has only the pixels that the screen would show. */
-const renderElement = (element: HTMLElement): Promise<HTMLCanvasElement> =>
-  html2canvas(element, {
-    scale: window.devicePixelRatio,
+const renderElement = (element: HTMLElement): Promise<HTMLCanvasElement> => {
+  const scale = window.devicePixelRatio;
+  const {width, height} = element.getBoundingClientRect();
+  // html2canvas truncates the scaled size, where a phone rounds it.
+  const halfPixel = 0.5 / scale;
+  return html2canvas(element, {
+    scale,
+    width: width + halfPixel,
+    height: height + halfPixel,
     logging: false,
-    ignoreElements: candidate => candidate.matches('[data-top-screen=false]'),
+    // Cloning the rest of the page is slow and requests its assets again.
+    ignoreElements: candidate =>
+      !candidate.matches('head, style') &&
+      !candidate.contains(element) &&
+      !element.contains(candidate),
     // `Image` draws a CSS background, which html2canvas rasterizes at 1x. Its
-    // transparent `img` twin is drawn at full resolution.
+    // transparent `img` element is drawn at full resolution.
     onclone: (_document, clone) =>
       clone.querySelectorAll('img').forEach(image => {
         image.style.opacity = '1';
       }),
   });
+};
 
 export const createPhotos = (
   fileSystem: FileSystem,

@@ -12,12 +12,18 @@ const assertKeyCount = (keyCount: number): void => {
   }
 };
 
+export interface BrowserStorage extends StoragePort {
+  isWriting: () => boolean;
+}
+
 export const createStorage = (
   namespace: string,
   faults: Faults,
-): StoragePort => {
+): BrowserStorage => {
   const store = createStore(`${namespace}-records`, 'records');
+  let pendingWriteCount = 0;
   return {
+    isWriting: () => pendingWriteCount > 0,
     getMany: async keys => {
       assertKeyCount(keys.length);
       if (faults.has('readError')) {
@@ -36,7 +42,10 @@ export const createStorage = (
       if (faults.has('writeError')) {
         throw new Error('Simulated storage write error.');
       }
-      await setMany(Object.entries(entries), store);
+      pendingWriteCount += 1;
+      await setMany(Object.entries(entries), store).finally(() => {
+        pendingWriteCount -= 1;
+      });
     },
   };
 };

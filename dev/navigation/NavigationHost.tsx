@@ -71,14 +71,12 @@ export const NavigationHost = ({
             </div>
           ))}
         </View>
-        {visibleTab && (
-          <TabBar
-            selectedTab={visibleTab}
-            labels={labels}
-            appearance={appearance}
-            onSelect={navigation.selectTab}
-          />
-        )}
+        <TabBar
+          selectedTab={visibleTab}
+          labels={labels}
+          appearance={appearance}
+          onSelect={navigation.selectTab}
+        />
       </div>
       {sheets.map(sheet => (
         <div

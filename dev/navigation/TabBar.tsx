@@ -20,7 +20,8 @@ const TAB_ICONS: Record<TabName, number> = {
 };
 
 interface TabBarProps {
-  selectedTab: TabName;
+  /** Undefined hides the bar. It stays mounted, so its icons load only once. */
+  selectedTab?: TabName;
   labels: NavigationLabels;
   appearance: NavigationAppearance;
   onSelect: (name: TabName) => void;
@@ -34,7 +35,11 @@ export const TabBar = ({
 }: TabBarProps): ReactNode => (
   <View
     role="tablist"
-    style={[styles.bar, {backgroundColor: appearance.tabBarBackground}]}>
+    style={[
+      styles.bar,
+      {backgroundColor: appearance.tabBarBackground},
+      !selectedTab && styles.hidden,
+    ]}>
     {TAB_NAMES.map(name => {
       const isSelected = name === selectedTab;
       const color = isSelected
@@ -63,5 +68,6 @@ const styles = StyleSheet.create({
     borderTopColor: '#80808040',
   },
   tab: {flex: 1, alignItems: 'center', justifyContent: 'center', gap: 3},
+  hidden: {display: 'none'},
   label: {fontSize: 12},
 });

@@ -27,16 +27,16 @@ export const TopBar = ({
 }: TopBarProps): ReactNode => {
   const color = appearance.topBarText;
 
-  const renderTabButton = (buttonId: TabButtonId, icon: number): ReactNode =>
-    onTabButton && (
-      <Pressable
-        role="button"
-        aria-label={labels[buttonId]}
-        style={styles.button}
-        onPress={() => onTabButton(buttonId)}>
-        <Image source={icon} tintColor={color} />
-      </Pressable>
-    );
+  // A hidden button stays mounted, so its icon loads only once.
+  const renderTabButton = (buttonId: TabButtonId, icon: number): ReactNode => (
+    <Pressable
+      role="button"
+      aria-label={labels[buttonId]}
+      style={onTabButton ? styles.button : styles.hidden}
+      onPress={() => onTabButton?.(buttonId)}>
+      <Image source={icon} tintColor={color} />
+    </Pressable>
+  );
 
   return (
     <View
@@ -85,6 +85,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  hidden: {display: 'none'},
   titles: {flex: 1, paddingHorizontal: 12},
   title: {fontSize: 19, fontWeight: '600'},
   subtitle: {fontSize: 13},
