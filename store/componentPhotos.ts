@@ -92,4 +92,8 @@ export const selectFindingPhoto = (
 ): Photo | undefined =>
   finding.type === 'component'
     ? selectLatestPhotoSince(state, finding.id, finding.openedAt)
-    : selectItemPhotos(state, finding.inspectionId, finding.itemId).at(-1);
+    : finding.inspectionIds
+        .flatMap(inspectionId =>
+          selectItemPhotos(state, inspectionId, finding.itemId),
+        )
+        .at(-1);

@@ -1,11 +1,15 @@
 import {useState, type FC} from 'react';
 import {Image, View, type ImageProps} from 'react-native';
+import type {Size} from '../../domain/photos/imageSize';
 import {useDevice, useFormatter} from '../../helpers/services';
 import {createThemedStyles} from '../../helpers/theme';
 import {getPhotoPath} from '../../store/directories';
 import {Icon} from '../icons/Icon';
 import {Typography} from '../Typography';
 import {photoMessages} from './messages';
+
+/** Android crashes when it draws a bitmap of more than 100 MB. */
+const MAX_DECODED_PIXEL_COUNT = 4096 * 4096;
 
 const useThemedStyles = createThemedStyles(colors => ({
   image: {height: '100%', width: '100%'},
@@ -20,11 +24,14 @@ const useThemedStyles = createThemedStyles(colors => ({
 
 interface PhotoFileImageProps extends Omit<ImageProps, 'source' | 'style'> {
   fileName: string;
+  /** The file's pixel size. Without it, Android decodes at the view's size. */
+  fullSize?: Size;
 }
 
 /** Fills its parent with a stored file, or a placeholder if it does not load. */
 export const PhotoFileImage: FC<PhotoFileImageProps> = ({
   fileName,
+  fullSize,
   onError,
   ...imageProps
 }) => {
@@ -32,6 +39,8 @@ export const PhotoFileImage: FC<PhotoFileImageProps> = ({
   const {files} = useDevice();
   const {formatText} = useFormatter();
   const [missingFileName, setMissingFileName] = useState<string>();
+  const isDecodedInFull =
+    fullSize && fullSize.width * fullSize.height <= MAX_DECODED_PIXEL_COUNT;
 
   if (missingFileName === fileName) {
     return (
@@ -51,6 +60,7 @@ export const PhotoFileImage: FC<PhotoFileImageProps> = ({
       aria-hidden
       source={{uri: files.getImageUri(getPhotoPath(files, fileName))}}
       style={styles.image}
+      resizeMethod={isDecodedInFull ? 'none' : 'resize'}
       // Android fades images in, and a capture would record the fade.
       fadeDuration={0}
       onError={event => {

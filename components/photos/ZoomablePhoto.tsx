@@ -80,8 +80,7 @@ export const ZoomablePhoto: FC<PhotoImage> = ({photo, image}) => {
             role="img"
             aria-label={formatImageName(formatter, {photo, image})}
             style={[fittedSize, zoomStyle]}>
-            {/* By default Android decodes at the view's size, losing detail. */}
-            <PhotoFileImage fileName={image.fileName} resizeMethod="none" />
+            <PhotoFileImage fileName={image.fileName} fullSize={image} />
           </Animated.View>
         </View>
       </GestureDetector>

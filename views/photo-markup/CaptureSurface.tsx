@@ -59,7 +59,7 @@ export const CaptureSurface: FC<CaptureRequest> = ({
         style={[styles.surface, layoutSize]}>
         <PhotoFileImage
           fileName={image.fileName}
-          resizeMethod="none"
+          fullSize={image}
           resizeMode="stretch"
           onLoad={() => viewRef.current && onLoad(viewRef.current)}
           onError={onError}

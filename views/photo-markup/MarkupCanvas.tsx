@@ -80,7 +80,7 @@ export const MarkupCanvas: FC<MarkupCanvasProps> = ({
           role="img"
           aria-label={formatText(messages.canvas, {count: marks.length})}
           style={fittedSize}>
-          <PhotoFileImage fileName={image.fileName} resizeMethod="none" />
+          <PhotoFileImage fileName={image.fileName} fullSize={image} />
           <MarkLayer marks={marks} canvas={canvas} />
         </View>
       </GestureDetector>
