@@ -1,6 +1,7 @@
 import {buildRig} from '../domain/rig/buildRig';
 import {listMastPositions, MAST_COUNT_RANGES} from '../domain/rig/layout';
-import {NO_RIG_EDITS} from '../domain/rig/plan';
+import {listPlannedSlots, NO_RIG_EDITS} from '../domain/rig/plan';
+import {listVariations} from '../domain/rig/variations';
 import {createBoat} from '../store/boats';
 import {selectRig} from '../store/rig';
 
@@ -81,3 +82,31 @@ export const filterByMast = (rig, position) => {
     components: rig.components.filter(({mastId}) => mastId === id),
   };
 };
+
+/** The plan after tapping the variation `name` on the mast at `mastIndex`. */
+export const toggleVariation = (
+  plan,
+  name,
+  mastIndex = 0,
+  savedRig = undefined,
+) => {
+  const {toggledInclusionByKey} = listVariations(
+    listPlannedSlots(plan, savedRig),
+    plan.masts[mastIndex],
+  ).find(variation => variation.name === name);
+  return {
+    ...plan,
+    inclusionByKey: {...plan.inclusionByKey, ...toggledInclusionByKey},
+  };
+};
+
+/** An entry for a plan's `customSlots`. Defaults to a part on the main mast. */
+export const createCustomSlot = overrides => ({
+  key: 'custom0',
+  mastKey: 'main',
+  kind: 'other',
+  role: 'customPart',
+  side: 'center',
+  isDefault: true,
+  ...overrides,
+});

@@ -5,7 +5,6 @@ import {
   drawLegendSymbol,
   LEGEND_CONDITIONS,
   LEGEND_SYMBOL_SIZE,
-  type SymbolName,
 } from '../../documents/diagram/symbols';
 import {useFormatter} from '../../helpers/services';
 import {SPACING, useColors} from '../../helpers/theme';

@@ -8,7 +8,7 @@ export const messages = createMessages('rigDiagram', {
     'Where port and starboard overlap, the worse one shows. The mark at the foot of a stay is its worst fitting.',
   asternHelp: 'The mark at the foot of a stay is its worst fitting.',
   overviewHelp:
-    'Tap a mast for a closer look. The mark under it is its worst fitting.',
+    'Tap a mast for a closer look. The mark under it is its worst stay or fitting.',
   whichOne: 'Which one?',
   bothSides: '{name}, both sides',
   fittings: '{name}, fittings',

@@ -4,7 +4,6 @@ import {
   formatPolyline,
   getDistance,
   interpolatePoint,
-  type Point,
 } from '../../domain/diagram/geometry';
 import {listTapTargets} from '../../domain/diagram/hitTest';
 import {
@@ -21,7 +20,7 @@ import type {Formatter} from '../../i18n/formatter';
 import {sideMessages} from '../../i18n/vocabulary';
 import {createPath, createText, type DrawingElement} from './elements';
 import {drawScenery} from './scenery';
-import {drawStay, drawSymbol} from './symbols';
+import {drawStay, drawSymbol, type SymbolName} from './symbols';
 
 export interface DrawingOptions {
   conditionsById: Table<Condition>;
@@ -31,15 +30,16 @@ export interface DrawingOptions {
 }
 
 /** Centers the text in the part of a label that its symbol leaves free. */
-const TEXT_SHIFT = 6;
+const TEXT_SHIFT = 5.5;
+const LABEL_SYMBOL_SCALE = 0.8;
 const PENDING_SYMBOL_OFFSET = 13;
 
 const drawLabel = (
-  label: Label,
-  condition: Condition,
+  label: Label & {condition: Condition},
+  symbol: SymbolName,
   colors: Colors,
 ): DrawingElement[] => {
-  const {start, end, radius} = label;
+  const {start, end, radius, condition} = label;
   const {solid, onSolid, tint, text} = colors.condition[condition];
   const isFilled = condition === 'poor';
   const angle = (Math.atan2(end.y - start.y, end.x - start.x) * 180) / Math.PI;
@@ -49,7 +49,12 @@ const drawLabel = (
       stroke: isFilled ? solid : tint,
       strokeWidth: 2 * radius,
     }),
-    ...drawSymbol(condition, start, colors),
+    ...drawSymbol(
+      symbol,
+      start,
+      colors,
+      symbol === 'pending' ? 1 : LABEL_SYMBOL_SCALE,
+    ),
     createText(
       label.text,
       interpolatePoint(label, textFraction),
@@ -84,25 +89,6 @@ const drawCaption = (
   return createText(text, center, colors.text);
 };
 
-const listPendingPoints = (
-  diagram: Diagram,
-  pendingDefectIds: readonly Id[],
-): Point[] =>
-  listTapTargets(diagram)
-    .filter(({components}) =>
-      components.some(({id}) => pendingDefectIds.includes(id)),
-    )
-    .map(({components, center}) => {
-      const label = diagram.labels.find(item => item.components === components);
-      // Just past the end of the label's text, or above an unlabelled item.
-      return label
-        ? interpolatePoint(
-            label,
-            1 + PENDING_SYMBOL_OFFSET / getDistance(label.start, label.end),
-          )
-        : {x: center.x, y: center.y - PENDING_SYMBOL_OFFSET};
-    });
-
 export const drawDiagram = (
   diagram: Diagram,
   options: DrawingOptions,
@@ -120,7 +106,12 @@ export const drawDiagram = (
       .sort((left, right) =>
         compareConditions(right.condition, left.condition),
       );
+  const isPending = ({components}: {components: Component[]}): boolean =>
+    components.some(({id}) => pendingDefectIds.includes(id));
   const labels = sortBestFirst(diagram.labels);
+  const unlabelledTargets = listTapTargets(diagram).filter(
+    ({components}) => !labels.some(label => label.components === components),
+  );
 
   return [
     ...drawScenery(diagram.shapes, colors),
@@ -134,9 +125,13 @@ export const drawDiagram = (
     ...sortBestFirst(diagram.markers).flatMap(({condition, center}) =>
       drawSymbol(condition, center, colors),
     ),
-    ...labels.flatMap(label => drawLabel(label, label.condition, colors)),
-    ...listPendingPoints(diagram, pendingDefectIds).flatMap(point =>
-      drawSymbol('pending', point, colors),
+    ...labels.flatMap(label =>
+      drawLabel(label, isPending(label) ? 'pending' : label.condition, colors),
     ),
+    ...unlabelledTargets
+      .filter(isPending)
+      .flatMap(({center: {x, y}}) =>
+        drawSymbol('pending', {x, y: y - PENDING_SYMBOL_OFFSET}, colors),
+      ),
   ];
 };

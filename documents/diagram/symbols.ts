@@ -24,7 +24,7 @@ const SYMBOL_PATHS: Record<SymbolName, {outline: string; glyph: string}> = {
     outline: 'M-5.6 -5.6 H5.6 V5.6 H-5.6 Z',
     glyph: 'M-2.5 -2.5 L2.5 2.5 M2.5 -2.5 L-2.5 2.5',
   },
-  unrated: {outline: CIRCLE, glyph: 'M-2.5 0 H2.5'},
+  unrated: {outline: CIRCLE, glyph: 'M-0.05 0 h0.1'},
   pending: {
     outline: 'M0 -7.5 L6.5 0 L0 7.5 L-6.5 0 Z',
     glyph: 'M0 -3.4 V0.6 M0 3.3 V3.4',
@@ -41,19 +41,18 @@ const STAY_STROKES: Record<Condition, Partial<PathAttributes>> = {
 export const drawSymbol = (
   name: SymbolName,
   center: Point,
-  colors: Colors,
+  {condition, alert, background}: Colors,
+  scale = 1,
 ): DrawingElement[] => {
   const {outline, glyph} = SYMBOL_PATHS[name];
-  const transform = formatPath`translate(${center})`;
-  const fill = name === 'pending' ? colors.alert : colors.condition[name].solid;
+  const transform = formatPath`translate(${center}) scale(${scale})`;
+  const fill = name === 'pending' ? alert : condition[name].solid;
+  // The wide dot leaves an empty ring: nothing is recorded yet.
+  const strokeWidth = name === 'unrated' ? 8.4 : 1.7;
   return [
-    createPath(outline, {
-      stroke: colors.background,
-      strokeWidth: 2.6,
-      transform,
-    }),
+    createPath(outline, {stroke: background, strokeWidth: 2.6, transform}),
     createPath(outline, {fill, transform}),
-    createPath(glyph, {stroke: colors.background, strokeWidth: 1.6, transform}),
+    createPath(glyph, {stroke: background, strokeWidth, transform}),
   ];
 };
 

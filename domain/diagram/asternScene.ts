@@ -3,7 +3,7 @@ import type {Mast} from '../records/boat';
 import {SIDES, type ComponentRole, type Side} from '../records/component';
 import type {Rig} from '../records/inspection';
 import {spreadValues} from './geometry';
-import {drawHullFromAstern} from './hullShapes';
+import {drawHullFromAstern, listHullLines} from './hullShapes';
 import {
   createMastFrame,
   drawMast,
@@ -82,7 +82,18 @@ export const createAsternScene = (rig: Rig, mast: Mast): Scene => {
       ...drawHullFromAstern(MAST_BASE, HALF_BEAM, WATERLINE_Y),
       ...spreaders.map(drawSpar),
     ],
-    spars: [MAST_LINE, ...spreaders],
+    structure: [
+      ...spreaders,
+      ...listHullLines(
+        MAST_BASE.x - HALF_BEAM,
+        MAST_BASE.x + HALF_BEAM,
+        WATERLINE_Y,
+      ),
+    ],
+    divider: {
+      start: MAST_LINE.end,
+      end: {x: MAST_BASE.x, y: WATERLINE_Y + WATER_DEPTH},
+    },
     ...placeRigging(placements, rig.components),
     captions: sides.map(side => ({
       subject: side,

@@ -2,16 +2,29 @@ import {getWorstCondition, type Condition} from '../condition';
 import type {Table} from '../records/common';
 import type {Component} from '../records/component';
 import type {Rig} from '../records/inspection';
+import {isStandardRole} from '../rig/slots';
 import {createAsternScene} from './asternScene';
 import {placeLabels} from './labels';
 import {createSideScene} from './sideScene';
 import type {Diagram, Scene, Viewpoint} from './types';
 
-const MAX_LABELLED_MAST_COUNT = 2;
+const MAX_SIDE_VIEW_MAST_COUNT = 2;
+const MAX_SIDE_VIEW_LABEL_COUNT = 15;
 
-export const getWholeBoatViewpoint = ({masts}: Rig): Viewpoint => ({
-  kind: masts.length > MAX_LABELLED_MAST_COUNT ? 'overview' : 'side',
-});
+/** Port and starboard share a label. */
+const countSideViewLabels = ({components}: Rig): number =>
+  new Set(
+    components
+      .filter(({role}) => isStandardRole(role))
+      .map(({mastId, role}) => `${mastId}/${role}`),
+  ).size;
+
+export const getWholeBoatViewpoint = (rig: Rig): Viewpoint => {
+  const isCrowded =
+    rig.masts.length > MAX_SIDE_VIEW_MAST_COUNT ||
+    countSideViewLabels(rig) > MAX_SIDE_VIEW_LABEL_COUNT;
+  return {kind: isCrowded ? 'overview' : 'side'};
+};
 
 /** The whole boat comes first. */
 export const listViewpoints = (rig: Rig): [Viewpoint, ...Viewpoint[]] => {

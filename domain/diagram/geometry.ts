@@ -30,23 +30,24 @@ export const listSegments = (points: readonly Point[]): Segment[] =>
     return start ? [{start, end}] : [];
   });
 
-export const getDistanceToSegment = (
-  point: Point,
-  segment: Segment,
-): number => {
-  const {start, end} = segment;
-  const deltaX = end.x - start.x;
-  const deltaY = end.y - start.y;
-  const squaredLength = deltaX * deltaX + deltaY * deltaY;
-  if (squaredLength === 0) {
-    return getDistance(point, start);
+const getSquaredDistance = (point: Point, {start, end}: Segment): number => {
+  const segmentX = end.x - start.x;
+  const segmentY = end.y - start.y;
+  const pointX = point.x - start.x;
+  const pointY = point.y - start.y;
+  const dotProduct = pointX * segmentX + pointY * segmentY;
+  if (dotProduct <= 0) {
+    return pointX * pointX + pointY * pointY;
   }
-  const projection =
-    ((point.x - start.x) * deltaX + (point.y - start.y) * deltaY) /
-    squaredLength;
-  const fraction = Math.min(1, Math.max(0, projection));
-  return getDistance(point, interpolatePoint(segment, fraction));
+  const squaredLength = segmentX * segmentX + segmentY * segmentY;
+  const fraction = dotProduct < squaredLength ? dotProduct / squaredLength : 1;
+  const gapX = pointX - segmentX * fraction;
+  const gapY = pointY - segmentY * fraction;
+  return gapX * gapX + gapY * gapY;
 };
+
+export const getDistanceToSegment = (point: Point, segment: Segment): number =>
+  Math.sqrt(getSquaredDistance(point, segment));
 
 const getOrientation = ({start, end}: Segment, point: Point): number =>
   (end.x - start.x) * (point.y - start.y) -
@@ -57,29 +58,15 @@ const hasEndsOnBothSides = (segment: Segment, divider: Segment): boolean =>
     getOrientation(divider, segment.end) <
   0;
 
-const getAxisGap = (left: Segment, right: Segment, axis: keyof Point): number =>
-  Math.max(
-    Math.min(left.start[axis], left.end[axis]) -
-      Math.max(right.start[axis], right.end[axis]),
-    Math.min(right.start[axis], right.end[axis]) -
-      Math.max(left.start[axis], left.end[axis]),
-  );
-
 export const areOverlapping = (left: Capsule, right: Capsule): boolean => {
   const minDistance = left.radius + right.radius;
-  // The bounding boxes reject most pairs cheaply.
-  if (
-    getAxisGap(left, right, 'x') >= minDistance ||
-    getAxisGap(left, right, 'y') >= minDistance
-  ) {
-    return false;
-  }
+  const squaredLimit = minDistance * minDistance;
   return (
     (hasEndsOnBothSides(left, right) && hasEndsOnBothSides(right, left)) ||
-    getDistanceToSegment(left.start, right) < minDistance ||
-    getDistanceToSegment(left.end, right) < minDistance ||
-    getDistanceToSegment(right.start, left) < minDistance ||
-    getDistanceToSegment(right.end, left) < minDistance
+    getSquaredDistance(left.start, right) < squaredLimit ||
+    getSquaredDistance(left.end, right) < squaredLimit ||
+    getSquaredDistance(right.start, left) < squaredLimit ||
+    getSquaredDistance(right.end, left) < squaredLimit
   );
 };
 

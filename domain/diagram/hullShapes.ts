@@ -1,4 +1,4 @@
-import {formatPath, type Point} from './geometry';
+import {formatPath, type Point, type Segment} from './geometry';
 import {getDeckPoint, type Hull} from './profile';
 import {DIAGRAM_WIDTH, WATER_DEPTH, type Shape} from './types';
 
@@ -11,6 +11,17 @@ const drawWater = (waterlineY: number): Shape => ({
   path: formatPath`M0 ${waterlineY} h${DIAGRAM_WIDTH} v${WATER_DEPTH - 6}
     q0 6 -6 6 H6 q-6 0 -6 -6 Z`,
 });
+
+/** Horizontal lines that stand for the hull when labels are placed. */
+export const listHullLines = (
+  leftX: number,
+  rightX: number,
+  waterlineY: number,
+): Segment[] =>
+  [6, 14, 22].map(height => ({
+    start: {x: leftX, y: waterlineY - height},
+    end: {x: rightX, y: waterlineY - height},
+  }));
 
 export const drawHullFromSide = (hull: Hull): Shape[] => {
   const {stern, sheerControl, bow, waterlineY} = hull;

@@ -1,53 +1,66 @@
 import {
   getDistance,
+  getDistanceToSegment,
   interpolatePoint,
-  listSegments,
   type Point,
   type Segment,
 } from './geometry';
-import {LABEL_RADIUS, listLinePoints, type Label, type StayLine} from './types';
+import {LABEL_RADIUS, type Label} from './types';
 
 /** A possible label position. A lower `cost` is preferred. */
 export interface Candidate extends Omit<Label, 'components' | 'text'> {
   cost: number;
 }
 
-const FRACTIONS = [0.5, 0.4, 0.6, 0.3, 0.7, 0.2, 0.8];
-const LEADER_LENGTHS = [7, 14, 22, 32, 46, 64, 86];
-const LEADER_RISES = [0, 18, -18];
-const COST_PER_LEADER_UNIT = 0.12;
-/** A longer label reads better along its stay than beside it. */
-const MAX_HORIZONTAL_LENGTH = 36;
-const LONG_HORIZONTAL_COST = 4;
+/** Where a leader starts, or how far it reaches. */
+export interface WeightedPoint extends Point {
+  cost: number;
+}
 
-/** Horizontal labels to the left and right of `anchor`, each with a leader. */
-export const listCandidatesBeside = (
-  anchor: Point,
+const FRACTIONS = [0.5, 0.4, 0.6, 0.3, 0.7, 0.2, 0.8];
+const LEADER_RUNS = [7, 14, 22, 32, 46, 64, 86, 112];
+const LEADER_DROPS = [0, -18, 18, -36, 36, -60];
+const COST_PER_LEADER_UNIT = 0.12;
+const OFF_CENTER_COST = 5;
+const NO_LEADER_BONUS = 3;
+const ANCHOR_CLEARANCE = 10;
+
+/** From an anchor to the near end of its label, cheapest first. */
+export const LEADER_OFFSETS: WeightedPoint[] = LEADER_RUNS.flatMap(run =>
+  LEADER_DROPS.flatMap(drop =>
+    [-1, 1].map(direction => ({
+      x: direction * (run + LABEL_RADIUS),
+      y: drop,
+      cost: (run + Math.abs(drop)) * COST_PER_LEADER_UNIT,
+    })),
+  ),
+).sort(
+  (left, right) =>
+    left.cost - right.cost || left.x - right.x || left.y - right.y,
+);
+
+/** A horizontal label with a leader. */
+export const createCandidateBeside = (
+  anchor: WeightedPoint,
+  offset: WeightedPoint,
   length: number,
-  baseCost = 0,
-): Candidate[] => {
-  const candidates: Candidate[] = [];
-  for (const leaderLength of LEADER_LENGTHS) {
-    for (const rise of LEADER_RISES) {
-      for (const direction of [-1, 1]) {
-        const y = anchor.y - rise;
-        const nearX = anchor.x + direction * (leaderLength + LABEL_RADIUS);
-        const startX = direction < 0 ? nearX - length : nearX;
-        candidates.push({
-          start: {x: startX, y},
-          end: {x: startX + length, y},
-          radius: LABEL_RADIUS,
-          leader: {start: anchor, end: {x: nearX, y}},
-          cost:
-            baseCost + (leaderLength + Math.abs(rise)) * COST_PER_LEADER_UNIT,
-        });
-      }
-    }
-  }
-  return candidates;
+): Candidate => {
+  const nearEnd = {x: anchor.x + offset.x, y: anchor.y + offset.y};
+  const startX = offset.x < 0 ? nearEnd.x - length : nearEnd.x;
+  return {
+    start: {x: startX, y: nearEnd.y},
+    end: {x: startX + length, y: nearEnd.y},
+    radius: LABEL_RADIUS,
+    leader: {start: anchor, end: nearEnd},
+    cost: anchor.cost + offset.cost,
+  };
 };
 
-const listCandidatesAlong = (segment: Segment, length: number): Candidate[] => {
+/** Labels that lie on `segment` and need no leader. */
+export const listCandidatesAlong = (
+  segment: Segment,
+  length: number,
+): Candidate[] => {
   const segmentLength = getDistance(segment.start, segment.end);
   const halfSpan = length / 2 / segmentLength;
   // Some of the stay must show at both ends of its label.
@@ -60,26 +73,23 @@ const listCandidatesAlong = (segment: Segment, length: number): Candidate[] => {
     start: interpolatePoint(segment, fraction - step),
     end: interpolatePoint(segment, fraction + step),
     radius: LABEL_RADIUS,
-    cost: Math.abs(fraction - 0.5),
+    cost: Math.abs(fraction - 0.5) - NO_LEADER_BONUS,
   }));
 };
 
-export const listLineCandidates = (
-  line: StayLine,
-  length: number,
-): Candidate[] => {
-  const isLong = length > MAX_HORIZONTAL_LENGTH;
-  // Above the top spreader, no other shroud runs beside a cap shroud.
-  return listSegments(listLinePoints(line))
-    .slice(-1)
-    .flatMap(segment => [
-      ...(isLong ? listCandidatesAlong(segment, length) : []),
-      ...FRACTIONS.flatMap(fraction =>
-        listCandidatesBeside(
-          interpolatePoint(segment, fraction),
-          length,
-          Math.abs(fraction - 0.45) * 6 + (isLong ? LONG_HORIZONTAL_COST : 0),
-        ),
-      ),
-    ]);
-};
+/** An anchor near another line costs more: its leader could mean either. */
+export const listAnchors = (
+  segment: Segment,
+  otherLines: readonly Segment[],
+): WeightedPoint[] =>
+  FRACTIONS.map(fraction => {
+    const point = interpolatePoint(segment, fraction);
+    let cost = Math.abs(fraction - 0.5) * OFF_CENTER_COST;
+    for (const other of otherLines) {
+      const shortfall = ANCHOR_CLEARANCE - getDistanceToSegment(point, other);
+      if (shortfall > 0) {
+        cost += shortfall;
+      }
+    }
+    return {...point, cost};
+  });

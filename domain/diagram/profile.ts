@@ -40,6 +40,8 @@ const FREEBOARD = 22;
 const BOWSPRIT_LENGTH = 30;
 const BOOMKIN_LENGTH = 26;
 const CLOSE_UP_MAST_SPACING = 146;
+const CLOSE_UP_MAX_FOREDECK_LENGTH =
+  DIAGRAM_WIDTH / 2 - SIDE_MARGIN - BOWSPRIT_LENGTH;
 
 const SINGLE_MAST_STATIONS: Partial<Record<RigType, number>> = {
   cutter: 0.45,
@@ -63,8 +65,8 @@ const TWO_MAST_PROPORTIONS: Partial<Record<RigType, MastProportions[]>> = {
     {station: 0.62, height: 1},
   ],
   junk: [
-    {station: 0.16, height: 0.74},
-    {station: 0.56, height: 1},
+    {station: 0.18, height: 0.74},
+    {station: 0.6, height: 1},
   ],
 };
 
@@ -110,7 +112,10 @@ const getHullEnds = (
   centeredMast: Mast | undefined,
 ): {sternX: number; bowX: number} => {
   if (centeredMast) {
-    const length = countMastSpacings(rig.masts.length) * CLOSE_UP_MAST_SPACING;
+    const length = Math.min(
+      countMastSpacings(rig.masts.length) * CLOSE_UP_MAST_SPACING,
+      CLOSE_UP_MAX_FOREDECK_LENGTH / getMastProportions(rig, 0).station,
+    );
     const {station} = getMastProportions(rig, centeredMast.sortIndex);
     const bowX = DIAGRAM_WIDTH / 2 + station * length;
     return {sternX: bowX - length, bowX};

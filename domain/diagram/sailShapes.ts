@@ -35,8 +35,11 @@ const drawJunkSail = ({frame: {masthead}, boom}: ProfileMast): Shape[] => {
   const hoist = {start: boom.start, end: masthead};
   const boomLength = boom.start.x - boom.end.x;
   const tack = interpolatePoint(boom, -0.22);
-  const throat = {x: tack.x, y: interpolatePoint(hoist, 0.76).y};
-  const peak = {x: interpolatePoint(boom, 0.6).x, y: masthead.y};
+  const throat = {x: tack.x, y: interpolatePoint(hoist, 0.7).y};
+  const peak = {
+    x: interpolatePoint(boom, 0.6).x,
+    y: interpolatePoint(hoist, 0.92).y,
+  };
   const battens = JUNK_BATTEN_FRACTIONS.map(fraction => {
     const {x, y} = interpolatePoint({start: boom.end, end: peak}, fraction);
     const roach = Math.sin(fraction ** 1.5 * Math.PI) * boomLength * 0.34;

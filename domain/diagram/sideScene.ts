@@ -2,7 +2,7 @@ import {groupByKey} from '../collections';
 import type {Component, ComponentRole} from '../records/component';
 import type {Rig} from '../records/inspection';
 import {spreadValues, type Segment} from './geometry';
-import {BOW_OVERHANG, drawHullFromSide} from './hullShapes';
+import {BOW_OVERHANG, drawHullFromSide, listHullLines} from './hullShapes';
 import {drawMast, drawSpar, placeRigging, type Placement} from './mastFrame';
 import {
   createProfile,
@@ -11,13 +11,7 @@ import {
   type ProfileMast,
 } from './profile';
 import {drawHeadsail, drawMainsail} from './sailShapes';
-import {
-  MARKER_SPACING,
-  WATER_DEPTH,
-  type Marker,
-  type Scene,
-  type Viewpoint,
-} from './types';
+import {MARKER_SPACING, WATER_DEPTH, type Scene, type Viewpoint} from './types';
 
 const getDeckX = (
   role: ComponentRole,
@@ -93,14 +87,16 @@ const listOverhangingSpars = ({hull, masts}: Profile): Segment[] =>
 
 /** An overview has room for one marker and one name per mast. */
 const summarizeByMast = (
-  markers: readonly Marker[],
+  {lines, markers}: Pick<Scene, 'lines' | 'markers'>,
   {hull, masts}: Profile,
 ): Pick<Scene, 'markers' | 'captions'> => {
-  const fittings = markers.flatMap(({components}) => components);
+  const positioned = [...lines, ...markers].flatMap(
+    ({components}) => components,
+  );
   return {
     markers: masts
       .map(mast => ({
-        components: filterByMast(fittings, mast),
+        components: filterByMast(positioned, mast),
         stays: [],
         center: {x: mast.frame.base.x, y: mast.frame.base.y + 9},
       }))
@@ -149,13 +145,14 @@ export const createSideScene = (rig: Rig, viewpoint: Viewpoint): Scene => {
       ...drawHullFromSide(hull),
       ...spars.map(drawSpar),
     ],
-    spars: [
+    structure: [
       ...spars,
+      ...listHullLines(hull.stern.x, hull.bow.x, hull.waterlineY),
       ...masts.map(({frame}) => ({start: frame.base, end: frame.masthead})),
     ],
     lines,
     ...(isOverview
-      ? summarizeByMast(markers, profile)
+      ? summarizeByMast({lines, markers}, profile)
       : {markers, captions: []}),
   };
 };

@@ -58,8 +58,10 @@ export interface Caption {
 export interface Scene {
   height: number;
   shapes: Shape[];
-  /** The masts and spars, which a label should not cover. */
-  spars: Segment[];
+  /** The hull, masts and spars, which a label should not cover. */
+  structure: Segment[];
+  /** Keeps port and starboard labels on their own sides. */
+  divider?: Segment;
   lines: StayLine[];
   markers: Marker[];
   captions: Caption[];
@@ -70,7 +72,7 @@ export interface Diagram extends Scene {
 }
 
 /**
- * `side` shows the whole boat. With too many masts for its labels it becomes an
+ * `side` shows the whole boat. With too many masts or labels it becomes an
  * unlabelled `overview` plus one `closeUp` from the side for each mast.
  */
 export type Viewpoint =

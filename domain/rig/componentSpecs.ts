@@ -1,4 +1,4 @@
-import {DEFAULT_LIFESPAN_YEARS} from '../age';
+import {resolveLifespan} from '../age';
 import {isStay} from '../componentKinds';
 import type {Component, InstallDate} from '../records/component';
 import {isStayedMast} from './layout';
@@ -53,15 +53,5 @@ export const getSpecChanges = (
 export const getSpecLifespan = ({
   material,
   lifespanYears,
-}: ComponentSpec): Pick<Component, 'lifespanYears' | 'hasCustomLifespan'> => {
-  if (material !== 'other') {
-    return {
-      lifespanYears: DEFAULT_LIFESPAN_YEARS[material],
-      hasCustomLifespan: false,
-    };
-  }
-  if (lifespanYears === undefined) {
-    throw new Error('lifespanYears is required when material is "other"');
-  }
-  return {lifespanYears, hasCustomLifespan: true};
-};
+}: ComponentSpec): Pick<Component, 'lifespanYears' | 'hasCustomLifespan'> =>
+  resolveLifespan(material, material === 'other' ? lifespanYears : undefined);

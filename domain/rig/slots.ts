@@ -61,6 +61,9 @@ const FITTING_LABELS: Record<FittingKind, string> = {
   chainplate: 'Chainplate',
 };
 
+export const isStandardRole = (role: ComponentRole): role is StandardRole =>
+  role in STANDARD_COMPONENTS;
+
 export const getSlotKey = (
   mastKey: string | undefined,
   role: ComponentRole,
