@@ -84,14 +84,9 @@ export const filterByMast = (rig, position) => {
 };
 
 /** The plan after tapping the variation `name` on the mast at `mastIndex`. */
-export const toggleVariation = (
-  plan,
-  name,
-  mastIndex = 0,
-  savedRig = undefined,
-) => {
+export const toggleVariation = (plan, name, mastIndex = 0) => {
   const {toggledInclusionByKey} = listVariations(
-    listPlannedSlots(plan, savedRig),
+    listPlannedSlots(plan),
     plan.masts[mastIndex],
   ).find(variation => variation.name === name);
   return {

@@ -1,4 +1,4 @@
-import {createRig, findComponent} from '../../testing/boats';
+import {createCustomSlot, createRig, findComponent} from '../../testing/boats';
 import {isStay} from '../componentKinds';
 import {groupByStay} from '../componentOrder';
 
@@ -148,6 +148,28 @@ describe('install dates', () => {
     expect(findComponent(rig, 'Mast step').installDate).toBeUndefined();
   });
 
+  test("a furler added to a stay does not take the wire's date", () => {
+    const furler = createCustomSlot({
+      label: 'Furler',
+      role: 'stayFitting',
+      stayKey: 'main/forestay/center',
+    });
+    const rig = createRig({installDate: YEAR_2020, customSlots: [furler]});
+    expect(
+      findComponent(rig, 'Forestay', 'center', 'other').installDate,
+    ).toBeUndefined();
+  });
+
+  test("a freestanding mast's fitting does not take a bobstay's date", () => {
+    const rig = createRig({
+      rigType: 'cat',
+      spreaderCounts: [0],
+      installDate: YEAR_2020,
+      inclusionByKey: {'hull/bobstay/center': true},
+    });
+    expect(findComponent(rig, 'Masthead fitting').installDate).toBeUndefined();
+  });
+
   test('on an unstayed rig the default date applies to the mast fittings', () => {
     const rig = createRig({
       rigType: 'cat',
@@ -169,6 +191,11 @@ describe('edits', () => {
       inclusionByKey: {'main/backstay/center/toggle': false},
     });
     expect(rig.components).toHaveLength(49);
+  });
+
+  test('a stay added by hand comes with its fittings', () => {
+    const jumper = createCustomSlot({label: 'Jumper', role: 'customStay'});
+    expect(createRig({customSlots: [jumper]}).components).toHaveLength(55);
   });
 
   test('a renamed component keeps its role', () => {

@@ -1,3 +1,4 @@
+import {isStay} from '../componentKinds';
 import {sortComponents} from '../componentOrder';
 import type {Boat, Mast} from '../records/boat';
 import type {Id, Timestamp} from '../records/common';
@@ -51,12 +52,13 @@ export const buildRig = (plan: BoatPlan, context: BuildContext): Rig => {
   const idsByKey = new Map<string | undefined, Id>(
     slots.map(({key, id}) => [key, id]),
   );
+  const stays = slots.filter(isStay);
   const components = slots.map((slot): Component => {
     const {id, label, kind, role, side, savedComponent} = slot;
     if (savedComponent) {
       return {...savedComponent, label};
     }
-    const spec = getComponentSpec(slot, plan);
+    const spec = getComponentSpec(slot, plan, stays);
     return {
       id,
       boatId: boat.id,

@@ -1,33 +1,41 @@
 import {resolveLifespan} from '../age';
 import {isStay} from '../componentKinds';
 import type {Component, InstallDate} from '../records/component';
-import {isStayedMast} from './layout';
-import type {BoatPlan, ComponentSpec} from './plan';
-import type {Slot} from './slots';
+import type {BoatPlan, ComponentSpec, PlannedSlot} from './plan';
 
+/** A date is inherited only where the owner's answer plainly covered the part. */
 const getHardwareInstallDate = (
-  {stayKey, kind}: Slot,
+  {stayKey, kind, role}: PlannedSlot,
   plan: BoatPlan,
+  stays: readonly PlannedSlot[],
 ): InstallDate | undefined => {
+  const stay = stays.find(({key}) => key === stayKey);
+  if (stay?.savedComponent || role === 'customPart') {
+    return undefined;
+  }
   if (kind === 'chainplate' && plan.chainplateInstallDate !== 'sameAsStay') {
     return plan.chainplateInstallDate;
   }
-  if (stayKey !== undefined) {
-    return {...plan.defaultStaySpec, ...plan.specsByKey[stayKey]}.installDate;
+  if (stay) {
+    // A furler or an insulator often outlives its wire.
+    return kind === 'other'
+      ? undefined
+      : {...plan.defaultStaySpec, ...plan.specsByKey[stay.key]}.installDate;
   }
-  // New wire says nothing about a mast's own fittings. Only on an unstayed rig
-  // does the default date describe them.
-  return plan.masts.some(isStayedMast)
-    ? undefined
-    : plan.defaultStaySpec.installDate;
+  // Only a rig with no stays is asked for the date of its mast fittings.
+  return stays.length > 0 ? undefined : plan.defaultStaySpec.installDate;
 };
 
-export const getComponentSpec = (slot: Slot, plan: BoatPlan): ComponentSpec => {
+export const getComponentSpec = (
+  slot: PlannedSlot,
+  plan: BoatPlan,
+  stays: readonly PlannedSlot[],
+): ComponentSpec => {
   const defaultSpec: ComponentSpec = isStay(slot)
     ? plan.defaultStaySpec
     : {
         material: 'stainlessHardware',
-        installDate: getHardwareInstallDate(slot, plan),
+        installDate: getHardwareInstallDate(slot, plan, stays),
       };
   return {...defaultSpec, ...plan.specsByKey[slot.key]};
 };

@@ -1,7 +1,9 @@
 import {createLayout, getMastChoices} from './layout';
 
 const listSpreaderCounts = (rigType, choices) =>
-  createLayout(rigType, {...getMastChoices([]), ...choices}).masts.map(({spreaderCount}) => spreaderCount);
+  createLayout(rigType, {...getMastChoices([]), ...choices}).masts.map(
+    ({spreaderCount}) => spreaderCount,
+  );
 
 test.each([
   ['sloop', 3, 1],
@@ -23,9 +25,13 @@ test.each([
 });
 
 test('a sloop has stays whatever was answered for another rig type', () => {
-  expect(listSpreaderCounts('sloop', {hasStaysByMast: {main: false}})).toEqual([1]);
+  expect(listSpreaderCounts('sloop', {hasStaysByMast: {main: false}})).toEqual([
+    1,
+  ]);
 });
 
-test("the main mast keeps its spreaders when a foremast is added", () => {
-  expect(listSpreaderCounts('schooner', {spreaderCountsByMast: {main: 3}})).toEqual([1, 3]);
+test('the main mast keeps its spreaders when a foremast is added', () => {
+  expect(
+    listSpreaderCounts('schooner', {spreaderCountsByMast: {main: 3}}),
+  ).toEqual([1, 3]);
 });

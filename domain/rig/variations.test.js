@@ -28,17 +28,24 @@ describe.each([
   });
 
   test('is the only variation shown as applied', () => {
-    const applied = listVariationsOf(variedPlan, mastIndex).filter(({isApplied}) => isApplied);
+    const applied = listVariationsOf(variedPlan, mastIndex).filter(
+      ({isApplied}) => isApplied,
+    );
     expect(listNames(applied)).toEqual([name]);
   });
 
   test('is undone by a second toggle', () => {
-    expect(createRig(toggleVariation(variedPlan, name, mastIndex))).toEqual(createRig(plan));
+    expect(createRig(toggleVariation(variedPlan, name, mastIndex))).toEqual(
+      createRig(plan),
+    );
   });
 });
 
 test('no backstay also removes twin backstays', () => {
-  const plan = toggleVariation(toggleVariation(createBoatPlan(), 'twinBackstays'), 'noBackstay');
+  const plan = toggleVariation(
+    toggleVariation(createBoatPlan(), 'twinBackstays'),
+    'noBackstay',
+  );
   expect(createRig(plan).components).toHaveLength(45);
 });
 
@@ -49,18 +56,30 @@ test.each([
   ['noForestay', 'sloop'],
   ['triatic', 'sloop'],
 ])('%s is not offered on a %s', (name, rigType) => {
-  expect(listNames(listVariationsOf(createBoatPlan({rigType})))).not.toContain(name);
+  expect(listNames(listVariationsOf(createBoatPlan({rigType})))).not.toContain(
+    name,
+  );
 });
 
 describe('a freestanding mast', () => {
   const plan = createBoatPlan({rigType: 'cat', spreaderCounts: [0]});
 
   test('is offered no stay of its own', () => {
-    expect(listNames(listVariationsOf(plan))).toEqual(['bobstay', 'noChainplates', 'mastSupports']);
+    expect(listNames(listVariationsOf(plan))).toEqual([
+      'bobstay',
+      'noChainplates',
+      'mastSupports',
+    ]);
   });
 
   test('can track only its step, partners and masthead fitting', () => {
-    const {components} = createRig(toggleVariation(toggleVariation(plan, 'noChainplates'), 'mastSupports'));
-    expect(components.map(({label}) => label)).toEqual(['Masthead fitting', 'Mast step', 'Mast partners']);
+    const {components} = createRig(
+      toggleVariation(toggleVariation(plan, 'noChainplates'), 'mastSupports'),
+    );
+    expect(components.map(({label}) => label)).toEqual([
+      'Masthead fitting',
+      'Mast step',
+      'Mast partners',
+    ]);
   });
 });

@@ -3,7 +3,6 @@ import {shallowEqual} from 'react-redux';
 import {isStay} from '../../domain/componentKinds';
 import type {Component} from '../../domain/records/component';
 import type {Rig} from '../../domain/records/inspection';
-import {isStayedMast} from '../../domain/rig/layout';
 import type {BoatPlan} from '../../domain/rig/plan';
 import {previewRig} from '../../domain/rig/preview';
 import {compareComponents, type RigChanges} from '../../domain/rig/rigChanges';
@@ -43,7 +42,7 @@ export const useDraft = (
   const {added} = changes;
   const stays = added.some(isStay);
   const mastFittings =
-    !plan.masts.some(isStayedMast) &&
+    !rig.components.some(isStay) &&
     added.some(({role}) => role === 'mastheadFitting');
   const chainplates =
     (stays || mastFittings) && added.some(({kind}) => kind === 'chainplate');
