@@ -61,7 +61,7 @@ export const problemMessages = createMessages<BackupProblemCode>(
     newerFormat:
       'A newer version of Stayward made this file. Update the app, then try again.',
     tooLarge:
-      'This file is too large. A backup can hold up to {archiveSize} in {entryCount} files, with {recordsSize} of records.',
+      'This file is too large. A backup can hold up to {archiveSize} in {entryCount} files, with {recordsSize} of records and no record over 2 MB.',
     unsafePath:
       'This zip names a file outside its own folder, so Stayward did not open it.',
     multipleBackups:

@@ -1,7 +1,7 @@
 import type {Device} from '../../device/ports/device';
 import {toTimestamp} from '../../domain/dates';
 import {EMPTY_DATABASE, hasOwnerRecords} from '../../domain/tables';
-import {toBackupResult, type BackupResult} from '../backupError';
+import {BackupError, toBackupResult, type BackupResult} from '../backupError';
 import {getPhotoPath} from '../directories';
 import {ignoreFailure} from '../ignoreFailure';
 import {selectIsDatabaseLoaded} from '../runtime';
@@ -13,7 +13,6 @@ import {
   convertToUndoCopy,
   getLocalCopyPath,
   isSnapshot,
-  isUndoCopy,
   listLocalCopies,
   removeLocalCopies,
   type LocalCopy,
@@ -69,7 +68,8 @@ const applyImport =
       for (const path of newPaths) {
         await ignoreFailure(files.removePath(path));
       }
-      throw error;
+      // `writeRows` throws a RangeError for a row that Android could not read.
+      throw error instanceof RangeError ? new BackupError('tooLarge') : error;
     }
   };
 
@@ -81,10 +81,12 @@ const cleanUpAfterImport =
       await convertToUndoCopy(files, snapshot);
     }
     await setAsideOrphanFiles(files, getState);
-    if (localCopy && isUndoCopy(localCopy)) {
+    if (localCopy && !isSnapshot(localCopy)) {
       await removeLocalCopies(files, [localCopy]);
     }
-    const undoCopies = (await listLocalCopies(files)).filter(isUndoCopy);
+    const undoCopies = (await listLocalCopies(files)).filter(
+      copy => !isSnapshot(copy),
+    );
     await removeLocalCopies(files, undoCopies.slice(KEPT_UNDO_COPY_COUNT));
   };
 

@@ -29,9 +29,6 @@ export interface LocalCopy {
 
 export const isSnapshot = ({kind}: LocalCopy): boolean => kind === 'snapshot';
 
-export const isUndoCopy = ({kind}: LocalCopy): boolean =>
-  kind === 'beforeImport' || kind === 'beforeRestore';
-
 const FILE_NAME_PATTERN = /^(\d+)_(\d+)_([a-zA-Z]+)_(\d+)\.json$/;
 const PARTIAL_FILE_NAME = 'partial';
 

@@ -1,6 +1,12 @@
 import fc from 'fast-check';
 import {importContent, saveExport} from '../../testing/backups';
-import {runSteps, stepsArbitrary} from '../../testing/randomUse';
+import {addBoat} from '../../testing/boats';
+import {rateComponent} from '../../testing/inspections';
+import {markPhoto, takePhoto} from '../../testing/photos';
+import {
+  applyOperation,
+  operationArbitrary,
+} from '../../testing/randomOperations';
 import {
   getPhotoContents,
   getRecords,
@@ -9,13 +15,32 @@ import {
 import {createTestStore} from '../../testing/testStore';
 import {exportBackup} from './exportBackup';
 
-const assertAfterAnyUse = (check, numRuns) =>
+const usageArbitrary = fc.record({
+  rigType: fc.constantFrom('sloop', 'cutter', 'ketch'),
+  note: fc.string({unit: 'binary'}),
+  operations: fc.array(operationArbitrary, {maxLength: 80, size: 'max'}),
+});
+
+const createUsedStore = async ({rigType, note, operations}) => {
+  const app = await createTestStore();
+  const rigs = [addBoat(app, {rigType}), addBoat(app, {name: 'Wren'})];
+  const [{id: componentId, boatId}] = rigs[0].components;
+  rateComponent(app, componentId, 'fair', {note});
+  await markPhoto(app, (await takePhoto(app, {boatId, componentId})).id);
+  for (const operation of operations) {
+    const {boat} = rigs[operation.boatIndex];
+    if (app.getState().boats[boat.id]) {
+      await applyOperation(app, boat.id, operation);
+    }
+  }
+  return app;
+};
+
+const assertAfterAnyUse = (checkStore, numRuns) =>
   fc.assert(
-    fc.asyncProperty(stepsArbitrary, async steps => {
-      const app = await createTestStore();
-      await runSteps(app, steps);
-      await check(app);
-    }),
+    fc.asyncProperty(usageArbitrary, async usage =>
+      checkStore(await createUsedStore(usage)),
+    ),
     {seed: 1, numRuns},
   );
 

@@ -5,6 +5,6 @@ export type Migration = (tables: RawTables) => RawTables;
 
 /**
  * The migration at index `n` converts format version `n + 1` to `n + 2`. Append
- * one for every change to `domain/records` that older data does not satisfy.
+ * one for every change to `domain/records`.
  */
 export const MIGRATIONS: Migration[] = [];

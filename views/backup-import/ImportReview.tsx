@@ -9,16 +9,17 @@ import {
   compareDatabases,
   hasRecordsAfter,
 } from '../../domain/databaseComparison';
-import type {Database} from '../../domain/records/database';
 import {hasOwnerRecords} from '../../domain/tables';
 import {useFormatter} from '../../helpers/services';
 import type {StagedImport} from '../../store/backup/stageImport';
+import {selectIsDatabaseLoaded} from '../../store/runtime';
+import type {RootState} from '../../store/types';
 import {ComparisonTable} from './ComparisonTable';
 import {messages} from './messages';
 
 interface ImportReviewProps {
   staged: StagedImport;
-  current: Database;
+  current: RootState;
 }
 
 /** Memoized: it scans every record, and progress updates re-render its parent. */
@@ -49,6 +50,9 @@ export const ImportReview = memo<ImportReviewProps>(({staged, current}) => {
           title={formatText(messages.olderTitle)}
           text={formatText(messages.olderText)}
         />
+      )}
+      {!selectIsDatabaseLoaded(current) && (
+        <Notice text={formatText(messages.recoveryHint)} />
       )}
       {missingPhotoCount > 0 && (
         <Notice

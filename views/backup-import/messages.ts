@@ -19,6 +19,8 @@ export const messages = createMessages('backupImport', {
     '{count, plural, one {# photo is} other {# photos are}} missing and will show as {count, plural, one {a placeholder} other {placeholders}}.',
   undoHint:
     'The file replaces every record on this phone; the two are not merged. Your present records and photos are kept, so you can undo this in Settings.',
+  recoveryHint:
+    'Anything that you recorded after this date is not in the file. What can still be read on this phone is kept, under Settings.',
   replace: 'Replace records',
   restore: 'Restore records',
   imported: 'Backup imported',
