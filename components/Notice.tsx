@@ -1,6 +1,7 @@
 import type {FC, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {CORNER_RADIUS, SPACING, useColors} from '../helpers/theme';
+import {useAnnouncement} from '../helpers/useAnnouncement';
 import {Icon} from './icons/Icon';
 import {Typography} from './Typography';
 
@@ -29,6 +30,7 @@ export const Notice: FC<NoticeProps> = ({
 }) => {
   const colors = useColors();
   const isAlert = tone === 'alert';
+  useAnnouncement(isAlert ? text : undefined);
   return (
     <View
       role={isAlert ? 'alert' : undefined}

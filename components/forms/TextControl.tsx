@@ -1,7 +1,8 @@
-import {useState, type FC, type RefObject} from 'react';
+import {useContext, useRef, useState, type FC, type RefObject} from 'react';
 import {TextInput, type TextInputProps} from 'react-native';
 import {useFormatter} from '../../helpers/services';
 import {createThemedStyles, SPACING, useColors} from '../../helpers/theme';
+import {FocusedFieldContext} from '../layout/FieldRevealer';
 import {FieldFrame, type FieldFrameProps} from './FieldFrame';
 import {formMessages} from './formMessages';
 
@@ -43,19 +44,23 @@ export const TextControl: FC<TextControlProps> = ({
   const styles = useThemedStyles();
   const colors = useColors();
   const {formatText} = useFormatter();
+  const defaultRef = useRef<TextInput>(null);
+  const ref = inputRef ?? defaultRef;
+  const reportFocusedField = useContext(FocusedFieldContext);
   const [isFocused, setIsFocused] = useState(false);
   const requiredHint = required ? formatText(formMessages.required) : undefined;
 
   return (
     <FieldFrame {...{label, isLabelHidden, required, hint, error}}>
       <TextInput
-        ref={inputRef}
+        ref={ref}
         aria-label={label}
         accessibilityHint={error ?? hint ?? requiredHint}
         keyboardAppearance={colors.isDark ? 'dark' : 'light'}
         placeholderTextColor={colors.secondaryText}
         onFocus={event => {
           setIsFocused(true);
+          reportFocusedField(ref.current);
           onFocus?.(event);
         }}
         onBlur={event => {

@@ -1,11 +1,5 @@
 import type {FC, PropsWithChildren} from 'react';
-import {
-  KeyboardAvoidingView,
-  Platform,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import {KeyboardAvoidingView, Platform, StyleSheet, View} from 'react-native';
 import {
   useSafeAreaFrame,
   useSafeAreaInsets,
@@ -17,7 +11,7 @@ const styles = StyleSheet.create({fill: {flex: 1}});
 export const KeyboardSafeArea: FC<PropsWithChildren> = ({children}) => {
   const {bottom, left, right} = useSafeAreaInsets();
   // The React root starts below the native top bar.
-  const rootOffset = useWindowDimensions().height - useSafeAreaFrame().height;
+  const rootOffset = useSafeAreaFrame().y;
   return (
     <View
       style={[

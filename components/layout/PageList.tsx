@@ -1,7 +1,7 @@
-import {useRef, type ReactElement, type RefObject} from 'react';
+import {useCallback, useRef, type ReactElement, type RefObject} from 'react';
 import {FlatList, type FlatListProps} from 'react-native';
 import {contentStyles} from './contentStyles';
-import {useKeyboardScrollProps} from './useKeyboardScrollProps';
+import {FieldRevealer} from './FieldRevealer';
 
 interface PageListProps<TItem> extends FlatListProps<TItem> {
   listRef?: RefObject<FlatList<TItem> | null>;
@@ -15,21 +15,27 @@ export const PageList = <TItem,>({
 }: PageListProps<TItem>): ReactElement => {
   const defaultRef = useRef<FlatList<TItem>>(null);
   const ref = listRef ?? defaultRef;
-  const keyboardProps = useKeyboardScrollProps(offset =>
-    ref.current?.scrollToOffset({offset}),
+  const scrollToOffset = useCallback(
+    (offset: number) => ref.current?.scrollToOffset({offset, animated: false}),
+    [ref],
   );
   return (
-    <FlatList
-      ref={ref}
-      tabIndex={0}
-      windowSize={5}
-      contentContainerStyle={[
-        contentStyles.column,
-        contentStyles.scrollContent,
-        contentContainerStyle,
-      ]}
-      {...keyboardProps}
-      {...listProps}
+    <FieldRevealer
+      scrollToOffset={scrollToOffset}
+      renderScrollView={keyboardProps => (
+        <FlatList
+          ref={ref}
+          tabIndex={0}
+          windowSize={5}
+          contentContainerStyle={[
+            contentStyles.column,
+            contentStyles.scrollContent,
+            contentContainerStyle,
+          ]}
+          {...keyboardProps}
+          {...listProps}
+        />
+      )}
     />
   );
 };

@@ -1,8 +1,14 @@
-import {useRef, type FC, type ReactNode, type RefObject} from 'react';
+import {
+  useCallback,
+  useRef,
+  type FC,
+  type ReactNode,
+  type RefObject,
+} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {SPACING} from '../../helpers/theme';
 import {contentStyles} from './contentStyles';
-import {useKeyboardScrollProps} from './useKeyboardScrollProps';
+import {FieldRevealer} from './FieldRevealer';
 
 const styles = StyleSheet.create({content: {gap: SPACING.lg}});
 
@@ -15,18 +21,26 @@ interface PageScrollProps {
 export const PageScroll: FC<PageScrollProps> = ({scrollRef, children}) => {
   const defaultRef = useRef<ScrollView>(null);
   const ref = scrollRef ?? defaultRef;
-  const keyboardProps = useKeyboardScrollProps(y => ref.current?.scrollTo({y}));
+  const scrollToOffset = useCallback(
+    (y: number) => ref.current?.scrollTo({y, animated: false}),
+    [ref],
+  );
   return (
-    <ScrollView
-      ref={ref}
-      tabIndex={0}
-      contentContainerStyle={[
-        contentStyles.column,
-        contentStyles.scrollContent,
-        styles.content,
-      ]}
-      {...keyboardProps}>
-      {children}
-    </ScrollView>
+    <FieldRevealer
+      scrollToOffset={scrollToOffset}
+      renderScrollView={keyboardProps => (
+        <ScrollView
+          ref={ref}
+          tabIndex={0}
+          contentContainerStyle={[
+            contentStyles.column,
+            contentStyles.scrollContent,
+            styles.content,
+          ]}
+          {...keyboardProps}>
+          {children}
+        </ScrollView>
+      )}
+    />
   );
 };

@@ -1,5 +1,5 @@
-import {useEffect, useSyncExternalStore, type FC} from 'react';
-import {AccessibilityInfo, View} from 'react-native';
+import {useSyncExternalStore, type FC} from 'react';
+import {View} from 'react-native';
 import {useIsScreenVisible} from '../../helpers/navigation';
 import {useServices} from '../../helpers/services';
 import {
@@ -9,12 +9,11 @@ import {
   SPACING,
   useColors,
 } from '../../helpers/theme';
+import {useAnnouncement} from '../../helpers/useAnnouncement';
 import {IconButton} from '../icons/IconButton';
 import {Touchable} from '../Touchable';
 import {Typography} from '../Typography';
 import {messages} from './messages';
-
-const TOAST_DURATION_MS = 8000;
 
 const useThemedStyles = createThemedStyles(colors => ({
   container: {
@@ -48,18 +47,7 @@ export const ToastHost: FC = () => {
   const toast = useSyncExternalStore(toasts.subscribe, () =>
     isVisible ? toasts.getToast() : undefined,
   );
-
-  useEffect(() => {
-    if (!toast) {
-      return undefined;
-    }
-    AccessibilityInfo.announceForAccessibility(toast.text);
-    const timer = setTimeout(
-      () => toasts.setToast(undefined),
-      TOAST_DURATION_MS,
-    );
-    return () => clearTimeout(timer);
-  }, [toast, toasts]);
+  useAnnouncement(toast?.text);
 
   if (!toast) {
     return null;

@@ -1,4 +1,5 @@
-import {useState, type FC, type ReactElement} from 'react';
+import {useRef, useState, type FC, type ReactElement} from 'react';
+import {View, type FlatList} from 'react-native';
 import {CheckboxControl} from '../../components/forms/CheckboxControl';
 import {PageList} from '../../components/layout/PageList';
 import {PageSection} from '../../components/layout/PageSection';
@@ -8,6 +9,7 @@ import {Notice} from '../../components/Notice';
 import {ComponentPhotos} from '../../components/photos/ComponentPhotos';
 import {ComponentTension} from '../../components/tension/ComponentTension';
 import {Typography} from '../../components/Typography';
+import {isStay} from '../../domain/componentKinds';
 import type {Id} from '../../domain/records/common';
 import type {Component} from '../../domain/records/component';
 import type {Rig} from '../../domain/records/inspection';
@@ -25,6 +27,7 @@ import {ConditionSummary} from './ConditionSummary';
 import {messages} from './messages';
 import {RelatedComponents} from './RelatedComponents';
 import {TimelineRow} from './TimelineRow';
+import {useRevealOnAddition} from './useRevealOnAddition';
 
 const MIN_HIDEABLE_EVENT_COUNT = 4;
 
@@ -46,9 +49,16 @@ const ComponentPage: FC<{component: Component; rig: Rig}> = ({
   const notableEvents = events.filter(event => !isRoutineEvent(event));
   const routineCount = events.length - notableEvents.length;
 
+  const listRef = useRef<FlatList<TimelineEvent>>(null);
+  const countEvents = (eventType: TimelineEvent['type']): number =>
+    notableEvents.filter(({type}) => type === eventType).length;
+  const onTensionLayout = useRevealOnAddition(listRef, countEvents('reading'));
+  const onPhotosLayout = useRevealOnAddition(listRef, countEvents('photo'));
+  const onConditionLayout = useRevealOnAddition(listRef, countEvents('rating'));
+
   const header = (
     <Stack gap="xl">
-      <Stack gap="sm">
+      <Stack gap="sm" onLayout={onConditionLayout}>
         <Typography variant="title">
           {formatComponentName(formatter, component, rig)}
         </Typography>
@@ -62,8 +72,14 @@ const ComponentPage: FC<{component: Component; rig: Rig}> = ({
       </Stack>
       <ComponentFacts component={component} life={status?.life} />
       <RelatedComponents component={component} rig={rig} />
-      <ComponentTension componentId={component.id} />
-      <ComponentPhotos componentId={component.id} />
+      {isStay(component) && (
+        <View onLayout={onTensionLayout}>
+          <ComponentTension componentId={component.id} />
+        </View>
+      )}
+      <View onLayout={onPhotosLayout}>
+        <ComponentPhotos componentId={component.id} />
+      </View>
       <PageSection title={formatText(messages.timeline)}>
         {routineCount >= MIN_HIDEABLE_EVENT_COUNT && (
           <CheckboxControl
