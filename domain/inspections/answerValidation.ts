@@ -27,16 +27,6 @@ const hasValidRatings = (
   );
 };
 
-// An unchanged rating stays valid after its component is replaced or re-rated.
-const listChangedRatings = (
-  {componentRatings = []}: AnswerInput,
-  previous: AnswerContext['previous'],
-): ComponentRatingInput[] =>
-  componentRatings.filter(
-    ({componentId, rating}) =>
-      findComponentRating(previous, componentId)?.rating !== rating,
-  );
-
 /** The new ratings of `input` that improve on an open finding with no reason. */
 export const listUnexplainedImprovements = (
   input: AnswerInput,
@@ -45,9 +35,11 @@ export const listUnexplainedImprovements = (
     previous,
   }: Pick<AnswerContext, 'currentRatings' | 'previous'>,
 ): ComponentRatingInput[] =>
-  listChangedRatings(input, previous).filter(
+  (input.componentRatings ?? []).filter(
     ({componentId, rating, reason}) =>
-      !reason && isImprovement(currentRatings[componentId]?.rating, rating),
+      !reason &&
+      findComponentRating(previous, componentId)?.rating !== rating &&
+      isImprovement(currentRatings[componentId]?.rating, rating),
   );
 
 export const findAnswerError = (
@@ -59,11 +51,13 @@ export const findAnswerError = (
   if (!hasValidRatings(input, scheme)) {
     return 'invalidRating';
   }
-  if ((input.boatDefect?.description.length ?? 0) > TEXT_LIMITS.title) {
+  if ((input.boatDefect?.description.length ?? 0) > TEXT_LIMITS.note) {
     return 'textTooLong';
   }
-  const namesInactiveComponent = listChangedRatings(input, previous).some(
+  // A component that the page already names can have been replaced since.
+  const namesInactiveComponent = input.componentRatings?.some(
     ({componentId}) =>
+      !findComponentRating(previous, componentId) &&
       !rigSnapshot.components.some(({id}) => id === componentId),
   );
   if (namesInactiveComponent) {

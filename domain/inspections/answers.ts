@@ -109,7 +109,7 @@ const createComponentRating = (
     reason: isImprovement(currentRating, rating) ? reason : undefined,
     sequence,
     ratedAt: now,
-    rigSnapshotId: rigSnapshot.id,
+    rigSnapshotId: previousRating?.rigSnapshotId ?? rigSnapshot.id,
   };
 };
 

@@ -57,7 +57,7 @@ export interface ComponentRating {
   reason?: RerateReason;
   sequence: number;
   ratedAt: Timestamp;
-  /** The rig at `ratedAt`. It always contains the component. */
+  /** The rig when the page first named the component, so it contains it. */
   rigSnapshotId: Id;
 }
 

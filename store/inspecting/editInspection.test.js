@@ -1,3 +1,4 @@
+import {INSURER_FORM_LIMITS} from '../../domain/insurerForms/insurerForm';
 import {TEXT_LIMITS} from '../../domain/records/common';
 import {addBoat, findComponent} from '../../testing/boats';
 import {createInspectionFixture} from '../../testing/inspectionFixture';
@@ -8,6 +9,7 @@ import {
   skipRemainingAndComplete,
 } from '../../testing/inspections';
 import {createTestStore} from '../../testing/testStore';
+import {replaceComponents} from '../componentEditing';
 import {selectDraftAnswer} from '../draftAnswers';
 import {selectPendingDefectComponentIds} from '../findings';
 import {inspectionCompleted} from '../inspections';
@@ -123,6 +125,23 @@ describe('answering', () => {
     );
     const result = answerShrouds(createDefectAnswer(foreign.id, 'poor'));
     expect(result.error).toBe('componentNotActive');
+  });
+
+  test('a defect can be made worse after its component is replaced', () => {
+    answerShrouds(createDefectAnswer(portId, 'fair'));
+    store.dispatch(
+      replaceComponents(boatId, {componentIds: [portId], note: ''}),
+    );
+    expect(answerShrouds(createDefectAnswer(portId, 'poor')).ok).toBe(true);
+  });
+
+  test("a defect on the boat can be described by an insurer's longest title", () => {
+    const description = 'x'.repeat(INSURER_FORM_LIMITS.itemTitle);
+    const result = answerShrouds({
+      rating: 'poor',
+      boatDefect: {rating: 'poor', description},
+    });
+    expect(result.ok).toBe(true);
   });
 
   test('a note over the limit is refused rather than truncated', () => {

@@ -48,7 +48,7 @@ export const BoatDefectEditor: FC<BoatDefectEditorProps> = ({
           <AutosavedText
             label={formatText(messages.boatDefectDescription)}
             initialText={boatDefect.description}
-            limit={TEXT_LIMITS.title}
+            limit={TEXT_LIMITS.note}
             onSave={description =>
               onChange(updateBoatDefect(answer, {description}))
             }

@@ -60,16 +60,15 @@ const ComponentDefect: FC<ComponentDefectProps> = ({
           ? name
           : formatter.formatText(messages.removedComponent, {name})}
       </Typography>
-      {isFitted && (
-        <DefectRatingControl
-          name={name}
-          template={run.template}
-          value={defect.rating}
-          onChange={rating =>
-            onChange(updateComponentRating(answer, component.id, {rating}))
-          }
-        />
-      )}
+
+      <DefectRatingControl
+        name={name}
+        template={run.template}
+        value={defect.rating}
+        onChange={rating =>
+          onChange(updateComponentRating(answer, component.id, {rating}))
+        }
+      />
       <LocationControl
         value={defect.location}
         onChange={location =>

@@ -5,6 +5,7 @@ import {RatingBadge} from '../../components/ratings/RatingBadge';
 import {Typography} from '../../components/Typography';
 import {isDefect, isRating} from '../../domain/condition';
 import type {OpenFinding} from '../../domain/inspections/findings';
+import {isForAbsentParts} from '../../domain/inspections/itemScope';
 import type {Component} from '../../domain/records/component';
 import type {ItemRating} from '../../domain/records/inspection';
 import {useFormatter} from '../../helpers/services';
@@ -12,6 +13,9 @@ import {formatItemTitle} from '../../i18n/inspectionText';
 import {formatCoverage} from './coverageText';
 import type {ItemProps} from './inspectionRun';
 import {messages} from './messages';
+
+// An item pasted from an insurer's form can be a whole paragraph.
+const LONG_TITLE_LENGTH = 70;
 
 interface ItemHeadingProps extends ItemProps {
   components: readonly Component[];
@@ -28,8 +32,7 @@ export const ItemHeading: FC<ItemHeadingProps> = ({
 }) => {
   const formatter = useFormatter();
   const {formatText} = formatter;
-  const matchesNothing = item.appliesTo.length > 0 && components.length === 0;
-  const scope = matchesNothing
+  const scope = isForAbsentParts(item, components)
     ? formatText(messages.noComponents)
     : formatCoverage(formatter, run, components, findings);
   return (
@@ -38,7 +41,10 @@ export const ItemHeading: FC<ItemHeadingProps> = ({
         {item.section !== '' && (
           <Typography variant="label">{item.section}</Typography>
         )}
-        <Typography variant="title">{formatItemTitle(item)}</Typography>
+        <Typography
+          variant={item.title.length > LONG_TITLE_LENGTH ? 'heading' : 'title'}>
+          {formatItemTitle(item)}
+        </Typography>
         {scope !== '' && !isDefect(rating) && (
           <Typography variant="secondary">{scope}</Typography>
         )}

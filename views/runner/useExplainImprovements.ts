@@ -27,6 +27,7 @@ export const useExplainImprovements = ({
   const formatter = useFormatter();
   const askReason = useAskReason();
   const currentRatings = useStoreSelector(state => state.latestRatings);
+  const componentsById = useStoreSelector(state => state.components);
   const {formatText} = formatter;
   const {poor} = RATINGS_BY_SCHEME[template.ratingScheme];
 
@@ -36,10 +37,9 @@ export const useExplainImprovements = ({
       previous,
     }).map(({componentId}) => componentId);
     let explained = input;
-    for (const component of rig.components) {
-      if (!improvedIds.includes(component.id)) {
-        continue;
-      }
+    for (const component of improvedIds.flatMap(
+      id => componentsById[id] ?? [],
+    )) {
       const choice = await askReason({
         title: formatText(messages.improveTitle, {
           name: formatComponentName(formatter, component, rig, 'short'),
