@@ -4,6 +4,9 @@ const tapButton = (page, name) =>
 const tapRadio = (scope, name) =>
   scope.getByRole('radio', {name, exact: true}).tap();
 
+const tapVariation = (scope, name) =>
+  scope.getByRole('checkbox', {name, exact: true}).tap();
+
 const fillField = (page, name, text) =>
   page.getByRole('textbox', {name, exact: true}).fill(text);
 
@@ -30,9 +33,11 @@ const fillSetup = async (
     name = 'Petrel',
     length,
     rigType = 'Sloop',
+    mastCount,
     spreaderCounts = [2],
     material,
     installDate,
+    diameter,
   } = {},
 ) => {
   await fillField(page, 'Boat name', name);
@@ -42,6 +47,9 @@ const fillSetup = async (
   await goToStep(page, 'Rig type');
   await tapRadio(page, rigType);
   await goToStep(page, 'Masts and spreaders');
+  if (mastCount) {
+    await tapRadio(page, `${mastCount} masts`);
+  }
   await chooseSpreaders(page, spreaderCounts);
   await goToStep(page, 'Material and age');
   if (material) {
@@ -50,6 +58,9 @@ const fillSetup = async (
   if (installDate) {
     await page.getByRole('textbox', {name: 'Install date'}).tap();
     await fillField(page, 'Install date', installDate);
+  }
+  if (diameter) {
+    await fillField(page, 'Diameter', diameter);
   }
   await goToStep(page, 'Review');
 };
@@ -107,4 +118,5 @@ module.exports = {
   tapButton,
   tapInSwitcher,
   tapRadio,
+  tapVariation,
 };
