@@ -1,3 +1,5 @@
+import '@testing-library/react-native/dont-cleanup-after-each';
+
 // Warnings of the navigation library's mock that a phone does not give.
 const IGNORED_WARNINGS =
   /^\[remx\] connect|^\[RNN error\] Merge options failure/;
@@ -36,7 +38,7 @@ export const renderNavigation = async startApp => {
     render,
     waitFor,
     within,
-  } = require('@testing-library/react-native/pure');
+  } = require('@testing-library/react-native');
   const {
     ApplicationMock,
     VISIBLE_SCREEN_TEST_ID,
@@ -55,18 +57,19 @@ export const renderNavigation = async startApp => {
   // All tabs and covered pages stay mounted.
   const getTopScreen = () => within(getByTestId(VISIBLE_SCREEN_TEST_ID));
   // A handler's promise may be waiting for the next press, so it is not awaited.
-  const press = element =>
+  const sendEvent = (...eventArguments) =>
     runAndSettle(() => {
-      fireEvent.press(element);
+      fireEvent(...eventArguments);
     });
+  const press = element => sendEvent(element, 'press');
 
   return {
     getTopScreen,
+    sendEvent,
     press,
     /** The mock's bars have test ids but no accessibility labels. */
     pressBarButton: testId => press(getTopScreen().getByTestId(testId)),
-    enterText: (element, text) =>
-      runAndSettle(() => fireEvent.changeText(element, text)),
+    enterText: (element, text) => sendEvent(element, 'changeText', text),
     runAndSettle,
     waitFor,
     unmount,
