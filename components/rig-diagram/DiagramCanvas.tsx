@@ -111,6 +111,8 @@ export const DiagramCanvas: FC<DiagramCanvasProps> = ({
               accessible
               role="button"
               aria-label={formatTargetName(target)}
+              // VoiceOver sends a tap, and TalkBack the `activate` action.
+              onAccessibilityTap={() => onSelect(target.components)}
               accessibilityActions={[{name: 'activate'}]}
               onAccessibilityAction={() => onSelect(target.components)}
               style={[

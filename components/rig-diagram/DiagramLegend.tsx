@@ -13,7 +13,7 @@ import {Typography} from '../Typography';
 import {Drawing} from './Drawing';
 
 const styles = StyleSheet.create({
-  legend: {columnGap: SPACING.sm + 2},
+  legend: {columnGap: SPACING.lg},
   symbol: {height: LEGEND_SYMBOL_SIZE, width: LEGEND_SYMBOL_SIZE},
 });
 

@@ -22,7 +22,7 @@ import {createPath, createText, type DrawingElement} from './elements';
 import {drawScenery} from './scenery';
 import {drawStay, drawSymbol, type SymbolName} from './symbols';
 
-export interface DrawingOptions {
+interface DrawingOptions {
   conditionsById: Table<Condition>;
   pendingDefectIds?: readonly Id[];
   colors: Colors;

@@ -12,7 +12,7 @@ export interface PathAttributes {
   transform?: string;
 }
 
-export interface TextAttributes {
+interface TextAttributes {
   fill: string;
   /** The baseline's offset from the origin that `transform` sets. */
   y: number;

@@ -101,7 +101,7 @@ const applyVariations = (initialPlan, shouldApply) => {
 };
 
 describe.each(RIG_TYPES)(
-  'labels are clear and stays can be tapped on a %s',
+  'labels are clear and stays can be tapped: %s',
   rigType => {
     const {min, max} = MAST_COUNT_RANGES[rigType];
     const spreaderOptions = listSpreaderOptions(rigType);

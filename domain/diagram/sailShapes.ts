@@ -1,4 +1,6 @@
 import type {RigType} from '../records/boat';
+import type {Component} from '../records/component';
+import type {Rig} from '../records/inspection';
 import {formatPath, formatPolyline, interpolatePoint} from './geometry';
 import {drawSpar} from './mastFrame';
 import type {ProfileMast} from './profile';
@@ -67,7 +69,7 @@ export const drawMainsail = (mast: ProfileMast, rigType: RigType): Shape[] => {
   return rigType === 'gaff' ? drawGaffSail(mast) : drawBermudanSail(mast);
 };
 
-export const drawHeadsail = ({foot, head}: StayLine): Shape => {
+const drawHeadsail = ({foot, head}: StayLine): Shape => {
   const luff = {start: foot, end: head};
   const tack = interpolatePoint(luff, 0.05);
   const peak = interpolatePoint(luff, 0.93);
@@ -76,4 +78,20 @@ export const drawHeadsail = ({foot, head}: StayLine): Shape => {
     paint: 'sail',
     path: formatPath`M${tack} L${peak} Q${clew.x + 4} ${(peak.y + clew.y) / 2} ${clew} Z`,
   };
+};
+
+/** A sail on each forestay of the foremost mast. A cat or a junk sets none. */
+export const drawHeadsails = (
+  {boat, masts}: Rig,
+  lines: readonly StayLine[],
+): Shape[] => {
+  if (boat.rigType === 'cat' || boat.rigType === 'junk') {
+    return [];
+  }
+  const carriesSail = ({role, mastId}: Component): boolean =>
+    (role === 'forestay' || role === 'innerForestay') &&
+    mastId === masts[0]?.id;
+  return lines
+    .filter(({components}) => components.some(carriesSail))
+    .map(drawHeadsail);
 };

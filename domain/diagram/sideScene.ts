@@ -10,7 +10,7 @@ import {
   type Profile,
   type ProfileMast,
 } from './profile';
-import {drawHeadsail, drawMainsail} from './sailShapes';
+import {drawHeadsails, drawMainsail} from './sailShapes';
 import {MARKER_SPACING, WATER_DEPTH, type Scene, type Viewpoint} from './types';
 
 const getDeckX = (
@@ -124,14 +124,6 @@ export const createSideScene = (rig: Rig, viewpoint: Viewpoint): Scene => {
     isOverview ? 0 : MARKER_SPACING,
   );
   const {lines, markers} = placeRigging(placements, rig.components);
-  const headsailStays = lines.filter(({components}) =>
-    components.some(
-      ({role, mastId}) =>
-        (role === 'forestay' || role === 'innerForestay') &&
-        mastId === rig.masts[0]?.id &&
-        rig.boat.rigType !== 'cat',
-    ),
-  );
   const spars = [
     ...masts.flatMap(({frame, boom}) => [boom, ...frame.spreaders]),
     ...listOverhangingSpars(profile),
@@ -139,7 +131,7 @@ export const createSideScene = (rig: Rig, viewpoint: Viewpoint): Scene => {
   return {
     height: hull.waterlineY + WATER_DEPTH,
     shapes: [
-      ...headsailStays.map(drawHeadsail),
+      ...drawHeadsails(rig, lines),
       ...masts.flatMap(mast => drawMainsail(mast, rig.boat.rigType)),
       ...masts.map(({frame}) => drawMast(frame)),
       ...drawHullFromSide(hull),

@@ -29,7 +29,7 @@ export const NO_RIG_EDITS: RigEdits = {
   customSlots: [],
 };
 
-export interface RigPlan extends RigLayout, RigEdits {}
+interface RigPlan extends RigLayout, RigEdits {}
 
 /** Everything that setup asks. Specs apply to new components only. */
 export interface BoatPlan extends RigPlan, Pick<Boat, 'name' | 'length'> {

@@ -5,7 +5,7 @@ import {getMastKey} from './layout';
 import {getFittingKey, getSlotKey, listStandardSlots, type Slot} from './slots';
 
 /** How the components of a saved rig map to slots. */
-export interface SavedSlots {
+interface SavedSlots {
   componentsByKey: Map<string, Component>;
   /** The standard slots whose occupancy differs from the default. */
   inclusionByKey: Record<string, boolean>;

@@ -3,7 +3,7 @@ import {getMastKey, type MastLayout} from './layout';
 import type {PlannedSlot} from './plan';
 import {getSlotKey, type StandardRole} from './slots';
 
-export const VARIATION_NAMES = [
+const VARIATION_NAMES = [
   'singleLowers',
   'noBackstay',
   'twinBackstays',
@@ -20,7 +20,7 @@ export const VARIATION_NAMES = [
 export type VariationName = (typeof VARIATION_NAMES)[number];
 
 /** A common departure from the default rig, made or undone with one tap. */
-export interface Variation {
+interface Variation {
   name: VariationName;
   isApplied: boolean;
   /** Merging this into a plan's `inclusionByKey` toggles the variation. */

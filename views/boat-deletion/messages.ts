@@ -6,7 +6,7 @@ export const messages = createMessages('boatDeletion', {
   warning:
     'This cannot be undone. To put the boat away and keep its records, archive it instead.',
   whatGoes: 'What will go',
-  components: 'Components',
+  components: 'Components, past and present',
   inspections: 'Inspections and quick ratings',
   readings: 'Tension readings',
   photos: 'Photos',

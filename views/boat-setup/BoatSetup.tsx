@@ -5,6 +5,7 @@ import {FieldError} from '../../components/forms/FieldError';
 import {ActionBar} from '../../components/layout/ActionBar';
 import {Screen} from '../../components/layout/Screen';
 import {ProgressIndicator} from '../../components/ProgressIndicator';
+import {Typography} from '../../components/Typography';
 import type {ScreenParams} from '../../device/ports/screens';
 import type {Rig} from '../../domain/records/inspection';
 import {useFormatter} from '../../helpers/services';
@@ -40,11 +41,20 @@ const SetupWizard: FC<{savedRig?: Rig}> = ({savedRig}) => {
   });
   const isReview = step === 'review';
   const isEmpty = isReview && draft.rig.components.length === 0;
+  const {added, removed} = draft.changes;
   const Step = STEP_COMPONENTS[step];
 
   const footer = (
     <>
       {isEmpty && <FieldError text={formatText(messages.noComponents)} />}
+      {savedRig && isReview && added.length + removed.length > 0 && (
+        <Typography variant="label">
+          {formatText(messages.changeCounts, {
+            added: added.length,
+            removed: removed.length,
+          })}
+        </Typography>
+      )}
       {savedRig && stepNumber < steps.length - 1 && (
         <Button
           variant="link"

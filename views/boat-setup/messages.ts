@@ -59,6 +59,7 @@ export const messages = createMessages('boatSetup', {
   removed: 'Removed',
 
   changes: 'What will change',
+  changeCounts: 'Components to add: {added}. To remove: {removed}.',
   noChanges: 'No component is added, renamed or removed.',
   added: '{count} added, not rated yet',
   renamed: '{count} renamed',

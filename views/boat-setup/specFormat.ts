@@ -18,7 +18,7 @@ export interface SpecValues {
   diameter: string;
 }
 
-export interface SpecFormat {
+interface SpecFormat {
   schema: AnyObjectSchema;
   toValues: (spec: ComponentSpec) => SpecValues;
   /** Also accepts unfinished text, so that a preview can follow the typing. */

@@ -32,6 +32,15 @@ export const ReviewStep: FC<StepProps> = ({draft}) => {
     }
   };
 
+  const diagram = (
+    <RigDiagram
+      rig={rig}
+      conditionsById={conditionsById}
+      isLegendHidden={!savedRig}
+      onSelectComponent={editComponent}
+    />
+  );
+
   const header = (
     <Stack gap="lg">
       <Stack gap="none">
@@ -42,14 +51,11 @@ export const ReviewStep: FC<StepProps> = ({draft}) => {
           {formatText(messages.componentCount, {count: rig.components.length})}
         </Typography>
       </Stack>
-      {savedRig && <ChangeSummary draft={draft} savedRig={savedRig} />}
-      <RigDiagram
-        rig={rig}
-        conditionsById={conditionsById}
-        isLegendHidden={!savedRig}
-        onSelectComponent={editComponent}
-      />
+      {!savedRig && diagram}
       <Variations draft={draft} editor={editor} />
+      {/* Below the variations, so that it grows without moving them. */}
+      {savedRig && <ChangeSummary draft={draft} savedRig={savedRig} />}
+      {savedRig && diagram}
       <PageSection
         title={formatText(messages.components)}
         action={{
