@@ -77,35 +77,34 @@ test('a tap draws a circle around the spot', async ({page}) => {
   expect(await readColorName(0.5, 0.5)).toBe('gray');
 });
 
-test('an arrow is straight, in the chosen color', async ({page}) => {
-  await addPhoto(page);
-  await tapRadio(page, 'Arrow');
-  await tapRadio(page, 'Yellow');
+/** Drags along a bent line, and reads the copy at the bend and on the chord. */
+const drawBentLine = async page => {
   await drawOnPhoto(page, [
     [0.2, 0.5],
     [0.4, 0.2],
     [0.6, 0.5],
   ]);
   await saveMarkup(page);
-
   const {readColorName} = await readMarkedCopy(page);
-  expect(await readColorName(0.4, 0.5)).toBe('yellow');
-  expect(await readColorName(0.4, 0.2)).toBe('gray');
+  return {
+    bend: await readColorName(0.4, 0.2),
+    chord: await readColorName(0.4, 0.5),
+  };
+};
+
+test('an arrow is straight, in the chosen color', async ({page}) => {
+  await addPhoto(page);
+  await tapRadio(page, 'Arrow');
+  await tapRadio(page, 'Yellow');
+
+  expect(await drawBentLine(page)).toEqual({bend: 'gray', chord: 'yellow'});
 });
 
 test('a freehand line follows the finger', async ({page}) => {
   await addPhoto(page);
   await tapRadio(page, 'Freehand');
-  await drawOnPhoto(page, [
-    [0.2, 0.5],
-    [0.4, 0.2],
-    [0.6, 0.5],
-  ]);
-  await saveMarkup(page);
 
-  const {readColorName} = await readMarkedCopy(page);
-  expect(await readColorName(0.4, 0.2)).toBe('red');
-  expect(await readColorName(0.4, 0.5)).toBe('gray');
+  expect(await drawBentLine(page)).toEqual({bend: 'red', chord: 'gray'});
 });
 
 test('text that is still being typed is saved where it was placed', async ({

@@ -6,12 +6,7 @@ import Animated, {
   useSharedValue,
 } from 'react-native-reanimated';
 import {useFormatter} from '../../helpers/services';
-import {
-  CORNER_RADIUS,
-  createThemedStyles,
-  SPACING,
-  useColors,
-} from '../../helpers/theme';
+import {createThemedStyles, useColors} from '../../helpers/theme';
 import {IconButton} from '../icons/IconButton';
 import {photoMessages} from './messages';
 import {PhotoFileImage} from './PhotoFileImage';
@@ -25,17 +20,22 @@ const MAX_SCALE = 16;
 const useThemedStyles = createThemedStyles(colors => ({
   container: {flex: 1},
   buttons: {
-    backgroundColor: colors.backdrop,
-    borderRadius: CORNER_RADIUS,
-    bottom: SPACING.sm,
+    backgroundColor: colors.topBar,
     flexDirection: 'row',
-    position: 'absolute',
-    right: SPACING.sm,
+    justifyContent: 'center',
   },
 }));
 
+interface ZoomablePhotoProps extends PhotoImage {
+  onError?: () => void;
+}
+
 /** Pinch and drag work, and so do the buttons and a tap, which centers a detail. */
-export const ZoomablePhoto: FC<PhotoImage> = ({photo, image}) => {
+export const ZoomablePhoto: FC<ZoomablePhotoProps> = ({
+  photo,
+  image,
+  onError,
+}) => {
   const styles = useThemedStyles();
   const colors = useColors();
   const formatter = useFormatter();
@@ -80,7 +80,11 @@ export const ZoomablePhoto: FC<PhotoImage> = ({photo, image}) => {
             role="img"
             aria-label={formatImageName(formatter, {photo, image})}
             style={[fittedSize, zoomStyle]}>
-            <PhotoFileImage fileName={image.fileName} fullSize={image} />
+            <PhotoFileImage
+              fileName={image.fileName}
+              fullSize={image}
+              onError={onError}
+            />
           </Animated.View>
         </View>
       </GestureDetector>

@@ -1,4 +1,3 @@
-import {useRef} from 'react';
 import type {PhotoSource} from '../../device/ports/photos';
 import type {Id} from '../../domain/records/common';
 import type {PhotoTarget} from '../../domain/records/photo';
@@ -24,7 +23,6 @@ export const useAddPhoto = (): AddPhoto => {
   const {openScreen} = useNavigation();
   const askChoice = useAskChoice();
   const showToast = useShowToast();
-  const isAddingRef = useRef(false);
 
   const askSource = (): Promise<PhotoSource | undefined> =>
     askChoice({
@@ -61,7 +59,7 @@ export const useAddPhoto = (): AddPhoto => {
     }
   };
 
-  const requestPhoto: AddPhoto = async ({isDefect, ...target}) => {
+  return async ({isDefect, ...target}) => {
     const source = await askSource();
     if (!source) {
       return undefined;
@@ -88,18 +86,5 @@ export const useAddPhoto = (): AddPhoto => {
       await openMarkup();
     }
     return photoId;
-  };
-
-  return async request => {
-    // A second launch of the picker would drop the first one's result.
-    if (isAddingRef.current) {
-      return undefined;
-    }
-    isAddingRef.current = true;
-    try {
-      return await requestPhoto(request);
-    } finally {
-      isAddingRef.current = false;
-    }
   };
 };

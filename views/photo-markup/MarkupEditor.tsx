@@ -23,6 +23,8 @@ import {MarkupToolbar} from './MarkupToolbar';
 import {messages} from './messages';
 
 const useThemedStyles = createThemedStyles(colors => ({
+  // It shrinks to nothing before the keyboard can hide a field.
+  drawingArea: {flex: 1, overflow: 'hidden'},
   hint: {
     backgroundColor: colors.topBar,
     color: colors.onTopBar,
@@ -72,21 +74,23 @@ export const MarkupEditor: FC<MarkupEditorProps> = ({
 
   return (
     <>
-      <MarkupToolbar
-        pen={pen}
-        canUndo={listMarks(markup, pen.color).length > 0}
-        onPenChange={changePen}
-        onUndo={() => setMarkup(undoLastMark(markup))}
-      />
-      <MarkupCanvas
-        image={image}
-        markup={markup}
-        pen={pen}
-        onChange={setMarkup}
-      />
-      <Typography variant="secondary" style={styles.hint}>
-        {formatText(messages[`${pen.tool}Hint`])}
-      </Typography>
+      <View style={styles.drawingArea}>
+        <MarkupToolbar
+          pen={pen}
+          canUndo={listMarks(markup, pen.color).length > 0}
+          onPenChange={changePen}
+          onUndo={() => setMarkup(undoLastMark(markup))}
+        />
+        <MarkupCanvas
+          image={image}
+          markup={markup}
+          pen={pen}
+          onChange={setMarkup}
+        />
+        <Typography variant="secondary" style={styles.hint}>
+          {formatText(messages[`${pen.tool}Hint`])}
+        </Typography>
+      </View>
       {isTextTool && (
         <View style={[contentStyles.column, styles.fieldRow]}>
           <View style={styles.field}>

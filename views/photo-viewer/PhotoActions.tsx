@@ -23,7 +23,15 @@ import {messages} from './messages';
 
 const styles = StyleSheet.create({button: {flexGrow: 1}});
 
-export const PhotoActions: FC<PhotoImage> = ({photo, image}) => {
+interface PhotoActionsProps extends PhotoImage {
+  isFileMissing: boolean;
+}
+
+export const PhotoActions: FC<PhotoActionsProps> = ({
+  photo,
+  image,
+  isFileMissing,
+}) => {
   const dispatch = useStoreDispatch();
   const colors = useColors();
   const {files, share} = useDevice();
@@ -100,6 +108,7 @@ export const PhotoActions: FC<PhotoImage> = ({photo, image}) => {
         <IconButton
           icon="share-alt"
           label={formatText(messages.share)}
+          disabled={isFileMissing}
           onPress={shareImage}
         />
         {!isPermanent && (
@@ -112,6 +121,7 @@ export const PhotoActions: FC<PhotoImage> = ({photo, image}) => {
         )}
         <Button
           label={formatText(photoMessages.markUp)}
+          disabled={isFileMissing}
           style={styles.button}
           onPress={() => openScreen('PhotoMarkup', {photoId, fileName})}
         />

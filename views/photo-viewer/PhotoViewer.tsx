@@ -8,6 +8,7 @@ import type {PhotoImage} from '../../components/photos/photoImages';
 import {usePhotoImage} from '../../components/photos/usePhotoImage';
 import {ZoomablePhoto} from '../../components/photos/ZoomablePhoto';
 import {SegmentedTabs} from '../../components/SegmentedTabs';
+import {useComponentName} from '../../components/tension/useComponentName';
 import {Typography} from '../../components/Typography';
 import type {ScreenParams} from '../../device/ports/screens';
 import type {Photo} from '../../domain/records/photo';
@@ -58,7 +59,9 @@ export const PhotoViewer: FC<ScreenParams['PhotoViewer']> = ({
   const photoImage = usePhotoImage(photoId, fileName);
   const markedCopies = photoImage?.photo.markedCopies ?? [];
   const [copyCount, setCopyCount] = useState(markedCopies.length);
-  const title = formatter.formatText(messages.title);
+  const [missingFileName, setMissingFileName] = useState<string>();
+  const componentName = useComponentName(photoImage?.photo.componentId ?? '');
+  const title = componentName ?? formatter.formatText(messages.title);
 
   // Returning from markup shows the copy that was just saved.
   if (markedCopies.length !== copyCount) {
@@ -74,7 +77,12 @@ export const PhotoViewer: FC<ScreenParams['PhotoViewer']> = ({
     <Screen
       title={title}
       subtitle={formatImageDates(formatter, photoImage)}
-      footer={<PhotoActions {...photoImage} />}>
+      footer={
+        <PhotoActions
+          {...photoImage}
+          isFileMissing={image.fileName === missingFileName}
+        />
+      }>
       {markedCopies.length > 0 && (
         <SegmentedTabs
           options={listVersionOptions(formatter, photo)}
@@ -82,7 +90,10 @@ export const PhotoViewer: FC<ScreenParams['PhotoViewer']> = ({
           onChange={setFileName}
         />
       )}
-      <ZoomablePhoto {...photoImage} />
+      <ZoomablePhoto
+        {...photoImage}
+        onError={() => setMissingFileName(image.fileName)}
+      />
       {photo.caption !== '' && (
         <ScrollView tabIndex={0} style={styles.captionScroll}>
           <Typography style={[contentStyles.column, styles.caption]}>

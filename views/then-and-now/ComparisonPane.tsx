@@ -10,7 +10,7 @@ import {messages} from './messages';
 
 const styles = StyleSheet.create({
   pane: {flex: 1},
-  header: {alignItems: 'center', padding: SPACING.sm},
+  header: {alignItems: 'center', padding: SPACING.xs},
   stepper: {
     alignItems: 'center',
     flexDirection: 'row',
@@ -21,6 +21,8 @@ const styles = StyleSheet.create({
 
 interface ComparisonPaneProps {
   side: string;
+  /** A wide pane has room for its date between the arrows. */
+  isWide: boolean;
   /** Oldest first. */
   photos: readonly Photo[];
   index: number;
@@ -31,6 +33,7 @@ interface ComparisonPaneProps {
 
 export const ComparisonPane: FC<ComparisonPaneProps> = ({
   side,
+  isWide,
   photos,
   index,
   minIndex,
@@ -42,14 +45,22 @@ export const ComparisonPane: FC<ComparisonPaneProps> = ({
   if (!photo) {
     return null;
   }
+  const header = (
+    <View style={styles.header}>
+      <Typography variant="heading">{side}</Typography>
+      <Typography variant="secondary" numberOfLines={1}>
+        {formatDate(photo.takenAt)}
+      </Typography>
+    </View>
+  );
+  const position = (
+    <Typography variant="secondary" numberOfLines={1} style={styles.position}>
+      {formatText(messages.position, {number: index + 1, count: photos.length})}
+    </Typography>
+  );
   return (
     <View role="group" aria-label={side} style={styles.pane}>
-      <View style={styles.header}>
-        <Typography variant="heading">{side}</Typography>
-        <Typography variant="secondary" numberOfLines={1}>
-          {formatDate(photo.takenAt)}
-        </Typography>
-      </View>
+      {!isWide && header}
       <ZoomablePhoto key={photo.id} photo={photo} image={photo.original} />
       <View style={styles.stepper}>
         <IconButton
@@ -58,15 +69,7 @@ export const ComparisonPane: FC<ComparisonPaneProps> = ({
           disabled={index <= minIndex}
           onPress={() => onIndexChange(index - 1)}
         />
-        <Typography
-          variant="secondary"
-          numberOfLines={1}
-          style={styles.position}>
-          {formatText(messages.position, {
-            number: index + 1,
-            count: photos.length,
-          })}
-        </Typography>
+        {isWide ? header : position}
         <IconButton
           icon="right"
           label={formatText(messages.newer, {side})}

@@ -4,29 +4,48 @@ import {EmptyState} from '../../components/EmptyState';
 import {Screen} from '../../components/layout/Screen';
 import {photoMessages} from '../../components/photos/messages';
 import {useComponentPhotos} from '../../components/photos/useComponentPhotos';
+import {SegmentedTabs} from '../../components/SegmentedTabs';
+import {useComponentName} from '../../components/tension/useComponentName';
 import type {ScreenParams} from '../../device/ports/screens';
 import {useFormatter} from '../../helpers/services';
 import {ComparisonPane} from './ComparisonPane';
 import {messages} from './messages';
 
+const LAYOUTS = ['sideBySide', 'stacked'] as const;
+type Layout = (typeof LAYOUTS)[number];
+
 const styles = StyleSheet.create({
-  panes: {flex: 1, flexDirection: 'row', gap: 2},
+  sideBySide: {flex: 1, flexDirection: 'row', gap: 2},
+  stacked: {flex: 1},
 });
 
 /** Starts with the oldest and the newest photo. The left is always older. */
 export const ThenAndNow: FC<ScreenParams['ThenAndNow']> = ({componentId}) => {
   const {formatText} = useFormatter();
   const photos = useComponentPhotos(componentId);
+  const componentName = useComponentName(componentId);
+  const [layout, setLayout] = useState<Layout>('sideBySide');
   const lastIndex = photos.length - 1;
   const [beforeIndex, setBeforeIndex] = useState(0);
   const [afterIndex, setAfterIndex] = useState(lastIndex);
 
   return (
-    <Screen title={formatText(photoMessages.thenAndNow)}>
+    <Screen
+      title={formatText(photoMessages.thenAndNow)}
+      subtitle={componentName}>
+      <SegmentedTabs
+        options={LAYOUTS.map(value => ({
+          value,
+          label: formatText(messages[value]),
+        }))}
+        value={layout}
+        onChange={setLayout}
+      />
       {photos.length > 1 ? (
-        <View style={styles.panes}>
+        <View style={styles[layout]}>
           <ComparisonPane
             side={formatText(messages.before)}
+            isWide={layout === 'stacked'}
             photos={photos}
             index={beforeIndex}
             minIndex={0}
@@ -35,6 +54,7 @@ export const ThenAndNow: FC<ScreenParams['ThenAndNow']> = ({componentId}) => {
           />
           <ComparisonPane
             side={formatText(messages.after)}
+            isWide={layout === 'stacked'}
             photos={photos}
             index={afterIndex}
             minIndex={beforeIndex + 1}

@@ -1,6 +1,8 @@
 import {createMessages} from '../../i18n/createMessages';
 
 export const messages = createMessages('thenAndNow', {
+  sideBySide: 'Side by side',
+  stacked: 'Stacked',
   before: 'Then',
   after: 'Now',
   older: '{side}: older photo',
