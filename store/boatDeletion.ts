@@ -13,7 +13,7 @@ import {selectBoatIdArgument} from './rig';
 import {selectSetting, settingsChanged} from './settings';
 import type {AppThunk, RootState} from './types';
 
-export interface BoatRecordCounts {
+interface BoatRecordCounts {
   componentCount: number;
   inspectionCount: number;
   readingCount: number;

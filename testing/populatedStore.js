@@ -8,6 +8,9 @@ import {saveCalibration} from '../store/gaugeCalibrations';
 import {saveItemDiameter} from '../store/inspecting/editInspection';
 import {saveItemTensions} from '../store/inspectionTensions';
 import {saveInsurerForm} from '../store/insurerForms';
+import {addPart} from '../store/partEditing';
+import {createQuote} from '../store/quoteEditing';
+import {addLine, addPartLine} from '../store/quoteLines';
 import {sheetDraftChanged} from '../store/tensionDrafts';
 import {addReading} from '../store/tensionEditing';
 import {addBoat, findComponent} from './boats';
@@ -150,6 +153,27 @@ const addMeasurements = (app, boatId, stay) => {
   );
 };
 
+const addQuote = ({dispatch}, boatId) => {
+  const currency = 'GBP';
+  const partId = unwrapResult(
+    dispatch(
+      addPart({
+        name: 'Turnbuckle',
+        kind: 'turnbuckle',
+        material: 'stainlessHardware',
+        size: '8 mm',
+        unitPrice: '120.00',
+        currency,
+      }),
+    ),
+  );
+  const quoteId = unwrapResult(
+    dispatch(createQuote({boatId, title: 'Refit', currency})),
+  );
+  unwrapResult(dispatch(addPartLine(quoteId, partId)));
+  unwrapResult(dispatch(addLine(quoteId, {description: 'Crane', quantity: 1})));
+};
+
 /**
  * A saved store with records in every table, made by the app's own thunks.
  * `rig` is the sloop Måke, and `stay` its port D1F, which is rated Fail.
@@ -180,6 +204,7 @@ export const createPopulatedStore = async options => {
   const componentIds = [findComponent(rig, 'Forestay').id];
   app.dispatch(replaceComponents(boatId, {componentIds, note: 'Kinked'}));
   addMeasurements(app, boatId, stay);
+  addQuote(app, boatId);
   const inspectionId = addInsurerInspection(app, boatId, stay);
   unwrapResult(
     app.dispatch(addCorrection({inspectionId, note: 'Seen from the deck'})),

@@ -3,7 +3,7 @@ import type {Rig} from '../../domain/records/inspection';
 import {formatComponentName} from '../../i18n/componentNames';
 import type {Formatter} from '../../i18n/formatter';
 
-export type GetComponentName = (
+type GetComponentName = (
   rig: Rig | undefined,
   componentId: Id,
 ) => string | undefined;

@@ -12,7 +12,7 @@ import type {StagedArchive, StagedImport} from './stageImport';
 import {withStagingDirectory} from './staging';
 
 /** Maps the name of a file in the archive to its new name on the phone. */
-export type TargetNames = Map<string, string>;
+type TargetNames = Map<string, string>;
 
 /**
  * Chooses the files to take from the archive. A file that has the name of one on

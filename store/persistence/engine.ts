@@ -13,7 +13,7 @@ import {
 import {writeRows} from './writeRows';
 
 /** Writes the database to storage rows, one atomic commit at a time. */
-export interface Engine {
+interface Engine {
   /** Unlocks `commit`, starting from what storage is known to hold. */
   open: (stored: StoredLayout) => void;
   /** Sets the database that the next `commit` writes. */

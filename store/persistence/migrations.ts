@@ -1,7 +1,7 @@
 /** Each table's records, in the shape of any format version. */
 export type RawTables = Record<string, unknown[]>;
 
-export type Migration = (tables: RawTables) => RawTables;
+type Migration = (tables: RawTables) => RawTables;
 
 /**
  * The migration at index `n` converts format version `n + 1` to `n + 2`. Append

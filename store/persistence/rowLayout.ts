@@ -29,7 +29,7 @@ const ROW_COUNTS: Record<TableName, number> = {
   gaugeCalibrations: 2,
   photos: 64,
   parts: 8,
-  quotes: 16,
+  quotes: 128,
   settings: 1,
   counters: 1,
 };

@@ -17,6 +17,10 @@ const findProblem = tables =>
     error => error.problem,
   );
 
+test('the test data fills every table', () => {
+  expect(Object.values(createTables())).not.toContainEqual([]);
+});
+
 test('accepts the app’s own records unchanged', async () => {
   expect(await validateTables(createTables())).toEqual(getRecords(app));
 });
