@@ -1,13 +1,11 @@
-import {createStore, delMany, entries, set} from 'idb-keyval';
 import type {Faults} from '../faults';
+import {openFileTable, type FileNode} from './fileTable';
 
 export const DOCUMENT_DIRECTORY = '/documents';
 export const CACHE_DIRECTORY = '/cache';
 
 const FREE_BYTE_COUNT = 8 * 1024 ** 3;
 const LOW_FREE_BYTE_COUNT = 1024;
-
-type FileNode = Blob | 'directory';
 
 /** A file tree in IndexedDB, which all stand-ins share. */
 export interface FileSystem {
@@ -35,18 +33,7 @@ export const openFileSystem = async (
   namespace: string,
   faults: Faults,
 ): Promise<FileSystem> => {
-  const store = createStore(`${namespace}-files`, 'files');
-  // Blobs are handles, so this does not read the files' contents.
-  const nodes = new Map<string, FileNode>([
-    [DOCUMENT_DIRECTORY, 'directory'],
-    [CACHE_DIRECTORY, 'directory'],
-    ...(await entries<string, FileNode>(store)),
-  ]);
-
-  const setNode = async (path: string, node: FileNode): Promise<void> => {
-    await set(path, node, store);
-    nodes.set(path, node);
-  };
+  const {nodes, setNode, deleteNodes} = await openFileTable(namespace);
 
   const fileSystem: FileSystem = {
     getNode: path => nodes.get(path),
@@ -90,8 +77,7 @@ export const openFileSystem = async (
         nodes.get(path) === 'directory'
           ? [path, ...fileSystem.listDescendants(path)]
           : [path];
-      await delMany(paths, store);
-      paths.forEach(removedPath => nodes.delete(removedPath));
+      await deleteNodes(paths);
     },
     assertMissing: path => {
       if (nodes.has(path)) {
@@ -99,5 +85,7 @@ export const openFileSystem = async (
       }
     },
   };
+  await fileSystem.createDirectory(DOCUMENT_DIRECTORY);
+  await fileSystem.createDirectory(CACHE_DIRECTORY);
   return fileSystem;
 };
