@@ -13,6 +13,9 @@ import {WrapRow} from '../layout/Stack';
 import {Touchable} from '../Touchable';
 import {Typography} from '../Typography';
 
+// A longer word, such as Attention, goes under its icon to keep the row on one line.
+const MAX_INLINE_LABEL_LENGTH = 4;
+
 const styles = StyleSheet.create({
   row: {alignItems: 'stretch'},
   button: {
@@ -28,7 +31,9 @@ const styles = StyleSheet.create({
     minWidth: '30%',
     padding: SPACING.xs,
   },
+  stackedButton: {flexDirection: 'column', gap: 0},
   label: {flexShrink: 1, fontSize: 18},
+  stackedLabel: {fontSize: 15, textAlign: 'center'},
 });
 
 interface RatingButtonsProps {
@@ -45,12 +50,18 @@ export const RatingButtons: FC<RatingButtonsProps> = ({
 }) => {
   const formatter = useFormatter();
   const colors = useColors();
+  const ratings = Object.values(RATINGS_BY_SCHEME[template.ratingScheme]);
+  const isStacked = ratings.some(
+    rating =>
+      formatRating(formatter, rating, template).length >
+      MAX_INLINE_LABEL_LENGTH,
+  );
   return (
     <WrapRow
       role="radiogroup"
       aria-label={formatter.formatText(inspectionMessages.rating)}
       style={styles.row}>
-      {Object.values(RATINGS_BY_SCHEME[template.ratingScheme]).map(rating => {
+      {ratings.map(rating => {
         const condition = getRatingCondition(rating);
         const {solid, onSolid, tint, text} = colors.condition[condition];
         const isSelected = rating === value;
@@ -63,10 +74,14 @@ export const RatingButtons: FC<RatingButtonsProps> = ({
             onPress={() => onSelect(rating)}
             style={[
               styles.button,
+              isStacked && styles.stackedButton,
               {backgroundColor: isSelected ? solid : tint, borderColor: solid},
             ]}>
             <Icon name={CONDITION_ICONS[condition]} color={color} />
-            <Typography variant="strong" color={color} style={styles.label}>
+            <Typography
+              variant="strong"
+              color={color}
+              style={isStacked ? styles.stackedLabel : styles.label}>
               {formatRating(formatter, rating, template)}
             </Typography>
           </Touchable>

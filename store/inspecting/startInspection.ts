@@ -1,6 +1,6 @@
 import {toTimestamp} from '../../domain/dates';
 import type {ChecklistTemplate} from '../../domain/records/checklist';
-import type {Id} from '../../domain/records/common';
+import type {Id, Timestamp} from '../../domain/records/common';
 import {createFailure, createSuccess, type Result} from '../../domain/result';
 import {checklistSnapshotAdded} from '../checklistSnapshots';
 import {transactionCommitted} from '../databaseActions';
@@ -21,23 +21,13 @@ interface StartInput {
 type StartError = 'boatNotFound' | 'templateNotFound' | 'inspectionAlreadyOpen';
 
 /** Leaves out an insurer form's `updatedAt`, which is not part of its wording. */
-const getWording = ({
-  id,
-  name,
-  ratingScheme,
-  purpose,
-  tools,
-  items,
-  insurerWording,
-}: ChecklistTemplate): ChecklistTemplate => ({
-  id,
-  name,
-  ratingScheme,
-  purpose,
-  tools,
-  items,
-  insurerWording,
-});
+const getWording = (
+  template: ChecklistTemplate & {updatedAt?: Timestamp},
+): ChecklistTemplate => {
+  const wording = {...template};
+  delete wording.updatedAt;
+  return wording;
+};
 
 export const startInspection =
   ({boatId, templateId}: StartInput): AppThunk<Result<Id, StartError>> =>

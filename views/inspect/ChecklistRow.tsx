@@ -100,7 +100,9 @@ export const ChecklistRow: FC<ChecklistRowProps> = ({
                 {formatLastCompletion(formatter, items.length, lastCompletion)}
               </Typography>
             </View>
-            <Icon name="right" size={14} color={colors.secondaryText} />
+            {!actions && (
+              <Icon name="right" size={14} color={colors.secondaryText} />
+            )}
           </View>
           <Typography variant="secondary" color={colors.text}>
             {insurerWording?.insurerName ?? purpose}
