@@ -11,7 +11,11 @@ const {
   tapVariation,
 } = require('./steps/boats');
 const {findComponentRow} = require('./steps/components');
-const {getButton, runPreSailWithDefect} = require('./steps/inspections');
+const {
+  getButton,
+  PORT_D1F,
+  runPreSailWithDefect,
+} = require('./steps/inspections');
 const {expectAccessible} = require('./support/accessibility');
 const {openApp, restartApp} = require('./support/preview');
 const {test, expect} = require('./support/test');
@@ -54,7 +58,7 @@ test('a third spreader adds ten components and changes no other', async ({
   ).toContainText('Age unknown');
 });
 
-test('removing a stay with an open finding needs a reason', async ({
+test('removing a stay with an open finding records a reason', async ({
   page,
   topScreen,
 }) => {
@@ -70,6 +74,13 @@ test('removing a stay with an open finding needs a reason', async ({
   await fillField(page, 'Reason for removing', 'New mast with single lowers');
   await saveBoat(page);
   await expect(page.getByRole('button', {name: 'D1F'})).toHaveCount(0);
+
+  await tapInSwitcher(page, `Edit ${BOAT_NAME}`);
+  await page.getByRole('button', {name: '20 retired components'}).tap();
+  await page.getByRole('button', {name: PORT_D1F}).first().tap();
+  await expect(
+    topScreen.getByText('New mast with single lowers'),
+  ).toBeVisible();
 });
 
 test('an archived boat can be restored', async ({page}) => {

@@ -1,3 +1,4 @@
+import {createSelector} from '@reduxjs/toolkit';
 import {toTimestamp} from '../domain/dates';
 import {isBlank} from '../domain/input/text';
 import type {Mast} from '../domain/records/boat';
@@ -13,8 +14,14 @@ import {componentsDeleted, componentsSaved} from './components';
 import {transactionCommitted} from './databaseActions';
 import {selectOutstandingDefect} from './inspecting/quickRate';
 import {mastsDeleted, mastsSaved} from './masts';
-import {selectRig} from './rig';
+import {selectRig, selectRigWithHistory} from './rig';
 import type {AppThunk} from './types';
+
+export const selectRetiredComponents = createSelector(
+  [selectRigWithHistory],
+  (rig): Component[] =>
+    rig?.components.filter(({status}) => status === 'retired') ?? [],
+);
 
 /**
  * Applies the difference between the saved rig and `plan`. A removed component

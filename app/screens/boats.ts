@@ -3,6 +3,7 @@ import {BoatSetup} from '../../views/boat-setup/BoatSetup';
 import {CustomComponentForm} from '../../views/boat-setup/CustomComponentForm';
 import {PlannedComponentForm} from '../../views/boat-setup/PlannedComponentForm';
 import {BoatSwitcher} from '../../views/boat-switcher/BoatSwitcher';
+import {RetiredComponents} from '../../views/retired-components/RetiredComponents';
 import type {ScreenDefinitions} from '../screenDefinition';
 
 export const boatsScreens: Partial<ScreenDefinitions> = {
@@ -11,4 +12,5 @@ export const boatsScreens: Partial<ScreenDefinitions> = {
   CustomComponentForm: {component: CustomComponentForm, presentation: 'page'},
   BoatSwitcher: {component: BoatSwitcher, presentation: 'sheet'},
   BoatDeletion: {component: BoatDeletion, presentation: 'page'},
+  RetiredComponents: {component: RetiredComponents, presentation: 'page'},
 };

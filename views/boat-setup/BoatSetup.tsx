@@ -1,6 +1,7 @@
 import {FormikProvider} from 'formik';
 import type {FC} from 'react';
 import {Button} from '../../components/Button';
+import {DoubleTapGuard} from '../../components/DoubleTapGuard';
 import {FieldError} from '../../components/forms/FieldError';
 import {ActionBar} from '../../components/layout/ActionBar';
 import {Screen} from '../../components/layout/Screen';
@@ -87,7 +88,14 @@ const SetupWizard: FC<{savedRig?: Rig}> = ({savedRig}) => {
       <Screen
         title={formatText(savedRig ? messages.editTitle : messages.addTitle)}
         subtitle={progress}
-        footer={footer}>
+        // Save appears where Next was, so a double tap would skip the review.
+        footer={
+          isReview ? (
+            <DoubleTapGuard pageIndex={0}>{footer}</DoubleTapGuard>
+          ) : (
+            footer
+          )
+        }>
         <ProgressIndicator
           fraction={stepNumber / steps.length}
           label={progress}

@@ -28,4 +28,5 @@ export interface BoatsScreenParams {
   };
   BoatSwitcher: NoParams;
   BoatDeletion: {boatId: Id};
+  RetiredComponents: {boatId: Id};
 }

@@ -3,6 +3,7 @@ import {LengthField} from '../../../components/forms/LengthField';
 import {TextField} from '../../../components/forms/TextField';
 import {PageScroll} from '../../../components/layout/PageScroll';
 import {ListRow} from '../../../components/ListRow';
+import {RetiredComponentsLink} from '../../../components/RetiredComponentsLink';
 import {Typography} from '../../../components/Typography';
 import {useNavigation} from '../../../helpers/navigation';
 import {useFormatter} from '../../../helpers/services';
@@ -31,6 +32,7 @@ export const NameStep: FC<StepProps> = ({draft: {savedRig}}) => {
           onPress={() => openScreen('BoatDetails', {boatId: savedRig.boat.id})}
         />
       )}
+      {savedRig && <RetiredComponentsLink boatId={savedRig.boat.id} />}
     </PageScroll>
   );
 };
