@@ -56,7 +56,7 @@ interface CorrectionInput {
   mistakenReadingIds?: Id[];
 }
 
-export type CorrectionError =
+type CorrectionError =
   | 'inspectionNotFound'
   | 'itemNotFound'
   | 'readingNotFound'

@@ -29,13 +29,13 @@ interface FindingBase {
   itemId: string;
 }
 
-export interface OpenComponentFinding extends FindingBase {
+interface OpenComponentFinding extends FindingBase {
   type: 'component';
   component: Component;
   location?: DefectLocation;
 }
 
-export interface OpenBoatFinding extends FindingBase {
+interface OpenBoatFinding extends FindingBase {
   type: 'boat';
   description: string;
   /** Every inspection that recorded this defect on `itemId`, oldest first. */

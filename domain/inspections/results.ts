@@ -17,7 +17,7 @@ export interface ComponentResult extends ComponentRating {
 }
 
 /** A completed inspection, or an open one with its answers so far. */
-export interface AnsweredChecklist {
+interface AnsweredChecklist {
   checklistSnapshotId: Id;
   answers: readonly Answer[];
 }

@@ -28,7 +28,7 @@ import {openInspectionSaved, selectOpenInspection} from '../openInspections';
 import type {AppThunk, RootState} from '../types';
 import {createRatingContext, listContextActions} from './ratingContext';
 
-export interface ItemKey {
+interface ItemKey {
   inspectionId: Id;
   itemId: string;
 }

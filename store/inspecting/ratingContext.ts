@@ -24,7 +24,7 @@ import {selectSetting} from '../settings';
 import type {RootState} from '../types';
 
 /** The order, time and rig that one new rating or completion is recorded with. */
-export interface RatingContext {
+interface RatingContext {
   state: RootState;
   device: Device;
   sequence: number;

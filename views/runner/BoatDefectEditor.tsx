@@ -1,4 +1,5 @@
 import type {FC} from 'react';
+import {AutosavedText} from '../../components/forms/AutosavedText';
 import {CheckboxControl} from '../../components/forms/CheckboxControl';
 import {
   toggleBoatDefect,
@@ -6,7 +7,6 @@ import {
 } from '../../domain/inspections/answerEdits';
 import {TEXT_LIMITS} from '../../domain/records/common';
 import {useFormatter} from '../../helpers/services';
-import {AutosavedText} from './AutosavedText';
 import {ConditionPanel} from './ConditionPanel';
 import {DefectRatingControl} from './DefectRatingControl';
 import type {DefectEditorProps} from './inspectionRun';

@@ -1,4 +1,5 @@
 import type {FC} from 'react';
+import {AutosavedText} from '../../components/forms/AutosavedText';
 import {ItemPhotos} from '../../components/photos/ItemPhotos';
 import {TEXT_LIMITS} from '../../domain/records/common';
 import {useFormatter} from '../../helpers/services';
@@ -6,7 +7,6 @@ import {inspectionMessages} from '../../i18n/inspectionText';
 import {selectDraftAnswer} from '../../store/draftAnswers';
 import {useStoreDispatch, useStoreSelector} from '../../store/hooks';
 import {saveItemNote} from '../../store/inspecting/editInspection';
-import {AutosavedText} from './AutosavedText';
 import type {ItemProps} from './inspectionRun';
 
 interface ItemNotesProps extends ItemProps {

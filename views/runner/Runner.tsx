@@ -1,7 +1,10 @@
 import type {FC} from 'react';
+import {
+  InvalidFieldsContext,
+  useInvalidFields,
+} from '../../components/forms/invalidFields';
 import {Screen} from '../../components/layout/Screen';
 import type {ScreenParams} from '../../device/ports/screens';
-import {InvalidFieldsContext, useInvalidFields} from './invalidFields';
 import {selectInspectionTemplate} from '../../store/checklistSnapshots';
 import {useStoreSelector} from '../../store/hooks';
 import {selectOpenInspection} from '../../store/openInspections';

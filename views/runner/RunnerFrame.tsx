@@ -11,12 +11,12 @@ import {ProgressIndicator} from '../../components/ProgressIndicator';
 import {useBackInterceptor, useNavigation} from '../../helpers/navigation';
 import {useFormatter} from '../../helpers/services';
 import {SPACING} from '../../helpers/theme';
+import {useKeyboard} from '../../helpers/useKeyboard';
 import {commonMessages} from '../../i18n/commonMessages';
 import {selectOpenItemCounts} from '../../store/draftAnswers';
 import {useStoreSelector} from '../../store/hooks';
 import type {InspectionRun} from './inspectionRun';
 import {messages} from './messages';
-import {useKeyboard} from './useKeyboard';
 import {usePageNavigation} from './usePageNavigation';
 
 const styles = StyleSheet.create({

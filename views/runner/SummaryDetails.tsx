@@ -1,4 +1,5 @@
 import type {FC} from 'react';
+import {AutosavedText} from '../../components/forms/AutosavedText';
 import {createOptions} from '../../components/forms/option';
 import {RadioControl} from '../../components/forms/RadioControl';
 import {PageSection} from '../../components/layout/PageSection';
@@ -11,7 +12,6 @@ import {useFormatter} from '../../helpers/services';
 import {methodMessages} from '../../i18n/vocabulary';
 import {useStoreDispatch} from '../../store/hooks';
 import {saveInspectionDetails} from '../../store/inspecting/editInspection';
-import {AutosavedText} from './AutosavedText';
 import {messages} from './messages';
 
 export const SummaryDetails: FC<{inspection: OpenInspection}> = ({

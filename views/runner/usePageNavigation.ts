@@ -1,6 +1,6 @@
 import {useContext} from 'react';
 import {Keyboard} from 'react-native';
-import {InvalidFieldsContext} from './invalidFields';
+import {InvalidFieldsContext} from '../../components/forms/invalidFields';
 import {useFormatter, useShowToast} from '../../helpers/services';
 import {useStoreDispatch} from '../../store/hooks';
 import {goToItem} from '../../store/inspecting/editInspection';

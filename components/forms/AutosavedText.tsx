@@ -1,9 +1,6 @@
 import {useState, type FC} from 'react';
-import {formMessages} from '../../components/forms/formMessages';
-import {
-  TextControl,
-  type TextControlProps,
-} from '../../components/forms/TextControl';
+import {formMessages} from './formMessages';
+import {TextControl, type TextControlProps} from './TextControl';
 import {useReportInvalidField} from './invalidFields';
 import {useFormatter} from '../../helpers/services';
 

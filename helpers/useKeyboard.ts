@@ -1,6 +1,6 @@
 import {useEffect, useState} from 'react';
 import {Keyboard} from 'react-native';
-import {useIsScreenVisible} from '../../helpers/navigation';
+import {useIsScreenVisible} from './navigation';
 
 interface KeyboardState {
   /** Ignores a keyboard that another screen opened. */
