@@ -69,6 +69,18 @@ describe.each(PLATFORMS)('on %s', platform => {
     expect(app.getTopProps().name).toBe('Settings');
   });
 
+  test('forgets a page that is popped before its push has ended', async () => {
+    const {Navigation} = require('react-native-navigation');
+    const pushPage = Navigation.push.bind(Navigation);
+    jest
+      .spyOn(Navigation, 'push')
+      .mockImplementationOnce(async (stackId, layout) =>
+        Navigation.pop(await pushPage(stackId, layout)),
+      );
+    await app.openScreen('Settings');
+    expect(app.navigation.isScreenVisible('Rig')).toBe(true);
+  });
+
   test('runs overlapping commands in order', async () => {
     const settingsId = await app.openScreen('Settings');
     await app.runAndSettle(() =>

@@ -3,8 +3,9 @@ import {Navigation, type Layout, type Options} from 'react-native-navigation';
 import {createTaskQueue} from '../../../domain/taskQueue';
 import type {ScreenName, TabName} from '../../ports/screens';
 import {createId} from '../ids';
-import {getStackId, PAGE_OPTIONS, SHEET_OPTIONS, TAB_BAR_ID} from './layouts';
+import {getStackId, TAB_BAR_ID} from './layouts';
 import type {OpenScreensStore} from './openScreens';
+import {PAGE_OPTIONS, SHEET_OPTIONS} from './options';
 
 interface Commands {
   setRoot: (root: Layout, rootScreenId: string) => Promise<void>;

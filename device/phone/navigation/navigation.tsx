@@ -9,14 +9,13 @@ import type {
 } from '../../ports/navigation';
 import {TAB_NAMES} from '../../ports/screens';
 import {createCommands} from './commands';
+import {createTabsLayout, RECOVERY_LAYOUT} from './layouts';
+import {createOpenScreensStore} from './openScreens';
 import {
   createBackOptions,
   createDefaultOptions,
-  createTabsLayout,
   createThemeOptions,
-  RECOVERY_LAYOUT,
-} from './layouts';
-import {createOpenScreensStore} from './openScreens';
+} from './options';
 
 const BACK_BUTTON_IDS = ['RNN.back', 'RNN.hardwareBackButton'];
 const NO_PARAMS = {};
@@ -56,6 +55,9 @@ export const createNavigation = (): NavigationPort => {
       openScreens.showPage(componentId);
     }
   });
+  events.registerScreenPoppedListener(({componentId}) =>
+    openScreens.removePage(componentId),
+  );
   events.registerModalDismissedListener(({componentId}) =>
     openScreens.removeSheet(componentId),
   );

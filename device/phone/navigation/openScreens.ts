@@ -14,12 +14,15 @@ export interface OpenScreensStore {
   showRoot: (screenId: string) => void;
   /** Appends a new page, or drops the pages above an open one. */
   showPage: (screenId: string) => void;
+  removePage: (screenId: string) => void;
   addSheet: (screenId: string) => void;
   removeSheet: (screenId: string) => void;
 }
 
 export const createOpenScreensStore = (): OpenScreensStore => {
   const listeners = new Set<() => void>();
+  // On Android, Back during a push can report the pop before the page's arrival.
+  const removedPageIds = new Set<string>();
   let state: OpenScreens = {stackIds: [], sheetIds: []};
 
   const updateState = (changes: Partial<OpenScreens>): void => {
@@ -35,6 +38,9 @@ export const createOpenScreensStore = (): OpenScreensStore => {
     },
     showRoot: screenId => updateState({stackIds: [screenId]}),
     showPage: screenId => {
+      if (removedPageIds.has(screenId)) {
+        return;
+      }
       const index = state.stackIds.indexOf(screenId);
       updateState({
         stackIds:
@@ -42,6 +48,10 @@ export const createOpenScreensStore = (): OpenScreensStore => {
             ? [...state.stackIds, screenId]
             : state.stackIds.slice(0, index + 1),
       });
+    },
+    removePage: screenId => {
+      removedPageIds.add(screenId);
+      updateState({stackIds: state.stackIds.filter(id => id !== screenId)});
     },
     addSheet: screenId =>
       updateState({sheetIds: [...state.sheetIds, screenId]}),
