@@ -11,11 +11,35 @@ import {
 import {createFailure, createSuccess, type Result} from '../domain/result';
 import {transactionCommitted} from './databaseActions';
 import {partDeleted, partSaved, selectPart} from './parts';
-import {quoteSaved, selectQuote, type QuoteError} from './quotes';
-import {settingsChanged} from './settings';
-import type {AppThunk} from './types';
+import {
+  quoteSaved,
+  selectQuote,
+  selectQuoteLine,
+  type QuoteError,
+} from './quotes';
+import {selectSetting, settingsChanged} from './settings';
+import type {AppThunk, RootState} from './types';
 
 export type PartDraft = Omit<Part, 'id'>;
+
+/** What a new part starts with: the values of `sourceLine`, if there is one. */
+export const selectPartDefaults = (
+  state: RootState,
+  sourceLine: LineReference | undefined,
+): Partial<PartDraft> => {
+  const line = sourceLine && selectQuoteLine(state, sourceLine);
+  return line
+    ? {
+        name: line.description,
+        size: line.spec?.size?.text,
+        unitPrice: line.unitPrice,
+        currency: selectQuote(state, sourceLine.quoteId)?.currency,
+        kind: line.spec?.kind,
+        material: line.spec?.material,
+        supplier: line.supplier,
+      }
+    : {currency: selectSetting(state, 'lastCurrency')};
+};
 
 /** A line with an empty price field takes the part's price. */
 const linkLine = (quote: Quote, lineId: Id, part: Part): Quote => {

@@ -16,8 +16,9 @@ export const getPartPricing = (
   };
 };
 
+/** A part saved from a quote line already has its size in its name. */
 export const getPartDescription = ({name, size}: Part): string =>
-  size === '' ? name : `${name}, ${size}`;
+  size === '' || name.includes(` ${size}`) ? name : `${name}, ${size}`;
 
 export const createPartLine = (part: Part, currency: string): LineDraft => ({
   description: getPartDescription(part),

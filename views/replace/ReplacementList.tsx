@@ -1,4 +1,6 @@
 import type {FC} from 'react';
+import {GroupSelection} from '../../components/component-selection/GroupSelection';
+import {SelectionShortcuts} from '../../components/component-selection/SelectionShortcuts';
 import {FieldError} from '../../components/forms/FieldError';
 import {useSelectionField} from '../../components/forms/useSelectionField';
 import {PageList} from '../../components/layout/PageList';
@@ -9,10 +11,8 @@ import type {Id} from '../../domain/records/common';
 import type {Rig} from '../../domain/records/inspection';
 import {useFormatter} from '../../helpers/services';
 import {SPACING} from '../../helpers/theme';
-import {GroupSelection} from './GroupSelection';
 import {messages} from './messages';
 import {ReplacementFields} from './ReplacementFields';
-import {SelectionShortcuts} from './SelectionShortcuts';
 
 interface ReplacementListProps {
   rig: Rig;

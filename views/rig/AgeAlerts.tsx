@@ -1,4 +1,5 @@
 import type {FC} from 'react';
+import {AttentionRow} from '../../components/AttentionRow';
 import type {Id} from '../../domain/records/common';
 import type {Component} from '../../domain/records/component';
 import {useNavigation} from '../../helpers/navigation';
@@ -8,7 +9,6 @@ import {formatComponentCounts} from '../../i18n/componentCounts';
 import type {Message} from '../../i18n/createMessages';
 import {useStoreSelector} from '../../store/hooks';
 import {selectAgeSummary} from '../../store/rigStatus';
-import {AttentionRow} from './AttentionRow';
 import {messages} from './messages';
 
 export const AgeAlerts: FC<{boatId: Id}> = ({boatId}) => {

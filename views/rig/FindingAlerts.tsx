@@ -1,4 +1,5 @@
 import type {FC} from 'react';
+import {AttentionRow} from '../../components/AttentionRow';
 import {CONDITION_ICONS} from '../../components/condition/ConditionBadge';
 import {getRatingCondition} from '../../domain/condition';
 import type {Id} from '../../domain/records/common';
@@ -10,7 +11,6 @@ import {selectOpenFindings} from '../../store/findings';
 import {useStoreSelector} from '../../store/hooks';
 import {selectBoatOpenInspection} from '../../store/openInspections';
 import type {RootState} from '../../store/types';
-import {AttentionRow} from './AttentionRow';
 import {messages} from './messages';
 
 // Counts items, so a defect that names no component shows too.

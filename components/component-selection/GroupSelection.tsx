@@ -1,9 +1,10 @@
 import type {FC} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {CheckboxControl} from '../../components/forms/CheckboxControl';
-import {useSelectionField} from '../../components/forms/useSelectionField';
-import {WrapRow} from '../../components/layout/Stack';
+import {CheckboxControl} from '../forms/CheckboxControl';
+import {useSelectionField} from '../forms/useSelectionField';
+import {WrapRow} from '../layout/Stack';
 import type {ComponentGroup} from '../../domain/componentOrder';
+import type {Component} from '../../domain/records/component';
 import type {Rig} from '../../domain/records/inspection';
 import {includeSwages} from '../../domain/replacement';
 import {useFormatter} from '../../helpers/services';
@@ -20,9 +21,16 @@ const useThemedStyles = createThemedStyles(colors => ({
   fitting: {flexGrow: 1, minWidth: '50%'},
 }));
 
-export const GroupSelection: FC<{group: ComponentGroup; rig: Rig}> = ({
+interface GroupSelectionProps {
+  group: ComponentGroup;
+  rig: Rig;
+  describeComponent?: (component: Component) => string | undefined;
+}
+
+export const GroupSelection: FC<GroupSelectionProps> = ({
   group: {parent, fittings},
   rig,
+  describeComponent,
 }) => {
   const styles = useThemedStyles();
   const formatter = useFormatter();
@@ -31,6 +39,7 @@ export const GroupSelection: FC<{group: ComponentGroup; rig: Rig}> = ({
     <View style={styles.group}>
       <CheckboxControl
         label={formatComponentName(formatter, parent, rig)}
+        description={describeComponent?.(parent)}
         checked={isSelected([parent])}
         onChange={checked =>
           setSelected(includeSwages([parent], rig.components), checked)
@@ -41,7 +50,13 @@ export const GroupSelection: FC<{group: ComponentGroup; rig: Rig}> = ({
           <View key={fitting.id} style={styles.fitting}>
             <CheckboxControl
               label={fitting.label}
-              accessibilityLabel={formatComponentName(formatter, fitting, rig)}
+              description={describeComponent?.(fitting)}
+              accessibilityLabel={[
+                formatComponentName(formatter, fitting, rig),
+                describeComponent?.(fitting),
+              ]
+                .filter(Boolean)
+                .join(', ')}
               checked={isSelected([fitting])}
               onChange={checked => setSelected([fitting], checked)}
             />

@@ -1,9 +1,9 @@
 import type {FC} from 'react';
 import {StyleSheet} from 'react-native';
-import {Icon, type IconName} from '../../components/icons/Icon';
-import {Touchable} from '../../components/Touchable';
-import {Typography} from '../../components/Typography';
-import {CORNER_RADIUS, SPACING} from '../../helpers/theme';
+import {Icon, type IconName} from './icons/Icon';
+import {Touchable} from './Touchable';
+import {Typography} from './Typography';
+import {CORNER_RADIUS, SPACING} from '../helpers/theme';
 
 const styles = StyleSheet.create({
   row: {

@@ -1,7 +1,7 @@
 import type {FC} from 'react';
-import {Chip} from '../../components/forms/Chip';
-import {useSelectionField} from '../../components/forms/useSelectionField';
-import {WrapRow} from '../../components/layout/Stack';
+import {Chip} from '../forms/Chip';
+import {useSelectionField} from '../forms/useSelectionField';
+import {WrapRow} from '../layout/Stack';
 import {isShroud, isStay} from '../../domain/componentKinds';
 import type {Rig} from '../../domain/records/inspection';
 import {includeSwages} from '../../domain/replacement';

@@ -1,0 +1,81 @@
+import {useMemo, useState, type FC, type ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {getPartDescription} from '../../domain/quotes/linePricing';
+import type {Part} from '../../domain/records/quote';
+import {useFormatter} from '../../helpers/services';
+import {formatPrice} from '../../i18n/quoteText';
+import {EmptyState} from '../EmptyState';
+import {SearchControl} from '../forms/SearchControl';
+import {contentStyles} from '../layout/contentStyles';
+import {PageList} from '../layout/PageList';
+import {ListRow} from '../ListRow';
+import {Typography} from '../Typography';
+import {messages} from './messages';
+import {createPartSearch, listPartDetails} from './partSearch';
+
+const styles = StyleSheet.create({list: {paddingTop: 0}});
+
+interface PartListProps {
+  parts: readonly Part[];
+  onSelect: (part: Part) => void;
+  renderBadges?: (part: Part) => ReactNode;
+}
+
+export const PartList: FC<PartListProps> = ({
+  parts,
+  onSelect,
+  renderBadges,
+}) => {
+  const formatter = useFormatter();
+  const {formatText} = formatter;
+  const [query, setQuery] = useState('');
+  const isSearching = query !== '';
+  const searchParts = useMemo(
+    () => (isSearching ? createPartSearch(formatter, parts) : undefined),
+    [formatter, isSearching, parts],
+  );
+  const hasParts = parts.length > 0;
+
+  return (
+    <>
+      {hasParts && (
+        <View style={contentStyles.column}>
+          <SearchControl
+            label={formatText(messages.search)}
+            value={query}
+            onChangeText={setQuery}
+          />
+        </View>
+      )}
+      <PageList
+        contentContainerStyle={styles.list}
+        data={searchParts?.(query) ?? parts}
+        keyExtractor={({id}) => id}
+        renderItem={({item: part}) => (
+          <ListRow
+            title={getPartDescription(part)}
+            description={listPartDetails(formatter, part).join(' · ')}
+            trailing={
+              <Typography>
+                {formatPrice(formatter, part.unitPrice, part.currency)}
+              </Typography>
+            }
+            onPress={() => onSelect(part)}>
+            {renderBadges?.(part)}
+          </ListRow>
+        )}
+        ListEmptyComponent={
+          <EmptyState
+            icon={hasParts ? 'search' : 'tool'}
+            title={formatText(
+              hasParts ? messages.noMatchTitle : messages.emptyTitle,
+            )}
+            text={formatText(
+              hasParts ? messages.noMatchText : messages.emptyText,
+            )}
+          />
+        }
+      />
+    </>
+  );
+};

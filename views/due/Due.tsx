@@ -1,0 +1,44 @@
+import type {FC} from 'react';
+import {Button} from '../../components/Button';
+import {PageScroll} from '../../components/layout/PageScroll';
+import {Screen} from '../../components/layout/Screen';
+import {Stack} from '../../components/layout/Stack';
+import type {Id} from '../../domain/records/common';
+import {useNavigation} from '../../helpers/navigation';
+import {useFormatter} from '../../helpers/services';
+import {quoteMessages} from '../../i18n/quoteText';
+import {useStoreSelector} from '../../store/hooks';
+import {selectRig} from '../../store/rig';
+import {DueNow} from './DueNow';
+import {messages} from './messages';
+import {NextInspections} from './NextInspections';
+import {YearsAhead} from './YearsAhead';
+
+export const Due: FC<{boatId: Id}> = ({boatId}) => {
+  const {formatText} = useFormatter();
+  const {openScreen} = useNavigation();
+  const rig = useStoreSelector(state => selectRig(state, boatId));
+  const title = formatText(messages.title);
+  if (!rig) {
+    return <Screen title={title} />;
+  }
+  return (
+    <Screen
+      title={title}
+      subtitle={rig.boat.name}
+      footer={
+        <Button
+          label={formatText(quoteMessages.quoteReplacements)}
+          onPress={() => openScreen('QuoteReplacements', {boatId})}
+        />
+      }>
+      <PageScroll>
+        <Stack gap="xl">
+          <DueNow boatId={boatId} />
+          <YearsAhead rig={rig} />
+          <NextInspections boatId={boatId} />
+        </Stack>
+      </PageScroll>
+    </Screen>
+  );
+};

@@ -1,0 +1,71 @@
+import {useFormikContext} from 'formik';
+import type {FC} from 'react';
+import {createOptions} from '../../components/forms/option';
+import {PriceField} from '../../components/forms/PriceField';
+import {RadioField} from '../../components/forms/RadioField';
+import {TextField} from '../../components/forms/TextField';
+import {
+  CurrencyField,
+  toCurrencyCode,
+} from '../../components/quotes/CurrencyField';
+import {
+  COMPONENT_KINDS,
+  MATERIALS,
+  STAY_KINDS,
+  type ComponentKind,
+} from '../../domain/records/component';
+import {useFormatter} from '../../helpers/services';
+import {quoteMessages} from '../../i18n/quoteText';
+import {kindMessages, materialMessages} from '../../i18n/vocabulary';
+import {messages} from './messages';
+import type {PartValues} from './partValues';
+
+export const PartFields: FC = () => {
+  const formatter = useFormatter();
+  const {formatText} = formatter;
+  const {initialValues, values, setFieldValue} = useFormikContext<PartValues>();
+
+  const preselectMaterial = (kind: ComponentKind): void => {
+    if (values.material === 'other' && kind !== 'other') {
+      const isStayKind = STAY_KINDS.some(stayKind => stayKind === kind);
+      setFieldValue('material', isStayKind ? 'wire1x19' : 'stainlessHardware');
+    }
+  };
+
+  return (
+    <>
+      <TextField
+        required
+        name="name"
+        label={formatText(messages.name)}
+        autoFocus={initialValues.name === ''}
+      />
+      <PriceField
+        required
+        name="unitPrice"
+        label={formatText(quoteMessages.unitPrice)}
+        currency={toCurrencyCode(values.currency)}
+      />
+      <CurrencyField name="currency" />
+      <TextField
+        name="size"
+        label={formatText(messages.size)}
+        hint={formatText(messages.sizeHint)}
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      <RadioField
+        name="kind"
+        label={formatText(messages.kind)}
+        options={createOptions(formatter, COMPONENT_KINDS, kindMessages)}
+        onChange={preselectMaterial}
+      />
+      <RadioField
+        name="material"
+        label={formatText(messages.material)}
+        options={createOptions(formatter, MATERIALS, materialMessages)}
+      />
+      <TextField name="supplier" label={formatText(messages.supplier)} />
+    </>
+  );
+};

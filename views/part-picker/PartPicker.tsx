@@ -1,0 +1,89 @@
+import {useMemo, useRef, type FC} from 'react';
+import {Badge} from '../../components/Badge';
+import {Button} from '../../components/Button';
+import {Screen} from '../../components/layout/Screen';
+import {PartList} from '../../components/quotes/PartList';
+import type {ScreenParams} from '../../device/ports/screens';
+import {
+  isMatchingPart,
+  sortByRelevance,
+} from '../../domain/quotes/partMatching';
+import type {Part} from '../../domain/records/quote';
+import {useNavigation} from '../../helpers/navigation';
+import {useFormatter} from '../../helpers/services';
+import {useColors} from '../../helpers/theme';
+import {useQuoteAction} from '../../helpers/useQuoteAction';
+import {quoteMessages} from '../../i18n/quoteText';
+import {useStoreSelector} from '../../store/hooks';
+import {selectParts} from '../../store/parts';
+import {addPartLine, priceLinesFromParts} from '../../store/quoteLines';
+import {selectQuote} from '../../store/quotes';
+import {messages} from './messages';
+
+export const PartPicker: FC<ScreenParams['PartPicker']> = ({
+  quoteId,
+  lineId,
+}) => {
+  const {formatText} = useFormatter();
+  const colors = useColors();
+  const {closeScreen, openScreen} = useNavigation();
+  const runQuoteAction = useQuoteAction();
+  const quote = useStoreSelector(state => selectQuote(state, quoteId));
+  const catalog = useStoreSelector(selectParts);
+  const line = quote?.lines.find(({id}) => id === lineId);
+  const spec = line?.spec;
+  const parts = useMemo(
+    () => (spec ? sortByRelevance(catalog, spec) : catalog),
+    [catalog, spec],
+  );
+  // A double tap must not add two lines.
+  const hasChosenRef = useRef(false);
+
+  const choosePart = (part: Part): void => {
+    const thunk = lineId
+      ? priceLinesFromParts(quoteId, {[lineId]: part.id})
+      : addPartLine(quoteId, part.id);
+    if (!hasChosenRef.current && runQuoteAction(thunk)) {
+      hasChosenRef.current = true;
+      closeScreen();
+    }
+  };
+
+  return (
+    <Screen
+      title={formatText(messages.title)}
+      subtitle={line?.description}
+      footer={
+        <Button
+          variant="secondary"
+          icon="plus"
+          label={formatText(quoteMessages.addPart)}
+          onPress={() => openScreen('PartForm', {})}
+        />
+      }>
+      {quote && (
+        <PartList
+          parts={parts}
+          onSelect={choosePart}
+          renderBadges={part => (
+            <>
+              {spec && isMatchingPart(part, spec) && (
+                <Badge
+                  label={formatText(messages.matching)}
+                  colors={{tint: colors.actionTint, text: colors.action}}
+                />
+              )}
+              {part.currency !== quote.currency && (
+                <Badge
+                  label={formatText(messages.otherCurrency, {
+                    currency: quote.currency,
+                  })}
+                />
+              )}
+            </>
+          )}
+        />
+      )}
+    </Screen>
+  );
+};

@@ -1,0 +1,80 @@
+import {useCallback, type FC} from 'react';
+import {StyleSheet, type ListRenderItem} from 'react-native';
+import {Button} from '../../components/Button';
+import {EmptyState} from '../../components/EmptyState';
+import {PageList} from '../../components/layout/PageList';
+import {Stack} from '../../components/layout/Stack';
+import {getUniqueSuggestions} from '../../domain/quotes/partMatching';
+import type {Quote, QuoteLine} from '../../domain/records/quote';
+import {useFormatter} from '../../helpers/services';
+import {SPACING} from '../../helpers/theme';
+import {useStoreDispatch, useStoreSelector} from '../../store/hooks';
+import {selectSuggestionLookup} from '../../store/parts';
+import {priceLinesFromParts} from '../../store/quoteLines';
+import {LineRow} from './LineRow';
+import {messages} from './messages';
+import {QuoteHeader} from './QuoteHeader';
+import {useRevealNewLine} from './useRevealNewLine';
+
+const styles = StyleSheet.create({header: {paddingBottom: SPACING.md}});
+
+export const LineList: FC<{quote: Quote; boatName: string}> = ({
+  quote,
+  boatName,
+}) => {
+  const {formatText} = useFormatter();
+  const dispatch = useStoreDispatch();
+  const {id: quoteId, currency, lines} = quote;
+  const revealProps = useRevealNewLine(lines);
+  const listSuggestions = useStoreSelector(state =>
+    selectSuggestionLookup(state, currency),
+  );
+  const partIdsByLineId = getUniqueSuggestions(quote, listSuggestions);
+  const suggestionCount = Object.keys(partIdsByLineId).length;
+
+  const renderLine = useCallback<ListRenderItem<QuoteLine>>(
+    ({item: line}) => (
+      <LineRow
+        quoteId={quoteId}
+        currency={currency}
+        line={line}
+        suggestions={listSuggestions(line)}
+      />
+    ),
+    [quoteId, currency, listSuggestions],
+  );
+
+  return (
+    <PageList
+      {...revealProps}
+      data={lines}
+      renderItem={renderLine}
+      initialNumToRender={6}
+      // Android takes the focus from a text input whose row is clipped.
+      removeClippedSubviews={false}
+      ListHeaderComponent={
+        <Stack gap="sm" style={styles.header}>
+          <QuoteHeader quote={quote} boatName={boatName} />
+          {suggestionCount > 1 && (
+            <Button
+              icon="tags"
+              label={formatText(messages.useSuggestions, {
+                count: suggestionCount,
+              })}
+              onPress={() =>
+                dispatch(priceLinesFromParts(quoteId, partIdsByLineId))
+              }
+            />
+          )}
+        </Stack>
+      }
+      ListEmptyComponent={
+        <EmptyState
+          icon="calculator"
+          title={formatText(messages.emptyTitle)}
+          text={formatText(messages.emptyText)}
+        />
+      }
+    />
+  );
+};
