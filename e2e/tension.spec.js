@@ -229,6 +229,26 @@ test.describe('the trends', () => {
   });
 });
 
+test('gauge points whose loads do not rise are refused', async ({
+  page,
+  topScreen,
+}) => {
+  await openTensionTrends(page);
+  await tapButton(page, 'Gauge points');
+  await tapButton(page, 'Add gauge points');
+  await fillTextboxes(page, {
+    'Wire diameter': '8',
+    'Reading 1': '20',
+    'Load 1': '300',
+    'Reading 2': '25',
+    'Load 2': '42',
+  });
+  await tapButton(page, 'Save');
+  await expect(
+    topScreen.getByText('each higher reading needs a higher load'),
+  ).toBeVisible();
+});
+
 for (const [itemTitle, textByLabel] of [
   ['Tension readings', {'Port V1': '25.5', 'Starboard V1': '450'}],
   ['Wire diameter', {'Port V1': '7.9 mm', 'Starboard V1': '5/'}],

@@ -16,7 +16,7 @@ import {componentsSaved} from './components';
 import {transactionCommitted} from './databaseActions';
 import type {AppThunk, RootState} from './types';
 
-export interface CalibrationInput extends Omit<GaugeCalibration, 'id'> {
+interface CalibrationInput extends Omit<GaugeCalibration, 'id'> {
   /** Absent for a new calibration. */
   id?: Id;
   /** Stays with no diameter, which take `wireDiameter` as theirs. */

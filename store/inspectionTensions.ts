@@ -13,7 +13,7 @@ import {
 } from './tensionReadings';
 import type {AppThunk, RootState} from './types';
 
-export interface ItemTensionsInput extends ReadingOptions {
+interface ItemTensionsInput extends ReadingOptions {
   inspectionId: Id;
   itemId: string;
   /** Every field on the page, as typed. */

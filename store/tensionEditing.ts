@@ -31,13 +31,13 @@ interface ReadingDetails {
   retuned?: boolean;
 }
 
-export interface ComponentTensionInput extends Tension {
+interface ComponentTensionInput extends Tension {
   componentId: Id;
 }
 
-export type ReadingInput = ComponentTensionInput & ReadingDetails;
+type ReadingInput = ComponentTensionInput & ReadingDetails;
 
-export interface SheetInput extends ReadingDetails {
+interface SheetInput extends ReadingDetails {
   boatId: Id;
   tensions: ComponentTensionInput[];
 }

@@ -9,7 +9,6 @@ import {sortReadings} from '../domain/tension/readingOrder';
 import {
   buildSeries,
   compareReading,
-  findLatestEntry,
   type ComponentSeries,
   type SeriesContext,
   type SeriesEntry,
@@ -72,11 +71,6 @@ export const listComponentSeries = (
   components.map(component =>
     createComponentSeries(component, selectSeries(state, component.id)),
   );
-
-export const selectLatestEntry = (
-  state: RootState,
-  componentId: Id,
-): SeriesEntry | undefined => findLatestEntry(selectSeries(state, componentId));
 
 export const listComparisons = (
   state: RootState,

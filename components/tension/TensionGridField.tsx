@@ -32,19 +32,28 @@ export const TensionGridField: FC<TensionGridFieldProps> = ({
   ...gridProps
 }) => {
   const formatter = useFormatter();
-  const {values, setValues} = useFormikContext<TensionGridValues>();
+  const {values, setValues, submitCount} =
+    useFormikContext<TensionGridValues>();
   const {unit, gaugeName, textByComponentId} = values;
   const format = useMemo(
     () => createTensionFormat(formatter, unit),
     [formatter, unit],
   );
+  // Each field shows its own error, so the form validates only after a submit.
+  const shouldValidate = submitCount > 0;
   const setText = useCallback(
     (componentId: Id, text: string) =>
-      setValues(current => ({
-        ...current,
-        textByComponentId: {...current.textByComponentId, [componentId]: text},
-      })),
-    [setValues],
+      setValues(
+        current => ({
+          ...current,
+          textByComponentId: {
+            ...current.textByComponentId,
+            [componentId]: text,
+          },
+        }),
+        shouldValidate,
+      ),
+    [setValues, shouldValidate],
   );
 
   return (

@@ -8,7 +8,7 @@ import {MAX_INPUT_LENGTH, normalizeInput} from './text';
 export type DimensionError = 'notADimension' | 'outOfRange';
 
 /** Blank input is undefined. */
-export type DimensionResult = Result<Dimension | undefined, DimensionError>;
+type DimensionResult = Result<Dimension | undefined, DimensionError>;
 
 export const DIAMETER_RANGE_MILLIMETERS = {min: 1, max: 60};
 export const LENGTH_RANGE_MILLIMETERS = {min: 10, max: 150_000};

@@ -2,7 +2,7 @@ import {createFailure, createSuccess, type Result} from '../result';
 import {parseDecimal} from './decimal';
 import {normalizeInput} from './text';
 
-export type IntegerError = 'blank' | 'notAnInteger' | 'outOfRange';
+type IntegerError = 'blank' | 'notAnInteger' | 'outOfRange';
 
 /** Both limits are inclusive. */
 export interface IntegerRange {

@@ -6,7 +6,7 @@ import {MAX_INPUT_LENGTH, normalizeInput} from './text';
 export type PriceError =
   DecimalError | 'blank' | 'otherCurrency' | 'tooLarge' | 'tooManyDecimals';
 
-export interface PriceFormat {
+interface PriceFormat {
   /** ISO 4217 code. A typed sign or code must agree with it. */
   currency: string;
   /** The phone's separator, which decides `1,200` and `1.200`. */

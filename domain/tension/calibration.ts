@@ -3,7 +3,7 @@ import {getNameKey} from '../input/text';
 import type {Dimension} from '../records/common';
 import type {GaugeCalibration, GaugePoint, Tension} from '../records/tension';
 
-export const MIN_GAUGE_POINTS = 2;
+const MIN_GAUGE_POINTS = 2;
 export const MAX_GAUGE_POINTS = 40;
 
 /** 7.94 mm is 5/16 in, but 4 mm is not 5/32 in, which is 0.03 mm smaller. */

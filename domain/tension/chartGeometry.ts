@@ -24,14 +24,14 @@ export interface ChartText {
   flagLabel: string;
 }
 
-export interface ChartLabel {
+interface ChartLabel {
   x: number;
   y: number;
   anchor: 'start' | 'middle' | 'end';
   text: string;
 }
 
-export interface ChartGeometry {
+interface ChartGeometry {
   shapes: ChartShape[];
   labels: ChartLabel[];
 }

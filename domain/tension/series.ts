@@ -127,7 +127,7 @@ export const findLatestEntry = (
   series: readonly SeriesEntry[],
 ): SeriesEntry | undefined => findLastEntry(series, entry => !entry.isMistaken);
 
-export interface ReadingPreview {
+interface ReadingPreview {
   /** The last comparable reading, or else the last reading on any scale. */
   previous?: SeriesEntry;
   /** Has no `sinceBaseline`. */

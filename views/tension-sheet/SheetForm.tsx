@@ -32,7 +32,11 @@ export const SheetForm: FC<{rig: Rig}> = ({rig}) => {
   const {formatText} = useFormatter();
   const dateFormat = useCalendarDateFormat();
   const stays = useMemo(() => rig.components.filter(isStay), [rig]);
-  const draft = useStoreSelector(state => selectSheetDraft(state, rig.boat.id));
+  // The form owns the text, so only the draft's creation or removal renders again.
+  const draft = useStoreSelector(
+    state => selectSheetDraft(state, rig.boat.id),
+    (left, right) => left?.id === right?.id,
+  );
   const [isRestored] = useState(draft !== undefined);
   const form = useSheetForm(rig, stays, draft);
   const cancelSheet = useLeaveSheet(rig.boat.id, draft !== undefined);
