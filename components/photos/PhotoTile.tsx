@@ -1,4 +1,4 @@
-import type {FC} from 'react';
+import {memo} from 'react';
 import {Text, type StyleProp, type ViewStyle} from 'react-native';
 import {useNavigation} from '../../helpers/navigation';
 import {useFormatter} from '../../helpers/services';
@@ -30,7 +30,7 @@ interface PhotoTileProps extends PhotoImage {
 }
 
 /** A thumbnail that opens the viewer. It never decodes the full-size file. */
-export const PhotoTile: FC<PhotoTileProps> = ({photo, image, style}) => {
+export const PhotoTile = memo<PhotoTileProps>(({photo, image, style}) => {
   const styles = useThemedStyles();
   const formatter = useFormatter();
   const {openScreen} = useNavigation();
@@ -59,4 +59,4 @@ export const PhotoTile: FC<PhotoTileProps> = ({photo, image, style}) => {
       </Text>
     </Touchable>
   );
-};
+});

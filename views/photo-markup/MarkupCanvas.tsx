@@ -54,6 +54,7 @@ export const MarkupCanvas: FC<MarkupCanvasProps> = ({
   };
 
   const drawGesture = Gesture.Pan()
+    .withTestId('draw')
     .runOnJS(true)
     .minDistance(0)
     .maxPointers(1)

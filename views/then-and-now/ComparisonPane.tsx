@@ -10,6 +10,7 @@ import {messages} from './messages';
 
 const styles = StyleSheet.create({
   pane: {flex: 1},
+  widePane: {flexDirection: 'column-reverse'},
   header: {alignItems: 'center', padding: SPACING.xs},
   stepper: {
     alignItems: 'center',
@@ -59,7 +60,10 @@ export const ComparisonPane: FC<ComparisonPaneProps> = ({
     </Typography>
   );
   return (
-    <View role="group" aria-label={side} style={styles.pane}>
+    <View
+      role="group"
+      aria-label={side}
+      style={[styles.pane, isWide && styles.widePane]}>
       {!isWide && header}
       <ZoomablePhoto key={photo.id} photo={photo} image={photo.original} />
       <View style={styles.stepper}>
