@@ -70,7 +70,7 @@ test('removing a stay with an open finding records a reason', async ({
   await expect(topScreen.getByText('20 retired, history kept')).toBeVisible();
 
   await tapButton(page, 'Save boat');
-  await expect(topScreen.getByText('Please fill this in.')).toBeInViewport();
+  await expect(topScreen.getByText('Not saved yet')).toBeInViewport();
   await fillField(page, 'Reason for removing', 'New mast with single lowers');
   await saveBoat(page);
   await expect(page.getByRole('button', {name: 'D1F'})).toHaveCount(0);

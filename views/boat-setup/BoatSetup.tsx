@@ -48,6 +48,9 @@ const SetupWizard: FC<{savedRig?: Rig}> = ({savedRig}) => {
   const footer = (
     <>
       {isEmpty && <FieldError text={formatText(messages.noComponents)} />}
+      {isReview && form.touched.removalReason && form.errors.removalReason && (
+        <FieldError text={formatText(messages.reasonInvalid)} />
+      )}
       {savedRig && isReview && added.length + removed.length > 0 && (
         <Typography variant="label">
           {formatText(messages.changeCounts, {

@@ -68,6 +68,7 @@ export const messages = createMessages('boatSetup', {
   withFittings:
     '{name}{count, plural, =0 {} one { with # fitting} other { with # fittings}}',
   removalReason: 'Reason for removing',
+  reasonInvalid: 'Not saved yet. Check the reason for removing.',
   removalReasonHelp: 'This closes the open findings on: {names}.',
 
   editComponentTitle: 'Edit component',
