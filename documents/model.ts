@@ -16,7 +16,7 @@ export interface Cell {
 
 export interface Column {
   title: string;
-  /** Width relative to the other columns. */
+  /** Width relative to the other columns. The PDF sizes `options` to fit. */
   weight: number;
   align?: 'right';
   /** A narrow preview moves this column under the row, as `title: text`. */

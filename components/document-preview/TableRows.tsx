@@ -20,8 +20,8 @@ const useThemedStyles = createThemedStyles(colors => ({
     borderTopWidth: 2,
     paddingVertical: SPACING.sm,
   },
-  titleCell: {flex: 5},
-  valueCell: {flex: 3},
+  titleCell: {flex: 3},
+  valueCell: {flex: 2},
 }));
 
 const useIsWideLayout = (): boolean => {

@@ -1,7 +1,7 @@
 import type {Column} from '../model';
 
 // Percentages of the table's width.
-const MIN_OPTION_WIDTH = 6;
+const MIN_OPTION_WIDTH = 8;
 const OPTION_PADDING_WIDTH = 1;
 const CHARACTER_WIDTH = 0.95;
 const MAX_TOTAL_OPTION_WIDTH = 62;

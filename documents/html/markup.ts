@@ -5,7 +5,7 @@ export interface Markup {
 
 type Interpolation = string | number | Markup | Markup[] | false | undefined;
 
-export const escapeText = (text: string): string =>
+const escapeText = (text: string): string =>
   text.replace(/[&<>"']/g, character => `&#${character.charCodeAt(0)};`);
 
 const toSource = (value: Interpolation): string => {

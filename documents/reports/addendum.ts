@@ -14,7 +14,7 @@ import {
   type ColumnDefinition,
 } from './blocks';
 import {listPrintedDetailFields} from './inspectionCover';
-import {boatDetailMessages} from './messages';
+import {boatDetailMessages, factMessages} from './messages';
 import {createRatingCell, formatItem, formatSubject} from './reportText';
 
 const messages = createMessages('reportAddendum', {
@@ -23,7 +23,6 @@ const messages = createMessages('reportAddendum', {
   empty: 'Up to {date}, no correction, repair or new defect has been recorded.',
   renamed: 'The boat is now named {name}.',
   corrections: 'Corrections',
-  wholeInspection: 'The inspection as a whole',
   mistakenReading: 'Marked as mistaken: {subject}, {tension}',
   events: 'Since this inspection',
   rated: 'Rated {rating}',
@@ -83,7 +82,7 @@ const createCorrectionRow = (
           text: `${formatItem(template, itemId)}: ${formatRating(formatter, answer.rating, template)}`,
           detail: answer.note,
         }
-      : {text: formatText(messages.wholeInspection)},
+      : {text: formatText(factMessages.wholeInspection)},
     {text: [note, ...mistakenLines].join('\n')},
   ];
 };

@@ -14,12 +14,18 @@ import {methodMessages} from '../../i18n/vocabulary';
 import type {Block, Fact} from '../model';
 import {listDetailFacts, listRigFacts} from './boatFacts';
 import {factMessages} from './messages';
+import {createOverviewBlocks} from './openItems';
 import {createRatingCell} from './reportText';
 
 const messages = createMessages('reportCover', {
   vesselAndPolicy: 'Vessel and policy',
   items: 'Items',
+  notCheckedCount: 'Not checked: {notChecked} of {total} items',
+  addendumPointer:
+    'Corrections, repairs and defects recorded after this inspection are in the addendum at the end.',
 });
+
+const COUNT_NAMES = ['good', 'fair', 'poor', 'na', 'notChecked'] as const;
 
 /** The policy is printed only on an insurer's form: a rigger does not need it. */
 export const listPrintedDetailFields = ({
@@ -89,29 +95,40 @@ export const createFactBlocks = (
   ];
 };
 
-export const createCountsBlock = (
+export const createCountBlocks = (
   formatter: Formatter,
   {inspection, template}: InspectionReport,
-): Block => {
-  const counts = countItems(inspection.answers);
+): Block[] => {
+  const itemCounts = countItems(inspection.answers);
   const ratings = {
     ...RATINGS_BY_SCHEME[template.ratingScheme],
     na: 'na',
     notChecked: 'notChecked',
   } as const;
-  return {
-    type: 'counts',
-    counts: (['good', 'fair', 'poor', 'na', 'notChecked'] as const).map(key => {
-      const {text, condition} = createRatingCell(
-        formatter,
-        ratings[key],
-        template,
-      );
-      return {
-        label: text,
-        text: formatter.formatNumber(counts[key]),
-        condition: counts[key] > 0 ? condition : undefined,
-      };
-    }),
-  };
+  const counts = COUNT_NAMES.map(name => {
+    const {text, condition} = createRatingCell(
+      formatter,
+      ratings[name],
+      template,
+    );
+    return {
+      label: text,
+      text: formatter.formatNumber(itemCounts[name]),
+      condition: itemCounts[name] > 0 ? condition : undefined,
+    };
+  });
+  return [{type: 'counts', counts}];
+};
+
+export const createOpenItemBlocks = (
+  formatter: Formatter,
+  report: InspectionReport,
+): Block[] => {
+  const {formatText} = formatter;
+  const {notChecked, total} = countItems(report.inspection.answers);
+  const text = formatText(messages.notCheckedCount, {notChecked, total});
+  return [
+    ...createOverviewBlocks(formatter, report, notChecked > 0 ? [{text}] : []),
+    {type: 'footnote', text: formatText(messages.addendumPointer)},
+  ];
 };

@@ -17,8 +17,8 @@ const FORM_RATINGS: ItemRating[] = [
 ];
 
 const CHECKLIST_COLUMNS: ColumnDefinition[] = [
-  {name: 'item', weight: 40},
-  {name: 'result', weight: 15},
+  {name: 'item', weight: 38},
+  {name: 'result', weight: 17},
   {name: 'comments', weight: 45, isSecondary: true},
 ];
 

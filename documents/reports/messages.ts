@@ -41,7 +41,6 @@ export const factMessages = createMessages('reportFact', {
   rig: 'Rig',
   spreaders:
     '{total, plural, =0 {Unstayed} one {{counts} spreader} other {{counts} spreaders}}',
-  length: 'Length',
   stays: 'Stays',
   rigAge: 'Rig age',
   chainplateAge: 'Chainplate age',
@@ -53,6 +52,7 @@ export const factMessages = createMessages('reportFact', {
   dateRange: '{start} to {end}',
   ageLimit: 'Insurer’s age limit',
   ageLimitYears: '{years, plural, one {# year} other {# years}}',
+  wholeInspection: 'The inspection as a whole',
   notRecorded: 'Not recorded',
 });
 

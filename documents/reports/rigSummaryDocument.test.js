@@ -1,4 +1,5 @@
 import {replaceComponents} from '../../store/componentEditing';
+import {addCorrection} from '../../store/corrections';
 import {selectRigSummaryReport} from '../../store/reports/rigSummary';
 import {refreshToday} from '../../store/runtime';
 import {addReading} from '../../store/tensionEditing';
@@ -99,6 +100,15 @@ test.each([
     );
   },
 );
+
+test('says when a listed inspection was corrected', async () => {
+  const fixture = await createInspectionFixture();
+  const inspectionId = runInspection(fixture.store, {boatId: fixture.boatId});
+
+  fixture.store.dispatch(addCorrection({inspectionId, note: 'Rushed'}));
+
+  expect(getSummaryText(fixture)).toContain('15 of 15 checked | Corrected');
+});
 
 test('flags the latest reading', async () => {
   const fixture = await createInspectionFixture();

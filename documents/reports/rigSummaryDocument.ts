@@ -4,7 +4,7 @@ import {pairBySide} from '../../domain/componentOrder';
 import {countItems} from '../../domain/inspections/itemCounts';
 import {BOAT_DETAIL_FIELDS} from '../../domain/records/boat';
 import type {
-  InspectionWithTemplate,
+  ListedInspection,
   RigSummaryReport,
 } from '../../domain/reports/types';
 import {listChartData} from '../../domain/tension/chartData';
@@ -37,6 +37,7 @@ const messages = createMessages('rigSummaryDocument', {
   ageLimitReached: 'At or past the insurer’s age limit: {components}',
   findings: 'Open findings',
   inspections: 'Latest inspections',
+  corrected: 'Corrected afterwards: see its report',
   noInspections: 'No checklist inspection has been completed.',
 });
 
@@ -81,7 +82,7 @@ const listAgeLimitLines = (
 
 const createInspectionRow = (
   formatter: Formatter,
-  {inspection, template}: InspectionWithTemplate,
+  {inspection, template, isCorrected}: ListedInspection,
 ): Cell[] => {
   const {completedAt, answers, inspectorName, method} = inspection;
   const counts = countItems(answers);
@@ -95,6 +96,7 @@ const createInspectionRow = (
         formatCheckedCount(formatter, counts),
         ...defectCounts.map(({text}) => text),
       ].join(', '),
+      detail: isCorrected ? formatter.formatText(messages.corrected) : '',
     },
     {text: joinText([inspectorName, methodText], ' · ')},
   ];

@@ -64,13 +64,14 @@ export interface Addendum {
   events: LaterEvent[];
 }
 
-export interface InspectionWithTemplate {
+export interface ListedInspection {
   inspection: Inspection;
   template: ChecklistTemplate;
+  isCorrected: boolean;
 }
 
 export interface RigSummaryReport extends RigReport {
   /** The latest inspection of each checklist, newest first. */
-  latestInspections: InspectionWithTemplate[];
+  latestInspections: ListedInspection[];
   series: ComponentSeries[];
 }

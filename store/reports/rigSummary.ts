@@ -9,7 +9,7 @@ import {
 } from '../../domain/reports/reportFindings';
 import {pickLatestImage} from '../../domain/reports/reportPhotos';
 import type {
-  InspectionWithTemplate,
+  ListedInspection,
   ListedFinding,
   RigSummaryReport,
 } from '../../domain/reports/types';
@@ -81,14 +81,23 @@ const selectUnfinishedFindings = createSelector(
 );
 
 const selectLatestInspections = createSelector(
-  [selectLastCompletions, (state: RootState) => state.checklistSnapshots],
-  (lastCompletions, checklistSnapshots): InspectionWithTemplate[] =>
+  [
+    selectLastCompletions,
+    (state: RootState) => state.checklistSnapshots,
+    (state: RootState) => state.corrections,
+  ],
+  (lastCompletions, checklistSnapshots, corrections): ListedInspection[] =>
     Object.values(lastCompletions)
       .filter(({templateId}) => templateId !== QUICK_RATE_TEMPLATE_ID)
       .sort((left, right) => right.sequence - left.sequence)
       .flatMap(inspection => {
         const snapshot = checklistSnapshots[inspection.checklistSnapshotId];
-        return snapshot ? {inspection, template: snapshot.template} : [];
+        const isCorrected = Object.values(corrections).some(
+          ({inspectionId}) => inspectionId === inspection.id,
+        );
+        return snapshot
+          ? {inspection, template: snapshot.template, isCorrected}
+          : [];
       }),
 );
 

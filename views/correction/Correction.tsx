@@ -3,6 +3,7 @@ import {FormScreen} from '../../components/forms/FormScreen';
 import {TextField} from '../../components/forms/TextField';
 import {Screen} from '../../components/layout/Screen';
 import {Typography} from '../../components/Typography';
+import {factMessages} from '../../documents/reports/messages';
 import {formatItem} from '../../documents/reports/reportText';
 import type {Id} from '../../domain/records/common';
 import type {InspectionReport} from '../../domain/reports/types';
@@ -32,7 +33,7 @@ const CorrectionForm: FC<{report: InspectionReport}> = ({report}) => {
   const boatFindings = useStoreSelector(state => state.boatFindings);
   const itemOptions = useMemo(
     () => [
-      {value: '', label: formatter.formatText(messages.wholeInspection)},
+      {value: '', label: formatter.formatText(factMessages.wholeInspection)},
       ...inspection.answers.map(({itemId, rating}) => ({
         value: itemId,
         label: formatItem(template, itemId),

@@ -6,7 +6,6 @@ export const messages = createMessages('correction', {
     'The original stays as it is. Your correction is printed with today’s date, and cannot be changed once saved.',
   note: 'Correction',
   item: 'Item',
-  wholeInspection: 'The inspection as a whole',
   rerate: 'Also re-rate',
   rerateHint: 'A correction alone changes no rating or colour.',
   rerateTarget: 'Component',
