@@ -1,7 +1,7 @@
 import {createMessages} from '../../i18n/createMessages';
 
 export const messages = createMessages('quoteCurrency', {
-  mode: '{count, plural, one {The price} other {The # prices}} now in {currency}',
+  mode: '{count, plural, one {# line is} other {# lines are}} priced in {currency}',
   reprice: 'Enter new prices',
   relabel: 'Keep the same figures',
   repriceHint:

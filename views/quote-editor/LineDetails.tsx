@@ -1,5 +1,4 @@
 import type {FC} from 'react';
-import {AutosavedText} from '../../components/forms/AutosavedText';
 import {useLengthFormat} from '../../components/forms/inputFormats';
 import {MIXED_KEYBOARD_TYPE} from '../../components/forms/ParsedField';
 import {
@@ -9,6 +8,7 @@ import {
 } from '../../domain/records/quote';
 import {useFormatter} from '../../helpers/services';
 import {quoteMessages} from '../../i18n/quoteText';
+import {GuardedText} from './GuardedText';
 import {LineInput} from './LineInput';
 
 interface LineDetailsProps {
@@ -22,14 +22,14 @@ export const LineDetails: FC<LineDetailsProps> = ({line, onChange}) => {
   const {cut} = line;
   return (
     <>
-      <AutosavedText
+      <GuardedText
         multiline
         label={formatText(quoteMessages.description)}
         initialText={line.description}
         limit={QUOTE_LIMITS.lineTextLength}
         onSave={text => onChange({description: text.trim()})}
       />
-      <AutosavedText
+      <GuardedText
         multiline
         label={formatText(quoteMessages.note)}
         initialText={line.note ?? ''}

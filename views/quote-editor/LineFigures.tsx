@@ -48,6 +48,7 @@ export const LineFigures: FC<LineFiguresProps> = ({
         }
         lineDescription={line.description}
         keyboardType="decimal-pad"
+        placeholder={currency}
         format={createPriceFormat(formatter, currency)}
         stored={{
           value: line.unitPrice,

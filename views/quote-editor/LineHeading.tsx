@@ -1,20 +1,33 @@
 import type {FC} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {Badge} from '../../components/Badge';
 import {Icon} from '../../components/icons/Icon';
+import {WrapRow} from '../../components/layout/Stack';
 import {Touchable} from '../../components/Touchable';
 import {Typography} from '../../components/Typography';
 import {getLineAmount} from '../../domain/quotes/totals';
 import type {QuoteLine} from '../../domain/records/quote';
 import {useFormatter} from '../../helpers/services';
-import {SPACING, useColors} from '../../helpers/theme';
+import {
+  CORNER_RADIUS,
+  createThemedStyles,
+  SPACING,
+  useColors,
+} from '../../helpers/theme';
 import {formatLineTitle, formatPrice} from '../../i18n/quoteText';
 
-const styles = StyleSheet.create({
-  heading: {alignItems: 'center', flexDirection: 'row', gap: SPACING.sm},
-  text: {flex: 1},
-  amount: {maxWidth: '45%'},
-});
+const useThemedStyles = createThemedStyles(colors => ({
+  heading: {
+    alignItems: 'center',
+    backgroundColor: colors.surface,
+    borderRadius: CORNER_RADIUS,
+    flexDirection: 'row',
+    gap: SPACING.sm,
+    padding: SPACING.sm,
+  },
+  summary: {flex: 1},
+  text: {flexBasis: '55%', flexGrow: 1},
+}));
 
 interface LineHeadingProps {
   line: QuoteLine;
@@ -29,6 +42,7 @@ export const LineHeading: FC<LineHeadingProps> = ({
   isExpanded,
   onPress,
 }) => {
+  const styles = useThemedStyles();
   const formatter = useFormatter();
   const colors = useColors();
   const amount = getLineAmount(line);
@@ -39,19 +53,23 @@ export const LineHeading: FC<LineHeadingProps> = ({
       aria-expanded={isExpanded}
       onPress={onPress}
       style={styles.heading}>
-      <View style={styles.text}>
-        <Typography variant="strong">
-          {formatLineTitle(formatter, line)}
-        </Typography>
-        {detail ? <Typography variant="secondary">{detail}</Typography> : null}
-      </View>
-      <View style={styles.amount}>
-        {amount === undefined ? (
-          <Badge label={amountText} />
-        ) : (
-          <Typography variant="strong">{amountText}</Typography>
-        )}
-      </View>
+      <WrapRow style={styles.summary}>
+        <View style={styles.text}>
+          <Typography variant="strong">
+            {formatLineTitle(formatter, line)}
+          </Typography>
+          {detail ? (
+            <Typography variant="secondary">{detail}</Typography>
+          ) : null}
+        </View>
+        <View>
+          {amount === undefined ? (
+            <Badge label={amountText} />
+          ) : (
+            <Typography variant="strong">{amountText}</Typography>
+          )}
+        </View>
+      </WrapRow>
       <Icon name={isExpanded ? 'up' : 'down'} size={16} color={colors.action} />
     </Touchable>
   );

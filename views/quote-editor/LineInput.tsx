@@ -18,7 +18,7 @@ interface StoredInput<TValue> {
 
 interface LineInputProps<TValue> extends Pick<
   TextControlProps,
-  'label' | 'keyboardType'
+  'label' | 'keyboardType' | 'placeholder'
 > {
   lineDescription: string;
   format: InputFormat<TValue>;
@@ -31,13 +31,13 @@ interface LineInputProps<TValue> extends Pick<
 /** Saves on every keystroke, including text that does not parse. */
 export const LineInput = <TValue,>({
   label,
-  keyboardType,
   lineDescription,
   format,
   stored,
   isOptional,
   hasEcho,
   onSave,
+  ...inputProps
 }: LineInputProps<TValue>): ReactElement => {
   const {formatText} = useFormatter();
   const [lastEdit, setLastEdit] = useState<{
@@ -82,10 +82,10 @@ export const LineInput = <TValue,>({
           : (format.formatError(text) ?? formatText(formMessages.textMissing))
       }
       hint={hasEcho && typedText ? format.formatEcho(typedText) : undefined}
-      keyboardType={keyboardType}
       autoCapitalize="none"
       autoCorrect={false}
       selectTextOnFocus
+      {...inputProps}
     />
   );
 };

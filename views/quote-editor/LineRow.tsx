@@ -1,4 +1,8 @@
 import {memo, useState} from 'react';
+import {
+  InvalidFieldsContext,
+  useInvalidFields,
+} from '../../components/forms/invalidFields';
 import {Stack} from '../../components/layout/Stack';
 import {Typography} from '../../components/Typography';
 import type {Id} from '../../domain/records/common';
@@ -33,6 +37,7 @@ export const LineRow = memo(
     const formatter = useFormatter();
     const dispatch = useStoreDispatch();
     const [isExpanded, setIsExpanded] = useState(false);
+    const invalidFields = useInvalidFields();
     const {id: lineId, unitPrice, foreignPrice} = line;
 
     const saveChanges = (changes: Partial<LineDraft>): void => {
@@ -45,9 +50,14 @@ export const LineRow = memo(
           line={line}
           currency={currency}
           isExpanded={isExpanded}
-          onPress={() => setIsExpanded(!isExpanded)}
+          // Collapsing would lose text that is too long to be saved.
+          onPress={() => setIsExpanded(!isExpanded || invalidFields.size > 0)}
         />
-        {isExpanded && <LineDetails line={line} onChange={saveChanges} />}
+        {isExpanded && (
+          <InvalidFieldsContext value={invalidFields}>
+            <LineDetails line={line} onChange={saveChanges} />
+          </InvalidFieldsContext>
+        )}
         <LineFigures line={line} currency={currency} onChange={saveChanges} />
         {unitPrice === undefined && foreignPrice && (
           <Typography variant="secondary" style={styles.priceRequest}>

@@ -1,7 +1,6 @@
 import type {FC} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '../../components/Button';
-import {AutosavedText} from '../../components/forms/AutosavedText';
 import {IconButton} from '../../components/icons/IconButton';
 import {Stack, WrapRow} from '../../components/layout/Stack';
 import {TEXT_LIMITS} from '../../domain/records/common';
@@ -12,6 +11,7 @@ import {useColors} from '../../helpers/theme';
 import {selectBoats} from '../../store/boats';
 import {useStoreDispatch, useStoreSelector} from '../../store/hooks';
 import {moveQuote, updateQuote} from '../../store/quoteEditing';
+import {GuardedText} from './GuardedText';
 import {messages} from './messages';
 import {useQuoteCommands} from './useQuoteCommands';
 
@@ -47,7 +47,7 @@ export const QuoteHeader: FC<{quote: Quote; boatName: string}> = ({
     <Stack>
       <View style={styles.titleRow}>
         <View style={styles.title}>
-          <AutosavedText
+          <GuardedText
             label={formatText(messages.title)}
             placeholder={formatText(messages.titlePlaceholder)}
             initialText={quote.title}

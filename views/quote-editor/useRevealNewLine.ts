@@ -11,18 +11,22 @@ interface RevealProps extends Partial<FlatListProps<QuoteLine>> {
 }
 
 /**
- * Scrolls to a line that was appended. A virtualized list only estimates where
- * its end is, so the scroll repeats until that line is viewable.
+ * Scrolls to a line that was appended. A virtualized list grows as it renders
+ * rows, so the scroll repeats until that line is viewable.
  */
 export const useRevealNewLine = (lines: readonly QuoteLine[]): RevealProps => {
   const listRef = useRef<FlatList<QuoteLine>>(null);
   const previousLinesRef = useRef(lines);
   const pendingLineIdRef = useRef<string>(undefined);
+  const contentHeightRef = useRef(0);
   const isScreenVisible = useIsScreenVisible();
 
   const scrollToPendingLine = useCallback(() => {
     if (pendingLineIdRef.current) {
-      listRef.current?.scrollToEnd({animated: false});
+      listRef.current?.scrollToOffset({
+        offset: contentHeightRef.current,
+        animated: false,
+      });
     }
   }, []);
 
@@ -49,7 +53,10 @@ export const useRevealNewLine = (lines: readonly QuoteLine[]): RevealProps => {
     listRef,
     viewabilityConfig: VIEWABILITY_CONFIG,
     onViewableItemsChanged,
-    onContentSizeChange: scrollToPendingLine,
+    onContentSizeChange: (_width, height) => {
+      contentHeightRef.current = height;
+      scrollToPendingLine();
+    },
     onScrollBeginDrag: () => {
       pendingLineIdRef.current = undefined;
     },

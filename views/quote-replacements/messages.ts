@@ -13,6 +13,7 @@ export const messages = createMessages('quoteReplacements', {
   boatFindings: 'Findings elsewhere on the boat',
   others: 'The rest of the rig',
   counterpartSelected: 'The other side is ticked',
+  swageSelected: 'A new swage usually means a new stay',
   pendingDefect: 'Defect in an unfinished inspection',
   stayDiameter: 'for {size} stay',
   length: '{size} pin to pin',

@@ -30,6 +30,9 @@ export const useDescribeCandidate = ({
 
   return component => {
     const status = statusesById[component.id];
+    const swages = components.filter(
+      ({stayId, kind}) => stayId === component.id && kind === 'swage',
+    );
     const reasons = [
       (status?.condition === 'poor' || status?.condition === 'fair') &&
         formatStatusWord(formatter, status),
@@ -39,6 +42,9 @@ export const useDescribeCandidate = ({
         formatText(messages.pendingDefect),
       oppositeStays.includes(component) &&
         formatText(messages.counterpartSelected),
+      isSelected(swages) &&
+        !isSelected([component]) &&
+        formatText(messages.swageSelected),
     ];
     return reasons.filter(Boolean).join(' · ') || undefined;
   };
