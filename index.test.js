@@ -63,6 +63,27 @@ const getForestayThumbnailPath = async app => {
   return fileURLToPath(tile.findByType('Image').props.source.uri);
 };
 
+const circleMiddleOfPhoto = async app => {
+  const {
+    fireGestureHandler,
+    getByGestureTestId,
+  } = require('react-native-gesture-handler/jest-utils');
+  // Views of the test renderer have no native tag, which a capture needs.
+  jest
+    .spyOn(require('react-native'), 'findNodeHandle', 'get')
+    .mockReturnValue(() => 1);
+  const canvas = await app.findByRole('img', 'Photo with no marks');
+  await app.sendEvent(canvas, 'layout', {
+    nativeEvent: {layout: {width: 400, height: 300}},
+  });
+  await app.runAndSettle(() =>
+    fireGestureHandler(getByGestureTestId('draw'), [{x: 200, y: 150}]),
+  );
+  await app.pressByRole('button', 'Save');
+  const images = app.getTopScreen().UNSAFE_getAllByType('Image');
+  await app.sendEvent(images.at(-1), 'load');
+};
+
 const hasRedLine = app => {
   // The native color format depends on the platform of the current launch.
   const red = require('react-native').processColor(
@@ -117,6 +138,18 @@ describe.each(PLATFORMS)('on %s', platform => {
         },
       ]),
     );
+  });
+
+  test('a circled photo opens in the viewer', async () => {
+    await openForestay(app);
+    await app.pressByRole('button', 'Add photo');
+    await app.pressByRole('button', 'Take photo');
+    await circleMiddleOfPhoto(app);
+    await app.pressByRole('button', /^Marked photo, /);
+
+    const photo = await app.findByRole('img', /^Marked photo, /);
+    const path = fileURLToPath(photo.findByType('Image').props.source.uri);
+    expect(await phone.fileSystem.checkExists(path)).toBe(true);
   });
 
   test('a photo still loads after an app update', async () => {

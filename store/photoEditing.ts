@@ -19,7 +19,7 @@ import type {AppThunk, RootState} from './types';
 
 type SaveImageError = ImageError | 'targetMissing';
 
-export type AddPhotoError =
+type AddPhotoError =
   SaveImageError | Exclude<PickPhotoResult['status'], 'picked'>;
 
 const isValidTarget = (

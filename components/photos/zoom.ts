@@ -6,7 +6,7 @@ export interface Zoom extends Point {
   scale: number;
 }
 
-export interface ZoomLimits {
+interface ZoomLimits {
   stageSize: Size;
   fittedSize: Size;
   maxScale: number;

@@ -2,7 +2,7 @@ import {createStore, delMany, entries, setMany} from 'idb-keyval';
 
 export type FileNode = Blob | 'directory';
 
-export interface FileTable {
+interface FileTable {
   nodes: ReadonlyMap<string, FileNode>;
   setNode: (path: string, node: FileNode) => Promise<void>;
   deleteNodes: (paths: string[]) => Promise<void>;

@@ -12,7 +12,7 @@ const assertKeyCount = (keyCount: number): void => {
   }
 };
 
-export interface BrowserStorage extends StoragePort {
+interface BrowserStorage extends StoragePort {
   isWriting: () => boolean;
 }
 

@@ -9,7 +9,7 @@ const LINE_HEIGHT_EM = 1.25;
 const BASELINE_EM = 0.95;
 const USABLE_FRACTION = 0.96;
 
-export interface TextLayout {
+interface TextLayout {
   fontSize: number;
   /** Each point is the middle of the line's baseline. */
   lines: (Point & {text: string})[];
