@@ -1,6 +1,7 @@
 const {deepStrictEqual} = require('node:assert');
 const {strFromU8, unzipSync} = require('fflate');
-const {addAnotherBoat, addFirstBoat, tapButton} = require('./steps/boats');
+const {addAnotherBoat, addFirstBoat} = require('./steps/boats');
+const {getButton, getRow, tapButton} = require('./steps/controls');
 const {
   finishInspection,
   rateItems,
@@ -16,23 +17,21 @@ const {
 } = require('./support/preview');
 const {expect, test} = require('./support/test');
 
-const getButton = (page, name) => page.getByRole('button', {name});
-
 /** Starts and ends on a tab. */
 const exportBackup = async page => {
   await tapButton(page, 'Settings');
-  await getButton(page, 'Export backup').tap();
+  await getRow(page, 'Export backup').tap();
   const backup = await downloadFile(getButton(page, 'Save backup'));
   await expect(getButton(page, 'Save backup')).toBeVisible();
   await tapButton(page, 'Back');
-  await expect(getButton(page, 'Export backup')).toContainText('Last backup:');
+  await expect(getRow(page, 'Export backup')).toContainText('Last backup:');
   await tapButton(page, 'Back');
   return backup;
 };
 
 const chooseBackup = async (page, file) => {
   await tapButton(page, 'Settings');
-  await chooseFile(getButton(page, 'Import backup'), file);
+  await chooseFile(getRow(page, 'Import backup'), file);
 };
 
 /** Omits what records the time of the export. */
@@ -78,11 +77,11 @@ test('export, wipe and import give identical records and photos', async ({
   await addFirstBoat(page, {name: 'Petrel'});
   await startChecklist(page);
   await tapButton(page, 'Add photo');
-  await chooseFile(getButton(page, 'Take photo'), {
+  await chooseFile(getRow(page, 'Take photo'), {
     name: 'swage.jpg',
     buffer: await page.screenshot({type: 'jpeg'}),
   });
-  await expect(getButton(page, 'Original photo')).toBeVisible();
+  await expect(getRow(page, 'Original photo')).toBeVisible();
   await rateItems(page, 2);
   await finishInspection(page);
   await restartApp(page);
@@ -124,7 +123,7 @@ test('an older backup is called older, and importing it can be undone', async ({
   await expectBoatNames(page, ['Petrel']);
 
   await tapButton(page, 'Settings');
-  await getButton(page, 'Undo import').tap();
+  await getRow(page, 'Undo import').tap();
   await tapButton(page, 'Replace records');
   await expectBoatNames(page, ['Petrel', 'Wren']);
 });
@@ -170,7 +169,7 @@ test('a vanished database is restored from the automatic snapshot', async ({
 
   await deleteBrowserStore(page, 'records');
   await restartApp(page);
-  await getButton(page, 'Restore snapshot').tap();
+  await getRow(page, 'Restore snapshot').tap();
   await tapButton(page, 'Restore records');
 
   await expectBoatNames(page, ['Petrel']);
@@ -180,7 +179,7 @@ test('components export as CSV', async ({page}) => {
   await openApp(page);
   await addFirstBoat(page, {name: 'Måke'});
   await tapButton(page, 'Settings');
-  await getButton(page, 'Export CSV or JSON').tap();
+  await getRow(page, 'Export CSV or JSON').tap();
   await expectAccessible(page);
 
   const {name, buffer} = await downloadFile(getButton(page, 'Save file'));

@@ -1,19 +1,17 @@
-const {
-  addFirstBoat,
-  fillField,
-  fillSetup,
-  goToStep,
-  saveBoat,
-  tapButton,
-  tapRadio,
-  tapVariation,
-} = require('./steps/boats');
+const {addFirstBoat, fillSetup, goToStep, saveBoat} = require('./steps/boats');
 const {
   findComponentRow,
   openComponent,
   scrollUntilVisible,
 } = require('./steps/components');
-const {getButton} = require('./steps/inspections');
+const {
+  fillField,
+  getButton,
+  tapButton,
+  tapCheckbox,
+  tapRadio,
+  tapTab,
+} = require('./steps/controls');
 const {expectAccessible} = require('./support/accessibility');
 const {openApp, pressHardwareBack, restartApp} = require('./support/preview');
 const {test, expect} = require('./support/test');
@@ -22,7 +20,7 @@ test.beforeEach(({page}) => openApp(page));
 
 test('Rig, Inspect and History ask for a first boat', async ({page}) => {
   for (const name of ['Rig', 'Inspect', 'History']) {
-    await page.getByRole('tab', {name}).tap();
+    await tapTab(page, name);
     await expect(getButton(page, 'Add your first boat')).toBeVisible();
   }
 });
@@ -58,7 +56,7 @@ test.describe('in the wizard', () => {
     topScreen,
   }) => {
     await fillSetup(page, {rigType: 'Ketch', spreaderCounts: [2, 1]});
-    await tapVariation(
+    await tapCheckbox(
       page.getByRole('group', {name: 'Mizzen mast'}),
       'Single lowers',
     );
@@ -77,8 +75,8 @@ test.describe('in the wizard', () => {
       spreaderCounts: [1],
       diameter: '5/16',
     });
-    await tapVariation(page, 'Twin backstays');
-    await tapVariation(page, 'Bobstay');
+    await tapCheckbox(page, 'Twin backstays');
+    await tapCheckbox(page, 'Bobstay');
     await tapButton(page, 'Edit Port V1 (cap shroud)');
     await fillField(page, 'Diameter', '3/8 in');
     await tapButton(page, 'Done');
@@ -101,8 +99,8 @@ test.describe('in the wizard', () => {
       spreaderCounts: [],
       installDate: '2020',
     });
-    await tapVariation(page, 'No chainplates');
-    await tapVariation(page, 'Mast step and partners');
+    await tapCheckbox(page, 'No chainplates');
+    await tapCheckbox(page, 'Mast step and partners');
     await expect(topScreen.getByText('3 components')).toBeVisible();
     await saveBoat(page);
     await expect(getButton(page, 'Mast step, Not rated')).toBeVisible();
@@ -139,7 +137,7 @@ test.describe('in the wizard', () => {
       material: 'Rod',
       installDate: 'Jun 2015',
     });
-    await tapVariation(page, 'Single lowers');
+    await tapCheckbox(page, 'Single lowers');
     const innerSteps = ['Rig type', 'Masts and spreaders', 'Material and age'];
     for (const heading of ['Your boat', ...innerSteps].reverse()) {
       await goToStep(page, heading, 'Back');

@@ -2,20 +2,19 @@ const {
   addAnotherBoat,
   addFirstBoat,
   chooseSpreaders,
-  fillField,
   goToStep,
   saveBoat,
   switchBoat,
-  tapButton,
   tapInSwitcher,
-  tapVariation,
 } = require('./steps/boats');
 const {findComponentRow} = require('./steps/components');
 const {
+  fillField,
   getButton,
-  PORT_D1F,
-  runPreSailWithDefect,
-} = require('./steps/inspections');
+  tapButton,
+  tapCheckbox,
+} = require('./steps/controls');
+const {PORT_D1F, runPreSailWithDefect} = require('./steps/inspections');
 const {expectAccessible} = require('./support/accessibility');
 const {openApp, restartApp} = require('./support/preview');
 const {test, expect} = require('./support/test');
@@ -66,7 +65,7 @@ test('removing a stay with an open finding records a reason', async ({
   await restartApp(page);
   await tapInSwitcher(page, `Edit ${BOAT_NAME}`);
   await goToStep(page, 'Review', 'Skip to review');
-  await tapVariation(page, 'Single lowers');
+  await tapCheckbox(page, 'Single lowers');
   await expect(topScreen.getByText('20 retired, history kept')).toBeVisible();
 
   await tapButton(page, 'Save boat');

@@ -1,5 +1,5 @@
-const {fillField, tapButton} = require('./steps/boats');
-const {addPart, getRow, openParts} = require('./steps/quotes');
+const {fillField, getRow, tapButton} = require('./steps/controls');
+const {addPart, openParts} = require('./steps/quotes');
 const {expectAccessible} = require('./support/accessibility');
 const {openApp} = require('./support/preview');
 const {test, expect} = require('./support/test');

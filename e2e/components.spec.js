@@ -1,13 +1,17 @@
-const {addFirstBoat, fillField, tapButton, tapRadio} = require('./steps/boats');
+const {addFirstBoat} = require('./steps/boats');
 const {openComponent, scrollUntilVisible} = require('./steps/components');
+const {
+  fillField,
+  getCheckbox,
+  tapButton,
+  tapCheckbox,
+  tapRadio,
+} = require('./steps/controls');
 const {expectAccessible} = require('./support/accessibility');
 const {openApp, pressHardwareBack} = require('./support/preview');
 const {test, expect} = require('./support/test');
 
 const CAP_SHROUD = 'Port V1 (cap shroud)';
-
-const getCheckbox = (page, name) =>
-  page.getByRole('checkbox', {name, exact: true});
 
 const confirmReplacement = async page => {
   await tapButton(page, 'Save');
@@ -27,7 +31,7 @@ test('twelve wires and their swages are replaced in at most 8 taps', async ({
   await tapCounter.resetCount();
   await tapButton(page, 'Re-rig');
   await tapRadio(page, 'Rod');
-  await getCheckbox(page, 'All stays').tap();
+  await tapCheckbox(page, 'All stays');
   await expectAccessible(page);
   await confirmReplacement(page);
 

@@ -1,10 +1,10 @@
-const {addFirstBoat, tapButton} = require('./steps/boats');
+const {addFirstBoat} = require('./steps/boats');
 const {openComponent} = require('./steps/components');
+const {getRow, tapButton} = require('./steps/controls');
 const {runPreSailWithDefect} = require('./steps/inspections');
 const {
   addPart,
   exportEstimate,
-  getRow,
   openParts,
   submitForm,
 } = require('./steps/quotes');

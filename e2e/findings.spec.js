@@ -1,8 +1,8 @@
 const {addFirstBoat} = require('./steps/boats');
 const {findComponentRow} = require('./steps/components');
+const {getButton, tapButton} = require('./steps/controls');
 const {
   finishInspection,
-  getButton,
   getRatingButton,
   jumpToItem,
   PORT_D1F,
@@ -16,7 +16,7 @@ const {openApp, restartApp} = require('./support/preview');
 const {test, expect} = require('./support/test');
 
 const startNextPreSailAt = async (page, itemTitle) => {
-  await getButton(page, 'Back').tap();
+  await tapButton(page, 'Back');
   await startChecklist(page);
   await jumpToItem(page, itemTitle);
 };
@@ -48,21 +48,21 @@ test.describe('a Poor shroud in the next pre-sail', () => {
   });
 
   test('is re-rated Good only with a reason', async ({page, topScreen}) => {
-    await getButton(page, 'Re-rate Port D1F').tap();
+    await tapButton(page, 'Re-rate Port D1F');
     await expect(getButton(page, 'Save')).toBeVisible();
     await rateItem(page, 'Good');
-    await getButton(page, 'Save').tap();
+    await tapButton(page, 'Save');
     await expect(topScreen.getByText('Please choose one.')).toBeVisible();
     await expectAccessible(page);
     await page.getByRole('radio', {name: 'Repaired'}).tap();
-    await getButton(page, 'Save').tap();
+    await tapButton(page, 'Save');
     await expect(getButton(page, 'Skip')).toBeVisible();
     await expect(getFinding(page)).toHaveCount(0);
   });
 
   test('picked as Fair asks whether it is still Poor', async ({page}) => {
     await recordDefect(page, {rating: 'Fair', component: PORT_D1F});
-    await getButton(page, 'It is still Poor').tap();
+    await tapButton(page, 'It is still Poor');
     await expect(getRatingButton(page, 'Poor')).toBeChecked();
   });
 });
@@ -80,7 +80,7 @@ test('a finding on the boat is carried forward until it is closed', async ({
   await getButton(finding, 'Re-rate Worn pin').tap();
   await page.getByRole('radio', {name: 'Repaired'}).tap();
   await expectAccessible(page);
-  await getButton(page, 'Close finding').tap();
+  await tapButton(page, 'Close finding');
   await expect(getButton(page, 'Skip')).toBeVisible();
   await expect(finding).toHaveCount(0);
 });

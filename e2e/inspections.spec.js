@@ -1,9 +1,9 @@
 const {addAnotherBoat, addFirstBoat, switchBoat} = require('./steps/boats');
 const {findComponentRow} = require('./steps/components');
+const {getButton, tapButton, tapTab} = require('./steps/controls');
 const {
   chooseChecklist,
   expectPosition,
-  getButton,
   jumpToItem,
   PORT_D1F,
   rateItems,
@@ -16,9 +16,6 @@ const {
 const {expectAccessible} = require('./support/accessibility');
 const {openApp, restartApp} = require('./support/preview');
 const {test, expect} = require('./support/test');
-
-const openTab = (page, name) =>
-  page.getByRole('tab', {name, exact: true}).tap();
 
 const getHistoryEntries = page =>
   page.getByRole('button', {name: /\d+ of 15 checked/});
@@ -42,8 +39,8 @@ test('a completed pre-sail is a read-only history entry', async ({
   topScreen,
 }) => {
   await runPreSailWithDefect(page, {note: 'Broken strand'});
-  await getButton(page, 'Back').tap();
-  await openTab(page, 'History');
+  await tapButton(page, 'Back');
+  await tapTab(page, 'History');
   await getHistoryEntries(page).tap();
   await expect(getButton(page, 'Export PDF')).toBeVisible();
   await expect(topScreen.getByText('Poor: Port D1F').first()).toBeVisible();
@@ -61,8 +58,8 @@ test('each checklist has its number of items', async ({page}) => {
   for (const [name, itemCount] of Object.entries(itemCounts)) {
     await startChecklist(page, name);
     await expectPosition(page, `1 of ${itemCount}`);
-    await getButton(page, 'Back').tap();
-    await getButton(page, 'Discard').tap();
+    await tapButton(page, 'Back');
+    await tapButton(page, 'Discard');
     await getButton(page.getByRole('dialog'), 'Discard').tap();
   }
 });
@@ -84,11 +81,11 @@ test('a Poor turns only that shroud red, also after a restart', async ({
 
 test('each boat shows only its own history', async ({page}) => {
   await runPreSailWithDefect(page);
-  await getButton(page, 'Back').tap();
+  await tapButton(page, 'Back');
   await addAnotherBoat(page, {name: 'Fulmar'});
   await runGoodPreSail(page);
-  await getButton(page, 'Back').tap();
-  await openTab(page, 'History');
+  await tapButton(page, 'Back');
+  await tapTab(page, 'History');
   await expect(getHistoryEntries(page)).toContainText('15 of 15 checked');
   await switchBoat(page, 'Petrel');
   await expect(getHistoryEntries(page)).toContainText('1 of 15 checked');
@@ -96,7 +93,7 @@ test('each boat shows only its own history', async ({page}) => {
 
 test('the insurance notice is shown only once', async ({page}) => {
   await startInsuranceChecklist(page);
-  await getButton(page, 'Back').tap();
+  await tapButton(page, 'Back');
   await chooseChecklist(page, 'Insurance Rig Inspection');
   await expect(page.getByRole('dialog')).toHaveAccessibleName(
     'Insurance Rig Inspection is not finished',
@@ -109,12 +106,12 @@ test.describe('starting a checklist while another is open', () => {
     await rateItems(page, 2);
     await jumpToItem(page, 'Shrouds');
     await recordDefect(page, {component: PORT_D1F});
-    await getButton(page, 'Finish later').tap();
+    await tapButton(page, 'Finish later');
     await chooseChecklist(page, 'Post-Storm Damage Check');
   });
 
   test('can be cancelled', async ({page, topScreen}) => {
-    await getButton(page, 'Cancel').tap();
+    await tapButton(page, 'Cancel');
     await expect(topScreen.getByText('3 of 15 answered')).toBeVisible();
     await expectAccessible(page);
   });
@@ -125,10 +122,10 @@ test.describe('starting a checklist while another is open', () => {
   });
 
   test('can skip the rest and complete it', async ({page}) => {
-    await getButton(page, 'Skip the remaining 12 and complete').tap();
+    await tapButton(page, 'Skip the remaining 12 and complete');
     await expectPosition(page, '1 of 10');
-    await getButton(page, 'Back').tap();
-    await openTab(page, 'History');
+    await tapButton(page, 'Back');
+    await tapTab(page, 'History');
     await expect(getHistoryEntries(page)).toContainText('3 of 15 checked');
   });
 

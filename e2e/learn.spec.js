@@ -1,3 +1,4 @@
+const {tapTab} = require('./steps/controls');
 const {
   expectPosition,
   jumpToItem,
@@ -9,15 +10,13 @@ const {expectAccessible} = require('./support/accessibility');
 const {openApp, pressHardwareBack} = require('./support/preview');
 const {test, expect} = require('./support/test');
 
-const openLearnTab = page => page.getByRole('tab', {name: 'Learn'}).tap();
-
 const openArticle = async (page, title) => {
-  await openLearnTab(page);
+  await tapTab(page, 'Learn');
   await page.getByRole('button', {name: title}).tap();
 };
 
 const searchTitles = async (page, query) => {
-  await openLearnTab(page);
+  await tapTab(page, 'Learn');
   await page.getByRole('textbox', {name: 'Search titles'}).fill(query);
 };
 

@@ -1,5 +1,6 @@
-const {addFirstBoat, fillField, tapButton, tapRadio} = require('./steps/boats');
+const {addFirstBoat} = require('./steps/boats');
 const {openComponent} = require('./steps/components');
+const {fillField, tapButton, tapRadio} = require('./steps/controls');
 const {
   addCircledPhoto,
   addPhoto,

@@ -1,5 +1,12 @@
-const {addFirstBoat, fillField, tapButton, tapRadio} = require('./steps/boats');
+const {addFirstBoat} = require('./steps/boats');
 const {openComponent} = require('./steps/components');
+const {
+  fillField,
+  getButton,
+  tapButton,
+  tapRadio,
+  tapTab,
+} = require('./steps/controls');
 const {
   expectPosition,
   jumpToItem,
@@ -37,7 +44,7 @@ const ratePoorWithPhoto = async (page, componentName) => {
   await tapRadio(page, 'Poor');
   await addCircledPhoto(page);
   await tapButton(page, 'Save');
-  await page.getByRole('button', {name: 'Quick rate', exact: true}).waitFor();
+  await getButton(page, 'Quick rate').waitFor();
 };
 
 test.beforeEach(async ({page}) => {
@@ -90,7 +97,7 @@ test("an item's photo shows under the component that its answer names", async ({
   await recordDefect(page, {component: SHROUD});
   await addCircledPhoto(page);
   await tapButton(page, 'Finish later');
-  await page.getByRole('tab', {name: 'Rig'}).tap();
+  await tapTab(page, 'Rig');
   await openComponent(page, SHROUD);
 
   await expect(getPhotoTiles(page, 'Marked')).toBeVisible();

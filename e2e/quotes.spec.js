@@ -1,15 +1,9 @@
-const {
-  addAnotherBoat,
-  addFirstBoat,
-  fillField,
-  tapButton,
-  tapRadio,
-} = require('./steps/boats');
+const {addAnotherBoat, addFirstBoat} = require('./steps/boats');
+const {fillField, getRow, tapButton, tapRadio} = require('./steps/controls');
 const {
   addPart,
   exportEstimate,
   getLineInput,
-  getRow,
   getTotal,
   openParts,
   openQuoteWithLines,

@@ -1,5 +1,6 @@
-const {addFirstBoat, fillField, tapButton, tapRadio} = require('./steps/boats');
+const {addFirstBoat} = require('./steps/boats');
 const {findComponentRow, openComponent} = require('./steps/components');
+const {fillField, tapButton, tapRadio} = require('./steps/controls');
 const {expectAccessible} = require('./support/accessibility');
 const {openApp, restartApp, setFault} = require('./support/preview');
 const {test, expect} = require('./support/test');

@@ -1,9 +1,6 @@
-const {addFirstBoat, tapButton, tapRadio} = require('./steps/boats');
-const {
-  getButton,
-  PORT_D1F,
-  runPreSailWithDefect,
-} = require('./steps/inspections');
+const {addFirstBoat} = require('./steps/boats');
+const {getButton, tapButton, tapRadio} = require('./steps/controls');
+const {PORT_D1F, runPreSailWithDefect} = require('./steps/inspections');
 const {openApp, restartApp} = require('./support/preview');
 const {test, expect} = require('./support/test');
 

@@ -1,7 +1,13 @@
 const {addFirstBoat} = require('./steps/boats');
 const {
-  expectPosition,
   getButton,
+  getCheckbox,
+  tapButton,
+  tapCheckbox,
+  tapTab,
+} = require('./steps/controls');
+const {
+  expectPosition,
   getRatingButton,
   jumpToItem,
   openSummary,
@@ -15,13 +21,12 @@ const {expectAccessible} = require('./support/accessibility');
 const {openApp, restartApp} = require('./support/preview');
 const {test, expect} = require('./support/test');
 
-const getCheckbox = (page, name) => page.getByRole('checkbox', {name});
 const getNoteField = page => page.getByRole('textbox', {name: 'Note'});
 
 const restartAndResume = async page => {
   await restartApp(page);
-  await page.getByRole('tab', {name: 'Inspect', exact: true}).tap();
-  await getButton(page, 'Resume').tap();
+  await tapTab(page, 'Inspect');
+  await tapButton(page, 'Resume');
 };
 
 test.beforeEach(async ({page}) => {
@@ -42,7 +47,7 @@ test.describe('in a pre-sail', () => {
 
   test('Back shows the last answer', async ({page}) => {
     await rateItems(page, 2);
-    await getButton(page, 'Back').tap();
+    await tapButton(page, 'Back');
     await expectPosition(page, '2 of 15');
     await expect(getRatingButton(page, 'Good')).toBeChecked();
   });
@@ -64,7 +69,7 @@ test.describe('in a pre-sail', () => {
   }) => {
     await jumpToItem(page, 'Shrouds');
     await rateItem(page, 'Poor');
-    await getButton(page, 'Back').tap();
+    await tapButton(page, 'Back');
     await openSummary(page);
     await expect(
       page.getByRole('button', {name: 'On the boat: Shrouds'}),
@@ -97,8 +102,8 @@ test.describe('in a pre-sail', () => {
     });
 
     test('a wrong tick moves without a question', async ({page}) => {
-      await getCheckbox(page, PORT_D1F).tap();
-      await getCheckbox(page, 'Starboard D1F').tap();
+      await tapCheckbox(page, PORT_D1F);
+      await tapCheckbox(page, 'Starboard D1F (forward lower)');
       await expect(
         page.getByRole('checkbox', {checked: true}),
       ).toHaveAccessibleName('Starboard D1F (forward lower)');
@@ -108,9 +113,9 @@ test.describe('in a pre-sail', () => {
     test('removing the tick on a later visit asks for a reason', async ({
       page,
     }) => {
-      await getButton(page, 'Next').tap();
-      await getButton(page, 'Previous item').tap();
-      await getCheckbox(page, PORT_D1F).tap();
+      await tapButton(page, 'Next');
+      await tapButton(page, 'Previous item');
+      await tapCheckbox(page, PORT_D1F);
       await expect(page.getByRole('dialog')).toHaveAccessibleName(
         'Why is it no longer Poor?',
       );
@@ -118,9 +123,9 @@ test.describe('in a pre-sail', () => {
 
     test('Good replaces it only with a reason', async ({page}) => {
       await rateItem(page, 'Good');
-      await getButton(page, 'Entered by mistake').tap();
+      await tapButton(page, 'Entered by mistake');
       await expectPosition(page, '9 of 15');
-      await getButton(page, 'Back').tap();
+      await tapButton(page, 'Back');
       await expect(getRatingButton(page, 'Good')).toBeChecked();
     });
 
@@ -128,7 +133,7 @@ test.describe('in a pre-sail', () => {
       await rateItem(page, 'Good');
       await page.getByRole('button', {name: 'Keep the defect'}).tap();
       await expectPosition(page, '9 of 15');
-      await getButton(page, 'Back').tap();
+      await tapButton(page, 'Back');
       await expect(getCheckbox(page, PORT_D1F)).toBeChecked();
       await expect(getCheckbox(page, 'The others are good')).toBeChecked();
     });
@@ -153,7 +158,7 @@ test.describe('on a measuring page', () => {
     await expect(
       page.getByRole('button', {name: /and complete$/}),
     ).toBeDisabled();
-    await getButton(page, 'Go to the measurement').tap();
+    await tapButton(page, 'Go to the measurement');
     await expectPosition(page, '8 of 48');
   });
 });

@@ -1,5 +1,5 @@
 const {version} = require('../package.json');
-const {tapButton, tapRadio} = require('./steps/boats');
+const {tapButton, tapRadio} = require('./steps/controls');
 const {expectAccessible} = require('./support/accessibility');
 const {openApp, restartApp} = require('./support/preview');
 const {test, expect} = require('./support/test');

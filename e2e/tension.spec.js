@@ -1,13 +1,11 @@
 const {addFirstBoat} = require('./steps/boats');
 const {openComponent} = require('./steps/components');
+const {fillFields, getField, tapButton, tapTab} = require('./steps/controls');
 const {jumpToItem, startChecklist} = require('./steps/inspections');
 const {
   addTension,
-  fillTextboxes,
-  getTextbox,
   openTensionTrends,
   saveTensionSheet,
-  tapButton,
 } = require('./steps/tension');
 const {expectAccessible} = require('./support/accessibility');
 const {openApp, pressHardwareBack, restartApp} = require('./support/preview');
@@ -51,7 +49,7 @@ test.describe("a stay's page", () => {
     topScreen,
   }) => {
     await tapButton(page, 'Add tension');
-    await fillTextboxes(page, {Reading: '450'});
+    await fillFields(page, {Reading: '450'});
     await tapButton(page, 'Save');
     await expect(
       topScreen.getByText('0 to 100. Is this kg or lbf?'),
@@ -65,7 +63,7 @@ test.describe("a stay's page", () => {
 
   test('offers both interpretations of an ambiguous date', async ({page}) => {
     await tapButton(page, 'Add tension');
-    await fillTextboxes(page, {Reading: '30', Date: '03/04/2015'});
+    await fillFields(page, {Reading: '30', Date: '03/04/2015'});
     await expect(page.getByRole('button', {name: '3 Apr 2015'})).toBeVisible();
     await tapButton(page, '4 Mar 2015');
     await tapButton(page, 'Save');
@@ -77,7 +75,7 @@ test.describe("a stay's page", () => {
   test('edits a reading', async ({page}) => {
     await addTension(page, {Reading: '3'});
     await getReadingRow(page, '3 gauge units').tap();
-    await fillTextboxes(page, {Reading: '30,5'});
+    await fillFields(page, {Reading: '30,5'});
     await tapButton(page, 'Save');
     await expect(getReadingRow(page, '30.5 gauge units')).toBeVisible();
     await expect(getChart(page)).toHaveAccessibleName(/1 reading,/);
@@ -100,7 +98,7 @@ test.describe('the tension sheet', () => {
   }) => {
     await tapCounter.resetCount();
     await tapButton(page, 'Tension sheet');
-    await expect(getTextbox(page, 'Port V1')).toBeFocused();
+    await expect(getField(page, 'Port V1')).toBeFocused();
     for (let value = 21; value <= 30; value += 1) {
       await page.keyboard.type(`${value}\n`);
     }
@@ -116,12 +114,12 @@ test.describe('the tension sheet', () => {
   }) => {
     await saveTensionSheet(page, {Date: '1 May 2024', 'Port V1': '30'});
     await tapButton(page, 'Tension sheet');
-    await expect(getTextbox(page, 'Port V1')).toHaveValue('');
+    await expect(getField(page, 'Port V1')).toHaveValue('');
     await expect(
       topScreen.getByText('Last: 30 gauge units, 1 May 2024'),
     ).toBeVisible();
 
-    await fillTextboxes(page, {'Port V1': '25'});
+    await fillFields(page, {'Port V1': '25'});
     await expect(topScreen.getByText('Reading down 17%')).toBeVisible();
     await expectAccessible(page);
   });
@@ -134,26 +132,26 @@ test.describe('the tension sheet', () => {
       'Starboard V1': '24-26',
     };
     await tapButton(page, 'Tension sheet');
-    await fillTextboxes(page, textByLabel);
+    await fillFields(page, textByLabel);
     await restartApp(page);
     await tapButton(page, 'Tension sheet');
     for (const [label, text] of Object.entries(textByLabel)) {
-      await expect(getTextbox(page, label)).toHaveValue(text);
+      await expect(getField(page, label)).toHaveValue(text);
     }
   });
 
   test('keeps its text after Back, until it is discarded', async ({page}) => {
     await tapButton(page, 'Tension sheet');
-    await fillTextboxes(page, {Forestay: '35'});
-    await getTextbox(page, 'Forestay').blur();
+    await fillFields(page, {Forestay: '35'});
+    await getField(page, 'Forestay').blur();
     await pressHardwareBack(page);
     await tapButton(page, 'Tension sheet');
-    await expect(getTextbox(page, 'Forestay')).toHaveValue('35');
+    await expect(getField(page, 'Forestay')).toHaveValue('35');
 
     await tapButton(page, 'Cancel');
     await tapButton(page, 'Discard');
     await tapButton(page, 'Tension sheet');
-    await expect(getTextbox(page, 'Forestay')).toHaveValue('');
+    await expect(getField(page, 'Forestay')).toHaveValue('');
   });
 
   test('names the stay whose text keeps it from saving', async ({
@@ -161,7 +159,7 @@ test.describe('the tension sheet', () => {
     topScreen,
   }) => {
     await tapButton(page, 'Tension sheet');
-    await fillTextboxes(page, {'Port V1': '30', Backstay: '450'});
+    await fillFields(page, {'Port V1': '30', Backstay: '450'});
     await tapButton(page, 'Save');
     await expect(
       topScreen.getByText('Not saved yet. Check Backstay.'),
@@ -210,7 +208,7 @@ test.describe('the trends', () => {
     await tapButton(page, 'Gauge points');
     await tapButton(page, 'Add gauge points');
     await page.getByRole('radio', {name: 'lbf'}).tap();
-    await fillTextboxes(page, {
+    await fillFields(page, {
       'Wire diameter': '5/16',
       'Reading 1': '27',
       'Load 1': '500',
@@ -236,7 +234,7 @@ test('gauge points whose loads do not rise are refused', async ({
   await openTensionTrends(page);
   await tapButton(page, 'Gauge points');
   await tapButton(page, 'Add gauge points');
-  await fillTextboxes(page, {
+  await fillFields(page, {
     'Wire diameter': '8',
     'Reading 1': '20',
     'Load 1': '300',
@@ -258,13 +256,13 @@ for (const [itemTitle, textByLabel] of [
   }) => {
     await startChecklist(page, 'Annual Deep Inspection');
     await jumpToItem(page, itemTitle);
-    await fillTextboxes(page, textByLabel);
+    await fillFields(page, textByLabel);
     await expectAccessible(page);
     await restartApp(page);
-    await page.getByRole('tab', {name: 'Inspect'}).tap();
+    await tapTab(page, 'Inspect');
     await page.getByRole('button', {name: /^Resume/}).tap();
     for (const [label, text] of Object.entries(textByLabel)) {
-      await expect(getTextbox(page, label)).toHaveValue(text);
+      await expect(getField(page, label)).toHaveValue(text);
     }
   });
 }

@@ -1,17 +1,7 @@
-const tapButton = (page, name) =>
-  page.getByRole('button', {name, exact: true}).tap();
-
-const tapRadio = (scope, name) =>
-  scope.getByRole('radio', {name, exact: true}).tap();
-
-const tapVariation = (scope, name) =>
-  scope.getByRole('checkbox', {name, exact: true}).tap();
-
-const fillField = (page, name, text) =>
-  page.getByRole('textbox', {name, exact: true}).fill(text);
+const {fillField, getButton, tapButton, tapRadio} = require('./controls');
 
 const goToStep = async (page, heading, buttonName = 'Next') => {
-  await page.getByRole('button', {name: buttonName, exact: true}).last().tap();
+  await getButton(page, buttonName).last().tap();
   await page.getByRole('heading', {name: heading, exact: true}).waitFor();
 };
 
@@ -110,13 +100,9 @@ module.exports = {
   addAnotherBoat,
   addFirstBoat,
   chooseSpreaders,
-  fillField,
   fillSetup,
   goToStep,
   saveBoat,
   switchBoat,
-  tapButton,
   tapInSwitcher,
-  tapRadio,
-  tapVariation,
 };

@@ -1,4 +1,5 @@
 const {expect} = require('@playwright/test');
+const {getButton, tapTab} = require('./controls');
 
 const escapeRegExp = text => text.replace(/[$()*+.?[\\\]^{|}]/g, '\\$&');
 
@@ -16,7 +17,7 @@ const scrollUntilVisible = async (page, locator) => {
 
 /** `name` is the full name: `Port D1F (forward lower), swage`. */
 const findComponentRow = async (page, name) => {
-  await page.getByRole('tab', {name: 'List'}).tap();
+  await tapTab(page, 'List');
   const statusWords = 'Good|Fair|Poor|Pass|Attention|Fail|Overdue|Not rated';
   const row = page.getByRole('button', {
     name: new RegExp(`^${escapeRegExp(name)}, (${statusWords}),`),
@@ -28,9 +29,7 @@ const findComponentRow = async (page, name) => {
 /** Starts on the Rig tab, and takes two taps. */
 const openComponent = async (page, name) => {
   await (await findComponentRow(page, name)).tap();
-  await expect(
-    page.getByRole('button', {name: 'Quick rate', exact: true}),
-  ).toBeVisible();
+  await expect(getButton(page, 'Quick rate')).toBeVisible();
 };
 
 module.exports = {findComponentRow, openComponent, scrollUntilVisible};

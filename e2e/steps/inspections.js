@@ -1,8 +1,7 @@
 const {expect} = require('@playwright/test');
+const {getButton, tapButton, tapCheckbox, tapTab} = require('./controls');
 
 const PORT_D1F = 'Port D1F (forward lower)';
-
-const getButton = (page, name) => page.getByRole('button', {name, exact: true});
 
 /** Shows `3 of 15` and opens the jump list. */
 const getPositionButton = page =>
@@ -19,7 +18,7 @@ const expectPosition = (page, position) =>
   );
 
 const chooseChecklist = async (page, name) => {
-  await page.getByRole('tab', {name: 'Inspect', exact: true}).tap();
+  await tapTab(page, 'Inspect');
   await page.getByRole('button').filter({hasText: name}).tap();
 };
 
@@ -34,7 +33,7 @@ const startInsuranceChecklist = async (
   name = 'Insurance Rig Inspection',
 ) => {
   await chooseChecklist(page, name);
-  await getButton(page, 'Start inspection').tap();
+  await tapButton(page, 'Start inspection');
   await expect(getPositionButton(page)).toBeVisible();
 };
 
@@ -59,7 +58,7 @@ const jumpToItem = async (page, title) => {
 /** Rates the current item and names one component. It stays on the page. */
 const recordDefect = async (page, {rating = 'Poor', component, note}) => {
   await rateItem(page, rating);
-  await page.getByRole('checkbox', {name: component, exact: true}).tap();
+  await tapCheckbox(page, component);
   if (note) {
     await page.getByRole('textbox', {name: 'Note'}).fill(note);
   }
@@ -67,7 +66,7 @@ const recordDefect = async (page, {rating = 'Poor', component, note}) => {
 
 const openSummary = async page => {
   await getPositionButton(page).tap();
-  await getButton(page, 'Go to summary').tap();
+  await tapButton(page, 'Go to summary');
   await expect(getButton(page, 'Previous item')).toBeEnabled();
 };
 
@@ -84,7 +83,7 @@ const finishInspection = async page => {
 const runGoodPreSail = async page => {
   await startChecklist(page);
   await rateItems(page, 15);
-  await getButton(page, 'Complete inspection').tap();
+  await tapButton(page, 'Complete inspection');
   await expect(getButton(page, 'Export PDF')).toBeVisible();
 };
 
@@ -100,7 +99,6 @@ module.exports = {
   chooseChecklist,
   expectPosition,
   finishInspection,
-  getButton,
   getRatingButton,
   jumpToItem,
   openSummary,

@@ -1,6 +1,6 @@
 const {chooseFile, downloadFile} = require('../support/files');
 const {createTestPhoto, decodeImage} = require('../support/images');
-const {tapButton} = require('./boats');
+const {tapButton} = require('./controls');
 
 const FLING_TIMEOUT_MS = 150;
 

@@ -1,19 +1,17 @@
 const {downloadFile} = require('../support/files');
 const {restartApp} = require('../support/preview');
-const {fillField, tapButton, tapRadio} = require('./boats');
+const {fillFields, getRow, tapButton, tapRadio, tapTab} = require('./controls');
 
 /** `section` is `Catalog` or `Quotes`. */
 const openParts = async (page, section) => {
-  await page.getByRole('tab', {name: 'Parts'}).tap();
-  await page.getByRole('tab', {name: section}).tap();
+  await tapTab(page, 'Parts');
+  await tapTab(page, section);
 };
 
 /** Opens a form with `buttonName`, fills it by label and saves it. */
 const submitForm = async (page, buttonName, textByLabel, radioNames = []) => {
   await tapButton(page, buttonName);
-  for (const [label, text] of Object.entries(textByLabel)) {
-    await fillField(page, label, text);
-  }
+  await fillFields(page, textByLabel);
   for (const name of radioNames) {
     await tapRadio(page, name);
   }
@@ -32,9 +30,6 @@ const startQuote = async page => {
   await openParts(page, 'Quotes');
   await tapButton(page, 'New quote');
 };
-
-/** A list row or a quote line whose text contains `name`. */
-const getRow = (page, name) => page.getByRole('button', {name});
 
 const getLineInput = (page, label, description) =>
   page.getByRole('textbox', {name: `${label}, ${description}`});
@@ -67,7 +62,6 @@ module.exports = {
   addPart,
   exportEstimate,
   getLineInput,
-  getRow,
   getTotal,
   openParts,
   openQuoteWithLines,
