@@ -2,7 +2,7 @@ import {subDays} from 'date-fns/subDays';
 import {subYears} from 'date-fns/subYears';
 import {toCalendarDate} from '../../domain/dates';
 import type {BundledTemplateId} from '../../domain/records/checklist';
-import type {BoatRecord, Id, Table} from '../../domain/records/common';
+import type {Id} from '../../domain/records/common';
 import type {Database} from '../../domain/records/database';
 import {createDatabase, listRecords} from '../../domain/tables';
 import {createBoat, saveBoatDetails} from '../../store/boats';
@@ -10,6 +10,7 @@ import {replaceComponents} from '../../store/componentEditing';
 import {selectOpenFindings} from '../../store/findings';
 import {saveQuickRating} from '../../store/inspecting/quickRate';
 import {saveTensionSheet} from '../../store/tensionEditing';
+import {createHistory, moveRecordsToHistory, type History} from './history';
 import {listSampleBoats} from './sampleBoats';
 import {
   CRACKED_SWAGE,
@@ -44,9 +45,6 @@ const chooseTemplateId = (inspectionNumber: number): BundledTemplateId =>
     ([, interval]) => inspectionNumber % interval === 0,
   )?.[0] ?? 'preSail';
 
-const countBoatRecords = (table: Table<BoatRecord>, boatId: Id): number =>
-  Object.values(table).filter(record => record.boatId === boatId).length;
-
 /** Replaces a red component or re-rates an amber one. True if it added a rating. */
 const repairOpenFinding = (
   {dispatch, getState, now}: Simulation,
@@ -79,46 +77,31 @@ const repairOpenFinding = (
   return false;
 };
 
-const addReadingsUpTo = (
+const addTensionSheet = (
   simulation: Simulation,
   boatId: Id,
-  targetCount: number,
   retuned: boolean,
 ): void => {
+  const {unit, gaugeName} = SAMPLE_GAUGE;
   const tensions = measureShrouds(simulation, boatId).map(tension => ({
     ...tension,
-    unit: SAMPLE_GAUGE.unit,
+    unit,
   }));
-  const readingCount = countBoatRecords(
-    simulation.getState().tensionReadings,
-    boatId,
+  requireSuccess(
+    simulation.dispatch(
+      saveTensionSheet({boatId, tensions, gaugeName, retuned}),
+    ),
   );
-  if (retuned || readingCount < targetCount) {
-    requireSuccess(
-      simulation.dispatch(
-        saveTensionSheet({
-          boatId,
-          tensions,
-          gaugeName: SAMPLE_GAUGE.gaugeName,
-          retuned,
-        }),
-      ),
-    );
-  }
 };
 
-const addPhotosUpTo = (
+const addComponentPhotos = (
   simulation: Simulation,
   boatId: Id,
-  targetCount: number,
+  photoCount: number,
 ): void => {
-  const {getState, listComponents, pickRandom} = simulation;
+  const {listComponents, pickRandom} = simulation;
   const subjects = listComponents(boatId).filter(({kind}) => kind !== 'toggle');
-  for (
-    let count = countBoatRecords(getState().photos, boatId);
-    count < targetCount;
-    count++
-  ) {
+  for (let index = 0; index < photoCount; index++) {
     addSamplePhoto(
       simulation,
       {boatId, componentId: pickRandom(subjects).id},
@@ -129,20 +112,22 @@ const addPhotosUpTo = (
 
 const simulateHistory = (
   simulation: Simulation,
+  history: History,
   boatId: Id,
   dates: Date[],
 ): void => {
+  let {photoCount: targetPhotoCount, readingCount: targetReadingCount} =
+    history;
   dates.forEach((date, index) => {
     const isRetuned = getTuningPeriod(date) !== getTuningPeriod(simulation.now);
     const inspectionNumber = index + 1;
     const finalDefect = FINAL_DEFECTS[dates.length - inspectionNumber];
     simulation.now = date;
-    addReadingsUpTo(
-      simulation,
-      boatId,
-      inspectionNumber * READINGS_PER_INSPECTION,
-      isRetuned,
-    );
+    targetPhotoCount += PHOTOS_PER_INSPECTION;
+    targetReadingCount += READINGS_PER_INSPECTION;
+    if (isRetuned || history.readingCount < targetReadingCount) {
+      addTensionSheet(simulation, boatId, isRetuned);
+    }
     if (finalDefect || !repairOpenFinding(simulation, boatId)) {
       const defect =
         simulation.getRandom() < DEFECT_PROBABILITY
@@ -154,7 +139,10 @@ const simulateHistory = (
         defect: finalDefect ?? defect,
       });
     }
-    addPhotosUpTo(simulation, boatId, inspectionNumber * PHOTOS_PER_INSPECTION);
+    const photoCount =
+      history.photoCount + Object.keys(simulation.getState().photos).length;
+    addComponentPhotos(simulation, boatId, targetPhotoCount - photoCount);
+    moveRecordsToHistory(simulation, history);
   });
 };
 
@@ -180,14 +168,19 @@ export const createSampleDatabase = ({
     (_, index) => new Date(start.getTime() + (index + 1) * intervalMs),
   );
   const simulation = createSimulation(seed, start);
+  const history = createHistory();
 
   for (const {plan, details, insurerAgeLimitYears} of listSampleBoats(today)) {
     simulation.now = start;
     const boatId = simulation.dispatch(createBoat(plan));
     simulation.dispatch(saveBoatDetails(boatId, details, insurerAgeLimitYears));
-    simulateHistory(simulation, boatId, dates);
+    simulateHistory(simulation, history, boatId, dates);
   }
 
-  const state = {...simulation.getState(), ...createSampleParts(simulation)};
+  const state = {
+    ...simulation.getState(),
+    ...history.tables,
+    ...createSampleParts(simulation),
+  };
   return createDatabase(tableName => listRecords(state, tableName));
 };
