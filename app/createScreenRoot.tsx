@@ -1,4 +1,9 @@
-import type {ComponentType, FC, PropsWithChildren} from 'react';
+import {
+  useMemo,
+  type ComponentType,
+  type FC,
+  type PropsWithChildren,
+} from 'react';
 import {useColorScheme} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {
@@ -13,6 +18,7 @@ import {ColorsContext, resolveColors} from '../helpers/theme';
 import {useStoreSelector} from '../store/hooks';
 import {selectSetting} from '../store/settings';
 import type {AppStore} from '../store/store';
+import {createScreenStore} from './createScreenStore';
 import {ScreenErrorBoundary} from './ScreenErrorBoundary';
 
 const ColorsProvider: FC<PropsWithChildren> = ({children}) => {
@@ -36,20 +42,26 @@ export const createScreenRoot =
     store,
     services,
   }: ScreenRootOptions): FC<ScreenRootProps> =>
-  ({screenId, params}) => (
-    <StoreProvider store={store}>
-      <ServicesContext value={services}>
-        <ScreenIdContext value={screenId}>
-          <ColorsProvider>
-            <GestureHandlerRootView>
-              <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-                <ScreenErrorBoundary isSheet={presentation === 'sheet'}>
-                  <Content {...params} />
-                </ScreenErrorBoundary>
-              </SafeAreaProvider>
-            </GestureHandlerRootView>
-          </ColorsProvider>
-        </ScreenIdContext>
-      </ServicesContext>
-    </StoreProvider>
-  );
+  ({screenId, params}) => {
+    const screenStore = useMemo(
+      () => createScreenStore(store, services.device.navigation, screenId),
+      [screenId],
+    );
+    return (
+      <StoreProvider store={screenStore}>
+        <ServicesContext value={services}>
+          <ScreenIdContext value={screenId}>
+            <ColorsProvider>
+              <GestureHandlerRootView>
+                <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+                  <ScreenErrorBoundary isSheet={presentation === 'sheet'}>
+                    <Content {...params} />
+                  </ScreenErrorBoundary>
+                </SafeAreaProvider>
+              </GestureHandlerRootView>
+            </ColorsProvider>
+          </ScreenIdContext>
+        </ServicesContext>
+      </StoreProvider>
+    );
+  };
