@@ -10,6 +10,30 @@ export const indexById = <TRecord extends {id: Id}>(
   return table;
 };
 
+// Enumerating a table of thousands of records takes milliseconds without a JIT.
+const recordsByTable = new WeakMap<Table<unknown>, readonly unknown[]>();
+
+/** A cached `Object.values`. `table` must never be mutated. */
+export const getTableRecords = <TRecord>(
+  table: Table<TRecord>,
+): readonly TRecord[] => {
+  const records = recordsByTable.get(table) ?? Object.values(table);
+  recordsByTable.set(table, records);
+  return records as readonly TRecord[];
+};
+
+/**
+ * `records` must have unique ids. The table is frozen shallowly, or Immer would
+ * deep-freeze every record on the first write.
+ */
+export const createTable = <TRecord extends {id: Id}>(
+  records: readonly TRecord[],
+): Table<TRecord> => {
+  const table = Object.freeze(indexById(records));
+  recordsByTable.set(table, records);
+  return table;
+};
+
 /** Keeps input order. Hermes has no `Map.groupBy`. */
 export const groupByKey = <TItem, TKey>(
   items: readonly TItem[],

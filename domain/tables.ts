@@ -1,4 +1,4 @@
-import {indexById} from './collections';
+import {createTable} from './collections';
 import type {Id, Table} from './records/common';
 import type {Database, TableName} from './records/database';
 import {listPhotoFileNames} from './records/photo';
@@ -48,15 +48,12 @@ export const listRecords = <TName extends TableName>(
   tableName: TName,
 ): RecordOf<TName>[] => Object.values(database[tableName]);
 
-/**
- * `getRecords` must return the record type of `tableName`. Tables are frozen
- * shallowly, or Immer would deep-freeze every record on the first write.
- */
+/** `getRecords` must return the record type of `tableName`. */
 export const createDatabase = (
   getRecords: (tableName: TableName) => readonly AnyRecord[],
 ): Database =>
   mapTables<Table<AnyRecord>>(tableName =>
-    Object.freeze(indexById(getRecords(tableName))),
+    createTable(getRecords(tableName)),
   ) as Database;
 
 /** Compares tables by reference. */

@@ -1,6 +1,6 @@
 import {createSelector} from '@reduxjs/toolkit';
-import {groupByKey} from '../domain/collections';
 import {compareTimestamps, getCalendarDate} from '../domain/dates';
+import {findComponentRating} from '../domain/inspections/answers';
 import type {OpenFinding} from '../domain/inspections/findings';
 import type {Id, Table, Timestamp} from '../domain/records/common';
 import type {Inspection} from '../domain/records/inspection';
@@ -8,40 +8,33 @@ import type {Photo} from '../domain/records/photo';
 import {selectAllPhotos, selectItemPhotos, sortPhotos} from './photos';
 import type {RootState} from './types';
 
-const listComponentIds = (
-  {componentId, inspectionId = '', itemId}: Photo,
+const isPhotoOfComponent = (
+  photo: Photo,
+  componentId: Id,
   inspections: Table<Inspection>,
-): Id[] => {
-  if (componentId) {
-    return [componentId];
+): boolean => {
+  if (photo.componentId) {
+    return photo.componentId === componentId;
   }
-  const answer = inspections[inspectionId]?.answers.find(
-    candidate => candidate.itemId === itemId,
+  const answer = inspections[photo.inspectionId ?? '']?.answers.find(
+    ({itemId}) => itemId === photo.itemId,
   );
-  return answer?.componentRatings.map(rating => rating.componentId) ?? [];
+  return findComponentRating(answer, componentId) !== undefined;
 };
 
 // It does not read draft answers, so a tap in the runner does not rebuild it.
-const selectLinksByComponentId = createSelector(
-  [selectAllPhotos, (state: RootState) => state.inspections],
-  (photos, inspections) =>
-    groupByKey(
-      photos.flatMap(photo =>
-        listComponentIds(photo, inspections).map(componentId => ({
-          componentId,
-          photo,
-        })),
-      ),
-      ({componentId}) => componentId,
-    ),
-);
-
 const selectLinkedPhotos = createSelector(
   [
-    (state: RootState, componentId: Id) =>
-      selectLinksByComponentId(state).get(componentId),
+    selectAllPhotos,
+    (state: RootState) => state.inspections,
+    (_state: RootState, componentId: Id) => componentId,
   ],
-  (links): Photo[] => sortPhotos(links?.map(({photo}) => photo) ?? []),
+  (photos, inspections, componentId): Photo[] =>
+    sortPhotos(
+      photos.filter(photo =>
+        isPhotoOfComponent(photo, componentId, inspections),
+      ),
+    ),
 );
 
 /**

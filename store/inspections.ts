@@ -3,6 +3,7 @@ import {
   createSlice,
   type PayloadAction,
 } from '@reduxjs/toolkit';
+import {getTableRecords} from '../domain/collections';
 import {isRating} from '../domain/condition';
 import {
   listRatingHistory,
@@ -49,7 +50,7 @@ export const selectSnapshots = createSelector(
 export const selectCompletedInspections = createSelector(
   [(state: RootState) => state.inspections, selectBoatIdArgument],
   (inspections, boatId): Inspection[] =>
-    Object.values(inspections)
+    getTableRecords(inspections)
       .filter(inspection => inspection.boatId === boatId)
       .sort((left, right) => right.sequence - left.sequence),
 );
@@ -71,21 +72,23 @@ export const selectLastCompletions = createSelector(
   },
 );
 
+/** The completed inspections of the component's boat. */
+export const selectComponentInspections = (
+  state: RootState,
+  componentId: Id,
+): Inspection[] =>
+  selectCompletedInspections(
+    state,
+    state.components[componentId]?.boatId ?? '',
+  );
+
 /** One entry per completed inspection that rated the component, latest first. */
 export const selectRatingHistory = createSelector(
   [
-    (state: RootState) => state.inspections,
+    selectComponentInspections,
     selectSnapshots,
-    (state: RootState, componentId: Id) =>
-      state.components[componentId]?.boatId,
     (_state: RootState, componentId: Id) => componentId,
   ],
-  (inspections, snapshots, boatId, componentId): RatingHistoryEntry[] =>
-    listRatingHistory(
-      componentId,
-      Object.values(inspections).filter(
-        inspection => inspection.boatId === boatId,
-      ),
-      snapshots,
-    ),
+  (inspections, snapshots, componentId): RatingHistoryEntry[] =>
+    listRatingHistory(componentId, inspections, snapshots),
 );

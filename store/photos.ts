@@ -3,7 +3,7 @@ import {
   createSlice,
   type PayloadAction,
 } from '@reduxjs/toolkit';
-import {groupByKey} from '../domain/collections';
+import {getTableRecords, groupByKey} from '../domain/collections';
 import {compareTimestamps} from '../domain/dates';
 import type {Id, Table} from '../domain/records/common';
 import type {Photo} from '../domain/records/photo';
@@ -50,10 +50,8 @@ export const selectIsPhotoPermanent = (
   return inspectionId !== undefined && inspectionId in state.inspections;
 };
 
-export const selectAllPhotos = createSelector(
-  [(state: RootState) => state.photos],
-  (table): Photo[] => Object.values(table),
-);
+export const selectAllPhotos = (state: RootState): readonly Photo[] =>
+  getTableRecords(state.photos);
 
 const selectPhotosByInspectionId = createSelector([selectAllPhotos], photos =>
   groupByKey(photos, ({inspectionId}) => inspectionId),

@@ -4,7 +4,7 @@ import {
   original,
   type PayloadAction,
 } from '@reduxjs/toolkit';
-import {groupByKey, indexById} from '../domain/collections';
+import {getTableRecords, groupByKey, indexById} from '../domain/collections';
 import type {Id, Table} from '../domain/records/common';
 import type {TensionReading} from '../domain/records/tension';
 import {selectBoatIdArgument} from './rig';
@@ -38,10 +38,8 @@ export const selectReading = (
   readingId: Id,
 ): TensionReading | undefined => state.tensionReadings[readingId];
 
-const selectAllReadings = createSelector(
-  [(state: RootState) => state.tensionReadings],
-  (table): TensionReading[] => Object.values(table),
-);
+const selectAllReadings = (state: RootState): readonly TensionReading[] =>
+  getTableRecords(state.tensionReadings);
 
 const selectReadingsByComponentId = createSelector(
   [selectAllReadings],

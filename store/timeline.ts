@@ -3,15 +3,12 @@ import type {Inspection} from '../domain/records/inspection';
 import {buildTimeline, type TimelineEvent} from '../domain/timeline';
 import {selectComponentPhotos} from './componentPhotos';
 import {selectComponent} from './components';
-import {selectRatingHistory} from './inspections';
+import {selectComponentInspections, selectRatingHistory} from './inspections';
 import {selectSeries} from './tensionSeries';
 import type {RootState} from './types';
 
 const selectMeasuringInspections = createSelector(
-  [
-    (state: RootState) => state.inspections,
-    (state: RootState) => state.checklistSnapshots,
-  ],
+  [selectComponentInspections, (state: RootState) => state.checklistSnapshots],
   (inspections, checklistSnapshots): Inspection[] => {
     const snapshotIds = new Set(
       Object.values(checklistSnapshots)
@@ -20,7 +17,7 @@ const selectMeasuringInspections = createSelector(
         )
         .map(({id}) => id),
     );
-    return Object.values(inspections).filter(({checklistSnapshotId}) =>
+    return inspections.filter(({checklistSnapshotId}) =>
       snapshotIds.has(checklistSnapshotId),
     );
   },

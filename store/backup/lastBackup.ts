@@ -1,4 +1,4 @@
-import {createSelector} from '@reduxjs/toolkit';
+import {getTableRecords} from '../../domain/collections';
 import type {Database} from '../../domain/records/database';
 import {selectSetting} from '../settings';
 import type {RootState} from '../types';
@@ -7,16 +7,11 @@ import type {RootState} from '../types';
 const REMINDER_RECORD_COUNT = 25;
 
 /** The count that `Settings.lastBackup` stores. */
-export const selectWorkRecordCount = createSelector(
-  [
-    (database: Database) => database.inspections,
-    (database: Database) => database.tensionReadings,
-    (database: Database) => database.photos,
-    (database: Database) => database.quotes,
-  ],
-  (...tables): number =>
-    tables.reduce((count, table) => count + Object.keys(table).length, 0),
-);
+export const selectWorkRecordCount = (database: Database): number =>
+  getTableRecords(database.inspections).length +
+  getTableRecords(database.tensionReadings).length +
+  getTableRecords(database.photos).length +
+  getTableRecords(database.quotes).length;
 
 export const selectIsBackupDue = (state: RootState): boolean => {
   const backedUpCount = selectSetting(state, 'lastBackup')?.recordCount ?? 0;

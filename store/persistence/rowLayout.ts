@@ -1,3 +1,4 @@
+import {getTableRecords} from '../../domain/collections';
 import type {Table} from '../../domain/records/common';
 import type {Database, TableName} from '../../domain/records/database';
 import {
@@ -96,12 +97,12 @@ const updateRows = (
   if (table === previousTable) {
     return rows;
   }
-  const ids = Object.keys(table);
-  const changedIds = ids.filter(id => table[id] !== previousTable[id]);
-  const isInsertOnly = ids.length - changedIds.length === countRecords(rows);
+  const records = getTableRecords(table);
+  const changed = records.filter(record => record !== previousTable[record.id]);
+  const isInsertOnly = records.length - changed.length === countRecords(rows);
   return insertRecords(
     isInsertOnly ? rows : rows.map(row => refreshRow(row, table)),
-    changedIds.filter(id => !previousTable[id]).flatMap(id => table[id] ?? []),
+    changed.filter(({id}) => !previousTable[id]),
   );
 };
 
