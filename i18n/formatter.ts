@@ -1,10 +1,11 @@
 // Hermes has no Intl.PluralRules.
 import '@formatjs/intl-pluralrules/polyfill-force.js';
 import '@formatjs/intl-pluralrules/locale-data/en.js';
+import {weakMapMemoize} from '@reduxjs/toolkit';
 import {format} from 'date-fns/format';
 import {createIntl, createIntlCache} from 'react-intl';
 import type {Region} from '../device/ports/region';
-import {toLocalDate} from '../domain/dates';
+import {getCalendarDate, toLocalDate} from '../domain/dates';
 import type {CalendarDate, Timestamp} from '../domain/records/common';
 import type {InstallDate} from '../domain/records/component';
 import type {Message} from './createMessages';
@@ -45,12 +46,21 @@ export const createFormatter = (region: Region): Formatter => {
     year: 'yyyy',
   };
 
+  // Labels and dates repeat on every render, and each is parsed to format it.
+  const formatLabel = weakMapMemoize((message: Message) =>
+    textIntl.formatMessage(message),
+  );
+  const formatDay = weakMapMemoize((pattern: string, day: CalendarDate) =>
+    format(toLocalDate(day), pattern),
+  );
+
   return {
     region,
-    formatText: (message, values) => textIntl.formatMessage(message, values),
-    formatDate: date => format(toLocalDate(date), datePatterns.day),
+    formatText: (message, values) =>
+      values ? textIntl.formatMessage(message, values) : formatLabel(message),
+    formatDate: date => formatDay(datePatterns.day, getCalendarDate(date)),
     formatInstallDate: ({date, precision}) =>
-      format(toLocalDate(date), datePatterns[precision]),
+      formatDay(datePatterns[precision], getCalendarDate(date)),
     formatNumber: (value, fractionDigits) =>
       regionIntl.formatNumber(value, {
         minimumFractionDigits: fractionDigits ?? 0,
