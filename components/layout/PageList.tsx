@@ -27,6 +27,8 @@ export const PageList = <TItem,>({
           ref={ref}
           tabIndex={0}
           windowSize={5}
+          // A tap waits for the batch in progress.
+          maxToRenderPerBatch={5}
           contentContainerStyle={[
             contentStyles.column,
             contentStyles.scrollContent,

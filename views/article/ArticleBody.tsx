@@ -1,9 +1,11 @@
-import type {FC, PropsWithChildren} from 'react';
+import {memo, type FC, type PropsWithChildren} from 'react';
 import {StyleSheet, Text, View} from 'react-native';
 import Markdown, {
+  MarkdownIt,
   type RenderFunction,
   type RenderRules,
 } from 'react-native-markdown-display';
+import {Stack} from '../../components/layout/Stack';
 import {useNavigation} from '../../helpers/navigation';
 import {CORNER_RADIUS, createThemedStyles, SPACING} from '../../helpers/theme';
 import {ArticleFigure} from './ArticleFigure';
@@ -91,8 +93,31 @@ const RENDER_RULES: RenderRules = {
   td: renderCell,
 };
 
-export const ArticleBody: FC<{markdown: string}> = ({markdown}) => (
-  <Markdown rules={RENDER_RULES} style={useMarkdownStyles()}>
+// By default the library builds a parser on every render.
+const parser = MarkdownIt({typographer: true});
+
+const Section = memo(({markdown}: {markdown: string}) => (
+  <Markdown
+    markdownit={parser}
+    rules={RENDER_RULES}
+    style={useMarkdownStyles()}>
     {markdown}
   </Markdown>
+));
+
+interface ArticleBodyProps {
+  markdown: string;
+  /** How many sections to render. Defaults to all of them. */
+  sectionCount?: number;
+}
+
+export const ArticleBody: FC<ArticleBodyProps> = ({markdown, sectionCount}) => (
+  <Stack>
+    {markdown
+      .split(/^(?=## )/m)
+      .slice(0, sectionCount)
+      .map((section, index) => (
+        <Section key={index} markdown={section} />
+      ))}
+  </Stack>
 );

@@ -15,6 +15,7 @@ import type {Component} from '../../domain/records/component';
 import type {Rig} from '../../domain/records/inspection';
 import {isRoutineEvent, type TimelineEvent} from '../../domain/timeline';
 import {useFormatter} from '../../helpers/services';
+import {useIsInitialRender} from '../../helpers/useIsInitialRender';
 import {formatComponentName} from '../../i18n/componentNames';
 import {selectComponent, selectLatestSuccessor} from '../../store/components';
 import {useStoreSelector} from '../../store/hooks';
@@ -30,6 +31,7 @@ import {TimelineRow} from './TimelineRow';
 import {useRevealOnAddition} from './useRevealOnAddition';
 
 const MIN_HIDEABLE_EVENT_COUNT = 4;
+const NO_EVENTS: TimelineEvent[] = [];
 
 const renderEvent = ({item}: {item: TimelineEvent}): ReactElement => (
   <TimelineRow event={item} />
@@ -45,33 +47,24 @@ const ComponentPage: FC<{component: Component; rig: Rig}> = ({
   const status = useStoreSelector(
     state => selectStatusesById(state, rig.boat.id)[component.id],
   );
-  const events = useStoreSelector(state => selectTimeline(state, component.id));
+  const isHistoryShown = !useIsInitialRender();
+  const events = useStoreSelector(state =>
+    isHistoryShown ? selectTimeline(state, component.id) : NO_EVENTS,
+  );
   const notableEvents = events.filter(event => !isRoutineEvent(event));
   const routineCount = events.length - notableEvents.length;
 
   const listRef = useRef<FlatList<TimelineEvent>>(null);
-  const countEvents = (eventType: TimelineEvent['type']): number =>
-    notableEvents.filter(({type}) => type === eventType).length;
+  const countEvents = (eventType: TimelineEvent['type']): number | undefined =>
+    isHistoryShown
+      ? notableEvents.filter(({type}) => type === eventType).length
+      : undefined;
   const onTensionLayout = useRevealOnAddition(listRef, countEvents('reading'));
   const onPhotosLayout = useRevealOnAddition(listRef, countEvents('photo'));
   const onConditionLayout = useRevealOnAddition(listRef, countEvents('rating'));
 
-  const header = (
-    <Stack gap="xl">
-      <Stack gap="sm" onLayout={onConditionLayout}>
-        <Typography variant="title">
-          {formatComponentName(formatter, component, rig)}
-        </Typography>
-        {status ? (
-          <ConditionSummary status={status} />
-        ) : (
-          <Notice
-            text={formatText(messages.inactive, {status: component.status})}
-          />
-        )}
-      </Stack>
-      <ComponentFacts component={component} life={status?.life} />
-      <RelatedComponents component={component} rig={rig} />
+  const history = (
+    <>
       {isStay(component) && (
         <View onLayout={onTensionLayout}>
           <ComponentTension componentId={component.id} />
@@ -89,6 +82,26 @@ const ComponentPage: FC<{component: Component; rig: Rig}> = ({
           />
         )}
       </PageSection>
+    </>
+  );
+
+  const header = (
+    <Stack gap="xl">
+      <Stack gap="sm" onLayout={onConditionLayout}>
+        <Typography variant="title">
+          {formatComponentName(formatter, component, rig)}
+        </Typography>
+        {status ? (
+          <ConditionSummary status={status} />
+        ) : (
+          <Notice
+            text={formatText(messages.inactive, {status: component.status})}
+          />
+        )}
+      </Stack>
+      <ComponentFacts component={component} life={status?.life} />
+      <RelatedComponents component={component} rig={rig} />
+      {isHistoryShown && history}
     </Stack>
   );
 
@@ -98,6 +111,7 @@ const ComponentPage: FC<{component: Component; rig: Rig}> = ({
       subtitle={rig.boat.name}
       footer={status && <ComponentActions component={component} />}>
       <PageList
+        listRef={listRef}
         data={isRoutineHidden ? notableEvents : events}
         renderItem={renderEvent}
         initialNumToRender={3}

@@ -4,17 +4,19 @@ import type {TimelineEvent} from '../../domain/timeline';
 
 /**
  * Scrolls to a section when `eventCount` grows, so that the owner sees what they
- * just added. Returns the section's `onLayout` handler.
+ * just added. `eventCount` is undefined until the events have loaded. Returns the
+ * section's `onLayout` handler.
  */
 export const useRevealOnAddition = (
   listRef: RefObject<FlatList<TimelineEvent> | null>,
-  eventCount: number,
+  eventCount: number | undefined,
 ): ((event: LayoutChangeEvent) => void) => {
   const offsetRef = useRef(0);
   const previousCountRef = useRef(eventCount);
 
   useEffect(() => {
-    if (eventCount > previousCountRef.current) {
+    const previousCount = previousCountRef.current;
+    if (previousCount !== undefined && (eventCount ?? 0) > previousCount) {
       listRef.current?.scrollToOffset({
         offset: offsetRef.current,
         animated: false,

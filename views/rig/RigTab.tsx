@@ -22,6 +22,8 @@ import {messages} from './messages';
 import {RigOverview} from './RigOverview';
 
 const VIEW_MODES = ['diagram', 'list'] as const;
+/** The rows that fit under the overview on a phone. */
+const INITIAL_ROW_COUNT = 5;
 
 const styles = StyleSheet.create({
   heading: {paddingTop: SPACING.lg},
@@ -78,6 +80,7 @@ const RigContent: FC<{boatId: Id}> = ({boatId}) => {
     <PageList
       data={viewMode === 'diagram' ? DIAGRAM_ROWS : listRows}
       renderItem={renderRow}
+      initialNumToRender={INITIAL_ROW_COUNT}
       ListFooterComponent={BackupReminder}
       ListHeaderComponent={
         <>
