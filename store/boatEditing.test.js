@@ -18,7 +18,7 @@ import {editBoat} from './boatEditing';
 import {replaceComponents} from './componentEditing';
 import {selectRig} from './rig';
 import {selectConditionsById} from './rigStatus';
-import {addReading} from './tensionEditing';
+import {addReading, deleteReading} from './tensionEditing';
 
 const createFixture = async options => {
   const {store} = await createTestStore();
@@ -140,6 +140,18 @@ describe('removing', () => {
     addHistory(store, intermediate);
     applyEdit({spreaderCounts: [1]});
     expect(store.getState().components[intermediate.id].status).toBe('retired');
+  });
+
+  test('retires a stay that only a retired fitting refers to', async () => {
+    const {store, rig, applyEdit} = await createFixture();
+    const toggle = findComponent(rig, 'D2', 'port', 'toggle');
+    const reading = addHistory(store, toggle).value;
+    applyEdit({inclusionByKey: {'main/intermediate/port/toggle': false}});
+    store.dispatch(deleteReading(reading.id));
+
+    applyEdit({spreaderCounts: [1]});
+
+    expect(store.getState().components[toggle.stayId]?.status).toBe('retired');
   });
 
   test('a stay takes the fittings that were added to it by hand', async () => {

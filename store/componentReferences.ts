@@ -31,8 +31,9 @@ export const selectComponentIdsWithHistory = createSelector(
       ...Object.values(photos).map(({componentId}) => componentId),
     ].filter(id => id !== undefined);
     const ids = new Set(referencedIds);
-    for (const {id, stayId} of Object.values(components)) {
-      if (stayId && ids.has(id)) {
+    // A stay remains for as long as any of its fittings does.
+    for (const {id, stayId, status} of Object.values(components)) {
+      if (stayId && (ids.has(id) || status === 'retired')) {
         ids.add(stayId);
       }
     }
