@@ -9,7 +9,6 @@ import type {
   SheetDraft,
   TensionDraft,
 } from '../domain/records/tension';
-import {componentsDeleted} from './components';
 import type {RootState} from './types';
 
 const initialState: Table<TensionDraft> = {};
@@ -79,15 +78,6 @@ export const tensionDraftsSlice = createSlice({
         delete table[draft.id];
       }
     },
-  },
-  extraReducers: builder => {
-    builder.addCase(componentsDeleted, (table, {payload: componentIds}) => {
-      for (const draft of Object.values(table)) {
-        for (const componentId of componentIds) {
-          delete draft.textByComponentId[componentId];
-        }
-      }
-    });
   },
 });
 

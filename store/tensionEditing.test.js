@@ -1,6 +1,7 @@
 import {addBoat, findComponent} from '../testing/boats';
 import {createTensionStore} from '../testing/tension';
-import {componentsDeleted, componentsSaved} from './components';
+import {replaceComponents} from './componentEditing';
+import {componentsSaved} from './components';
 import {settingsChanged} from './settings';
 import {selectSheetDraft, sheetDraftChanged} from './tensionDrafts';
 import {deleteReading, editReading, saveTensionSheet} from './tensionEditing';
@@ -184,8 +185,11 @@ describe('the tension sheet', () => {
     expect(draft.textByComponentId).toEqual({[store.portId]: '24-26'});
   });
 
-  test('drops a deleted stay from its draft', () => {
-    store.dispatch(componentsDeleted([store.portId]));
-    expect(getDraft().textByComponentId).toEqual({});
+  test('keeps a reading that was typed before its stay was replaced', () => {
+    store.dispatch(
+      replaceComponents(store.boatId, {componentIds: [store.portId], note: ''}),
+    );
+    saveSheet();
+    expect(listPortValues()).toEqual([30]);
   });
 });

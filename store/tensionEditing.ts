@@ -67,7 +67,7 @@ export const buildReading = (
   const component = state.components[componentId];
   const now = device.clock.getNow();
   const today = toCalendarDate(now);
-  if (!component || (!original && component.status !== 'active')) {
+  if (!component) {
     return createFailure('componentNotFound');
   }
   if (findTensionError({value, unit})) {
@@ -116,6 +116,9 @@ const getEditableReading = (
 export const addReading =
   (input: ReadingInput): AppThunk<Result<TensionReading, ReadingError>> =>
   (dispatch, getState, {device}) => {
+    if (getState().components[input.componentId]?.status !== 'active') {
+      return createFailure('componentNotFound');
+    }
     const result = buildReading(getState(), device, input);
     if (result.ok) {
       dispatch(readingsSaved([result.value]));
@@ -154,7 +157,10 @@ export const deleteReading =
     return result;
   };
 
-/** Saves every reading and clears the boat's draft, or changes nothing. */
+/**
+ * Saves every reading and clears the boat's draft, or changes nothing. A stay
+ * that was replaced or retired since its reading was typed still takes it.
+ */
 export const saveTensionSheet =
   ({
     boatId,

@@ -16,14 +16,34 @@ export interface Scale {
   calibration?: GaugeCalibration;
 }
 
+const getGaugeScaleKey = (gaugeName: string | undefined): string =>
+  `gauge:${getGaugeKey(gaugeName)}`;
+
 export const createGaugeScale = (
   gaugeName: string | undefined,
   {calibrations, wireDiameter}: ScaleContext,
 ): Scale => ({
-  key: `gauge:${getGaugeKey(gaugeName)}`,
+  key: getGaugeScaleKey(gaugeName),
   gaugeName,
   calibration: findCalibration(calibrations, gaugeName, wireDiameter),
 });
+
+/**
+ * The scale of the readings that precede any gauge name. They compare with the
+ * first gauge to be named, so that naming it does not suppress a flag.
+ */
+export const createInitialGaugeScale = (
+  sortedReadings: readonly TensionReading[],
+  context: ScaleContext,
+): Scale => {
+  const firstGaugeName = sortedReadings.find(
+    ({unit, gaugeName}) => unit === 'gauge' && gaugeName,
+  )?.gaugeName;
+  return {
+    ...createGaugeScale(undefined, context),
+    key: getGaugeScaleKey(firstGaugeName),
+  };
+};
 
 /** `previousGaugeScale` is the scale of the last reading in gauge units. */
 export const getScale = (

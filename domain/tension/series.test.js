@@ -92,6 +92,20 @@ describe('scales', () => {
     expect(entry.sincePrevious.isFlagged).toBe(true);
   });
 
+  test('the first gauge to be named continues the unnamed readings', () => {
+    const entry = getLastEntry([30, {value: 25, gaugeName: 'Mine'}]);
+    expect(entry.sincePrevious?.isFlagged).toBe(true);
+  });
+
+  test('a second named gauge does not continue the unnamed readings', () => {
+    const entry = getLastEntry([
+      30,
+      {value: 30, gaugeName: 'Mine'},
+      {value: 25, gaugeName: 'Yard'},
+    ]);
+    expect(entry.sincePrevious).toBeUndefined();
+  });
+
   test('a reading with no gauge name takes the previous gauge', () => {
     const entry = getLastEntry([
       {value: 20, gaugeName: 'Mine'},

@@ -6,6 +6,7 @@ import {getReadingChange, type ReadingWithLoad} from './change';
 import {sortReadings} from './readingOrder';
 import {
   createGaugeScale,
+  createInitialGaugeScale,
   getScale,
   type Scale,
   type ScaleContext,
@@ -42,8 +43,9 @@ const linkReadings = (
 ): LinkedReading[] => {
   const previousByScale = new Map<string, TensionReading>();
   const baselineByScale = new Map<string, TensionReading>();
-  let gaugeScale = createGaugeScale(undefined, context);
-  return sortReadings(readings).map(reading => {
+  const sortedReadings = sortReadings(readings);
+  let gaugeScale = createInitialGaugeScale(sortedReadings, context);
+  return sortedReadings.map(reading => {
     const scale = getScale(reading, gaugeScale, context);
     if (reading.unit === 'gauge') {
       gaugeScale = scale;
@@ -151,10 +153,13 @@ export const previewReading = (
     createGaugeScale(gaugeEntry?.gaugeName, context),
     context,
   );
+  const continuesUnnamedGauge =
+    reading.unit === 'gauge' && gaugeEntry && !gaugeEntry.gaugeName;
+  const scaleKey = continuesUnnamedGauge ? gaugeEntry.scaleKey : scale.key;
   const previous = findLastEntry(
     series,
     entry =>
-      entry.scaleKey === scale.key && !entry.isMistaken && isEarlier(entry),
+      entry.scaleKey === scaleKey && !entry.isMistaken && isEarlier(entry),
   );
   return {
     previous: previous ?? findLatestEntry(series.filter(isEarlier)),

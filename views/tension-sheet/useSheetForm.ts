@@ -27,14 +27,12 @@ interface SheetValues extends TensionGridValues {
   dateText: string;
 }
 
-const parseSheet = (
-  stays: readonly Component[],
-  {textByComponentId, unit}: SheetValues,
-): ParsedMeasurements<Tension> =>
-  parseMeasurements(
-    Object.fromEntries(stays.map(({id}) => [id, textByComponentId[id] ?? ''])),
-    text => parseTension(text, unit),
-  );
+// Formik passes an empty field to a schema as undefined.
+const parseSheet = ({
+  textByComponentId,
+  unit,
+}: SheetValues): ParsedMeasurements<Tension> =>
+  parseMeasurements(textByComponentId, (text = '') => parseTension(text, unit));
 
 /** The sheet's form. Each change is stored as the boat's draft until it is saved. */
 export const useSheetForm = (
@@ -57,7 +55,7 @@ export const useSheetForm = (
   const isSavedRef = useRef(false);
 
   const formatReadingsError = (values: SheetValues): string | undefined => {
-    const {measurements, invalidTextByComponentId} = parseSheet(stays, values);
+    const {measurements, invalidTextByComponentId} = parseSheet(values);
     const names = stays
       .filter(({id}) => id in invalidTextByComponentId)
       .map(stay => formatComponentName(formatter, stay, rig, 'short'));
@@ -79,7 +77,7 @@ export const useSheetForm = (
         date: dateFormat.getValue(values.dateText),
         gaugeName: values.gaugeName,
         retuned: values.retuned,
-        tensions: parseSheet(stays, values).measurements.map(
+        tensions: parseSheet(values).measurements.map(
           ({componentId, value}) => ({componentId, ...value}),
         ),
       }),
