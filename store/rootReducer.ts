@@ -21,6 +21,7 @@ import {openInspectionsSlice} from './openInspections';
 import {partsSlice} from './parts';
 import {photosSlice} from './photos';
 import {quotesSlice} from './quotes';
+import {isReadOnlyViolation} from './readOnlyRecords';
 import {rigSnapshotsSlice} from './rigSnapshots';
 import {tensionDraftsSlice} from './tensionDrafts';
 import {tensionReadingsSlice} from './tensionReadings';
@@ -53,6 +54,9 @@ const reduceSlices = combineReducers({
 });
 
 export const rootReducer: Reducer<RootState> = (state, action) => {
+  if (state && isReadOnlyViolation(state, action)) {
+    return state;
+  }
   const nextState: RootState = reduceSlices(state, action);
   if (transactionCommitted.match(action)) {
     return action.payload.reduce<RootState>(rootReducer, nextState);

@@ -90,9 +90,10 @@ export const discardInspection =
     );
     dispatch(
       transactionCommitted([
+        // The photos come first, because a completed inspection accepts none.
+        photosSaved(keptPhotos),
         ...quickRatingActions,
         createReadingsAction(state, inspectionId, keepRecords),
-        photosSaved(keptPhotos),
         photosDeleted(deletedPhotos.map(({id}) => id)),
         measurementDraftsCleared(inspectionId),
         inspectionClosed(inspectionId),

@@ -101,6 +101,7 @@ export const saveQuickRating =
       .flatMap(photoId => state.photos[photoId] ?? [])
       .filter(photo => photo.componentId === componentId && !photo.inspectionId)
       .map(photo => ({...photo, inspectionId: id, itemId: answer.itemId}));
-    dispatch(transactionCommitted([...actions, photosSaved(photos)]));
+    // The photos come first, because a completed inspection accepts none.
+    dispatch(transactionCommitted([photosSaved(photos), ...actions]));
     return createSuccess(id);
   };
