@@ -94,7 +94,7 @@ export const formatLineTitle = (
   return length ? `${title}, ${length}` : title;
 };
 
-export interface TotalText {
+interface TotalText {
   label: string;
   text: string;
   /** The count of unpriced lines, when there are any. */

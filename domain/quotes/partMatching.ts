@@ -37,7 +37,7 @@ export const sortByRelevance = (
   ]),
 ];
 
-export type ListSuggestions = (line: QuoteLine) => readonly Part[];
+type ListSuggestions = (line: QuoteLine) => readonly Part[];
 
 const NO_PARTS: readonly Part[] = [];
 

@@ -47,7 +47,7 @@ export interface PartSpec extends Pick<Part, 'kind' | 'material'> {
   size?: Dimension;
 }
 
-export type LineInputName = 'quantity' | 'unitPrice' | 'length';
+type LineInputName = 'quantity' | 'unitPrice' | 'length';
 
 export interface QuoteLine {
   id: Id;

@@ -13,15 +13,13 @@ import {selectSuggestionLookup} from '../../store/parts';
 import {priceLinesFromParts} from '../../store/quoteLines';
 import {LineRow} from './LineRow';
 import {messages} from './messages';
-import {QuoteHeader} from './QuoteHeader';
+import {QuoteSettings} from './QuoteSettings';
+import {TitleRow} from './TitleRow';
 import {useRevealNewLine} from './useRevealNewLine';
 
 const styles = StyleSheet.create({header: {paddingBottom: SPACING.md}});
 
-export const LineList: FC<{quote: Quote; boatName: string}> = ({
-  quote,
-  boatName,
-}) => {
+export const LineList: FC<{quote: Quote}> = ({quote}) => {
   const {formatText} = useFormatter();
   const dispatch = useStoreDispatch();
   const {id: quoteId, currency, lines} = quote;
@@ -54,7 +52,12 @@ export const LineList: FC<{quote: Quote; boatName: string}> = ({
       removeClippedSubviews={false}
       ListHeaderComponent={
         <Stack gap="sm" style={styles.header}>
-          <QuoteHeader quote={quote} boatName={boatName} />
+          <TitleRow quote={quote} />
+          <QuoteSettings
+            quoteId={quoteId}
+            boatId={quote.boatId}
+            currency={currency}
+          />
           {suggestionCount > 1 && (
             <Button
               icon="tags"

@@ -20,7 +20,7 @@ export const QuoteEditor: FC<{quoteId: Id}> = ({quoteId}) => {
       title={formatText(messages.screenTitle)}
       subtitle={boatName}
       footer={quote && <QuoteFooter quote={quote} />}>
-      {quote && <LineList quote={quote} boatName={boatName ?? ''} />}
+      {quote && <LineList quote={quote} />}
     </Screen>
   );
 };

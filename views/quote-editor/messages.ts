@@ -3,7 +3,7 @@ import {createMessages} from '../../i18n/createMessages';
 export const messages = createMessages('quoteEditor', {
   screenTitle: 'Quote',
   title: 'Title',
-  titlePlaceholder: 'What it is for, or the supplier',
+  titlePlaceholder: 'Job or supplier',
   boat: 'Boat',
   boatValue: 'Boat: {name}',
   currencyValue: 'Currency: {currency}',
