@@ -1,12 +1,10 @@
 import type {FC} from 'react';
-import {useFormatter} from '../helpers/services';
-import {useAskChoice} from '../helpers/useAskChoice';
-import {commonMessages} from '../i18n/commonMessages';
+import {useConfirmDeletion, type DeletionText} from '../helpers/useConfirm';
 import {Button} from './Button';
 
 interface DeleteButtonProps {
   label: string;
-  confirmation: {title: string; message: string};
+  confirmation: DeletionText;
   onDelete: () => Promise<void>;
 }
 
@@ -16,16 +14,9 @@ export const DeleteButton: FC<DeleteButtonProps> = ({
   confirmation,
   onDelete,
 }) => {
-  const {formatText} = useFormatter();
-  const askChoice = useAskChoice();
-
-  const confirmDeletion = async (): Promise<void> => {
-    const deleteLabel = formatText(commonMessages.delete);
-    const choice = await askChoice({
-      ...confirmation,
-      options: [{value: 'delete', label: deleteLabel, variant: 'destructive'}],
-    });
-    if (choice === 'delete') {
+  const confirmDeletion = useConfirmDeletion();
+  const requestDeletion = async (): Promise<void> => {
+    if (await confirmDeletion(confirmation)) {
       await onDelete();
     }
   };
@@ -35,7 +26,7 @@ export const DeleteButton: FC<DeleteButtonProps> = ({
       variant="destructive"
       icon="delete"
       label={label}
-      onPress={confirmDeletion}
+      onPress={requestDeletion}
     />
   );
 };

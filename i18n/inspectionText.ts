@@ -14,6 +14,7 @@ export const inspectionMessages = createMessages('inspection', {
   note: 'Note',
   reason: 'Why is it no longer {rating}?',
   summary: 'Summary',
+  progress: 'Items answered',
   checkedCount: '{checked} of {total} checked',
   complete:
     '{unanswered, plural, =0 {Complete inspection} other {Skip the remaining # and complete}}',

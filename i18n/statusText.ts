@@ -1,6 +1,7 @@
 import type {Life} from '../domain/age';
 import type {LatestRating} from '../domain/records/inspection';
 import type {AgeSummary, ComponentStatus} from '../domain/rigStatus';
+import {commonMessages} from './commonMessages';
 import {createMessages} from './createMessages';
 import type {Formatter} from './formatter';
 import {conditionMessages, ratingMessages} from './vocabulary';
@@ -14,7 +15,6 @@ const messages = createMessages('status', {
   overdue: 'Overdue',
   dueSoon: 'Due soon: {life}',
   rigAge: '{isMinimum, select, true {At least } other {}}{years} years',
-  unknown: 'Unknown',
   ratingWithSource: '{rating}, {source}, {date}',
 });
 
@@ -58,7 +58,7 @@ export const formatRigAge = (
   }: Pick<AgeSummary, 'rigAgeYears' | 'hasUndatedStay'>,
 ): string =>
   rigAgeYears === undefined
-    ? formatText(messages.unknown)
+    ? formatText(commonMessages.unknown)
     : formatText(messages.rigAge, {
         years: formatNumber(rigAgeYears, 1),
         isMinimum: hasUndatedStay,

@@ -122,3 +122,14 @@ export const tensionUnitMessages = createMessages<TensionUnit>('tensionUnit', {
   kg: 'kg',
   lbf: 'lbf',
 });
+
+export const componentFieldMessages = createMessages('componentField', {
+  label: 'Label',
+  type: 'Type',
+  material: 'Material',
+  installDate: 'Install date',
+  lifespan: 'Lifespan in years',
+  diameter: 'Diameter',
+  pinToPinLength: 'Pin-to-pin length',
+  pinSize: 'Pin size',
+});

@@ -1,5 +1,6 @@
 import {useState, type FC} from 'react';
 import {useFormatter} from '../../helpers/services';
+import {commonMessages} from '../../i18n/commonMessages';
 import type {
   ExportDestination,
   ExportOptions,
@@ -53,7 +54,7 @@ export const ExportFooter: FC<ExportFooterProps> = ({
       <ActionBar
         actions={[
           {
-            label: formatText(backupMessages.share),
+            label: formatText(commonMessages.share),
             onPress: () => runExport('share'),
           },
           {label: saveLabel, onPress: () => runExport('save')},

@@ -16,7 +16,6 @@ export const backupMessages = createMessages('backup', {
   orphanDescription:
     '{count, plural, one {# photo belongs} other {# photos belong}} to no record',
   reminder: 'Your recent work is only on this phone.',
-  share: 'Share',
   preparing: 'Preparing the file',
   location: 'Found at {location}',
   kilobytes: '{size} KB',

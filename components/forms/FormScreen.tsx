@@ -6,15 +6,10 @@ import {
 } from 'formik';
 import type {ReactElement, ReactNode} from 'react';
 import type {AnyObjectSchema} from 'yup';
-import {useFormatter} from '../../helpers/services';
 import {useDiscardGuard} from '../../helpers/useDiscardGuard';
-import {useExclusiveCallback} from '../../helpers/useExclusiveCallback';
-import {commonMessages} from '../../i18n/commonMessages';
-import {ActionBar} from '../layout/ActionBar';
 import {PageScroll} from '../layout/PageScroll';
 import {Screen} from '../layout/Screen';
-import {FieldError} from './FieldError';
-import {formMessages} from './formMessages';
+import {FormFooter} from './FormFooter';
 
 interface FormScreenProps<TValues> {
   title: string;
@@ -40,32 +35,17 @@ export const FormScreen = <TValues extends FormikValues>({
   hasList,
   children,
 }: FormScreenProps<TValues>): ReactElement => {
-  const {formatText} = useFormatter();
   const form = useFormik({initialValues, validationSchema: schema, onSubmit});
   const requestClose = useDiscardGuard(form.dirty);
-  // Formik's isSubmitting changes a render too late to stop a double tap.
-  const submitOnce = useExclusiveCallback(form.submitForm);
-
-  const footer = (
-    <>
-      {form.submitCount > 0 && !form.isValid && (
-        <FieldError text={formatText(formMessages.hasErrors)} />
-      )}
-      <ActionBar
-        actions={[
-          {label: formatText(commonMessages.cancel), onPress: requestClose},
-          {
-            label: submitLabel ?? formatText(commonMessages.save),
-            onPress: submitOnce,
-          },
-        ]}
-      />
-    </>
-  );
 
   return (
     <FormikProvider value={form}>
-      <Screen title={title} subtitle={subtitle} footer={footer}>
+      <Screen
+        title={title}
+        subtitle={subtitle}
+        footer={
+          <FormFooter submitLabel={submitLabel} onCancel={requestClose} />
+        }>
         {hasList ? children : <PageScroll>{children}</PageScroll>}
       </Screen>
     </FormikProvider>

@@ -1,7 +1,7 @@
 import {useField} from 'formik';
 import type {FC} from 'react';
 import {Platform} from 'react-native';
-import type {InputFormat} from './inputFormat';
+import type {InputFormat} from './createInputFormat';
 import {TextField, type TextFieldProps} from './TextField';
 
 // Dates and sizes need letters, `/` and quotes, which no numeric keypad has.

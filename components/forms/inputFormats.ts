@@ -31,7 +31,7 @@ import {
 } from '../../domain/input/tension';
 import type {CalendarDate, Dimension} from '../../domain/records/common';
 import type {InstallDate} from '../../domain/records/component';
-import type {DecimalString} from '../../domain/records/quote';
+import {CURRENCY_PATTERN, type DecimalString} from '../../domain/records/quote';
 import type {Tension, TensionUnit} from '../../domain/records/tension';
 import {useFormatter} from '../../helpers/services';
 import {useUnitSystem} from '../../helpers/useUnitSystem';
@@ -39,7 +39,7 @@ import type {Formatter} from '../../i18n/formatter';
 import {formatTension} from '../../i18n/tensionText';
 import {useStoreSelector} from '../../store/hooks';
 import {selectToday} from '../../store/runtime';
-import {createInputFormat, type InputFormat} from './inputFormat';
+import {createInputFormat, type InputFormat} from './createInputFormat';
 import {
   dateErrorMessages,
   diameterErrorMessages,
@@ -112,7 +112,7 @@ const useDimensionFormat = (
   return useMemo(() => {
     const {parse, range, errorMessages, echoUnit, echoDecimalCount} =
       DIMENSION_KINDS[kind];
-    const formatSize = (millimeters: number): string =>
+    const formatInEchoUnit = (millimeters: number): string =>
       formatter.formatNumber(
         new Big(millimeters)
           .div(MILLIMETERS_PER_UNIT[echoUnit])
@@ -126,14 +126,14 @@ const useDimensionFormat = (
         dimension && dimension.unit !== echoUnit
           ? formatter.formatText(inputMessages.conversion, {
               text: dimension.text,
-              value: formatSize(dimension.millimeters),
+              value: formatInEchoUnit(dimension.millimeters),
               unit: echoUnit,
             })
           : toDimensionText(dimension),
       describeError: error =>
         formatter.formatText(errorMessages[error], {
-          min: formatSize(range.min),
-          max: formatSize(range.max),
+          min: formatInEchoUnit(range.min),
+          max: formatInEchoUnit(range.max),
         }),
     });
   }, [formatter, kind, unitSystem]);
@@ -156,7 +156,7 @@ export const createPriceFormat = (
     toText: price => toPriceText(price, decimalSeparator),
     // The currency may be another field's unfinished text, which Intl rejects.
     describeValue: price =>
-      /^[A-Z]{3}$/.test(currency)
+      CURRENCY_PATTERN.test(currency)
         ? formatter.formatMoney(Number(price), currency)
         : toPriceText(price, decimalSeparator),
     describeError: error =>

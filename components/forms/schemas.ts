@@ -6,17 +6,20 @@ import {formMessages} from './formMessages';
 type TextLimitName = keyof typeof TEXT_LIMITS;
 
 /** Reports excess text instead of truncating it, as `maxLength` would. */
-export const createTextSchema = (
+export const createMaxLengthSchema = (
   {formatText}: Formatter,
-  limitName: TextLimitName,
-): StringSchema => {
-  const limit = TEXT_LIMITS[limitName];
-  return string()
+  limit: number,
+): StringSchema =>
+  string()
     .trim()
     .max(limit, ({value}: {value: string}) =>
       formatText(formMessages.textTooLong, {count: value.length, limit}),
     );
-};
+
+export const createTextSchema = (
+  formatter: Formatter,
+  limitName: TextLimitName,
+): StringSchema => createMaxLengthSchema(formatter, TEXT_LIMITS[limitName]);
 
 export const createRequiredTextSchema = (
   formatter: Formatter,

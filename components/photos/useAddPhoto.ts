@@ -4,6 +4,7 @@ import type {PhotoTarget} from '../../domain/records/photo';
 import {useNavigation} from '../../helpers/navigation';
 import {useDevice, useFormatter, useShowToast} from '../../helpers/services';
 import {useAskChoice} from '../../helpers/useAskChoice';
+import {useConfirm} from '../../helpers/useConfirm';
 import {useStoreDispatch} from '../../store/hooks';
 import {addPhoto} from '../../store/photoEditing';
 import {photoErrorMessages, photoMessages} from './messages';
@@ -22,6 +23,7 @@ export const useAddPhoto = (): AddPhoto => {
   const {formatText} = useFormatter();
   const {openScreen} = useNavigation();
   const askChoice = useAskChoice();
+  const askToConfirm = useConfirm();
   const showToast = useShowToast();
 
   const askSource = (): Promise<PhotoSource | undefined> =>
@@ -38,19 +40,13 @@ export const useAddPhoto = (): AddPhoto => {
     });
 
   const explainDenial = async (source: PhotoSource): Promise<void> => {
-    const choice = await askChoice({
+    const isConfirmed = await askToConfirm({
       title: formatText(photoMessages[`${source}DeniedTitle`]),
       message: formatText(photoMessages.deniedText),
-      options: [
-        {
-          value: 'settings',
-          label: formatText(photoMessages.openSettings),
-          variant: 'primary',
-        },
-      ],
+      confirmLabel: formatText(photoMessages.openSettings),
       cancelLabel: formatText(photoMessages.notNow),
     });
-    if (choice === 'settings') {
+    if (isConfirmed) {
       await photos
         .openSystemSettings()
         .catch(() =>

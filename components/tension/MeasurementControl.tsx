@@ -5,7 +5,7 @@ import type {Component} from '../../domain/records/component';
 import type {Rig} from '../../domain/records/inspection';
 import {useFormatter} from '../../helpers/services';
 import {formatComponentName} from '../../i18n/componentNames';
-import type {InputFormat} from '../forms/inputFormat';
+import type {InputFormat} from '../forms/createInputFormat';
 import {TextControl} from '../forms/TextControl';
 import type {FocusChainProps} from '../forms/useFocusChain';
 

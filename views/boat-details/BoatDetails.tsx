@@ -13,6 +13,7 @@ import {LIFESPAN_RANGE_YEARS} from '../../domain/age';
 import {BOAT_DETAIL_FIELDS, type Boat} from '../../domain/records/boat';
 import type {Id} from '../../domain/records/common';
 import {useFormatter} from '../../helpers/services';
+import {titleMessages} from '../../i18n/commonMessages';
 import {selectBoat} from '../../store/boats';
 import {useStoreSelector} from '../../store/hooks';
 import {selectInspection} from '../../store/inspections';
@@ -54,7 +55,7 @@ const BoatDetailsForm: FC<{boat: Boat; inspectionId?: Id}> = ({
 
   return (
     <FormScreen
-      title={formatText(messages.title)}
+      title={formatText(titleMessages.boatDetails)}
       subtitle={boat.name}
       {...formProps}>
       <Typography variant="secondary">{formatText(messages.intro)}</Typography>
@@ -100,6 +101,6 @@ export const BoatDetails: FC<ScreenParams['BoatDetails']> = ({
   return boat ? (
     <BoatDetailsForm boat={boat} inspectionId={inspectionId} />
   ) : (
-    <Screen title={formatText(messages.title)} />
+    <Screen title={formatText(titleMessages.boatDetails)} />
   );
 };

@@ -1,7 +1,6 @@
 import {createMessages} from '../../i18n/createMessages';
 
 export const messages = createMessages('boatDetails', {
-  title: 'Boat details',
   intro:
     'All optional. They appear on page 1 of the rig summary and of future reports. Completed reports list them at the end, with today’s date.',
   boatSection: 'Boat',

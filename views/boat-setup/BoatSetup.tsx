@@ -10,7 +10,7 @@ import {Typography} from '../../components/Typography';
 import type {ScreenParams} from '../../device/ports/screens';
 import type {Rig} from '../../domain/records/inspection';
 import {useFormatter} from '../../helpers/services';
-import {commonMessages} from '../../i18n/commonMessages';
+import {commonMessages, titleMessages} from '../../i18n/commonMessages';
 import {useStoreSelector} from '../../store/hooks';
 import {selectRig} from '../../store/rig';
 import {messages} from './messages';
@@ -89,7 +89,9 @@ const SetupWizard: FC<{savedRig?: Rig}> = ({savedRig}) => {
   return (
     <FormikProvider value={form}>
       <Screen
-        title={formatText(savedRig ? messages.editTitle : messages.addTitle)}
+        title={formatText(
+          savedRig ? messages.editTitle : titleMessages.addBoat,
+        )}
         subtitle={progress}
         // Save appears where Next was, so a double tap would skip the review.
         footer={

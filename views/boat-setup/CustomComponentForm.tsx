@@ -17,9 +17,13 @@ import {
 import {getMastKey} from '../../domain/rig/layout';
 import {useNavigation} from '../../helpers/navigation';
 import {useFormatter} from '../../helpers/services';
-import {commonMessages} from '../../i18n/commonMessages';
+import {commonMessages, titleMessages} from '../../i18n/commonMessages';
 import {formatMastName} from '../../i18n/componentNames';
-import {kindMessages, sideMessages} from '../../i18n/vocabulary';
+import {
+  componentFieldMessages,
+  kindMessages,
+  sideMessages,
+} from '../../i18n/vocabulary';
 import {customRoleMessages, messages} from './messages';
 
 const CUSTOM_ROLES = ['customPart', 'customStay'] as const;
@@ -80,7 +84,7 @@ const PositionFields: FC<Omit<CustomComponentFormProps, 'onSave'>> = ({
       />
       <RadioField
         name="kind"
-        label={formatText(messages.kind)}
+        label={formatText(componentFieldMessages.type)}
         options={createOptions(formatter, kinds, kindMessages)}
       />
       {rig.masts.length > 1 && (
@@ -137,7 +141,7 @@ export const CustomComponentForm: FC<CustomComponentFormProps> = ({
 
   return (
     <FormScreen
-      title={formatText(messages.addComponent)}
+      title={formatText(titleMessages.addComponent)}
       submitLabel={formatText(commonMessages.done)}
       initialValues={INITIAL_VALUES}
       schema={object({label: createRequiredTextSchema(formatter, 'name')})}

@@ -8,7 +8,7 @@ import {RadioField} from '../../components/forms/RadioField';
 import {LIFESPAN_RANGE_YEARS} from '../../domain/age';
 import {MATERIALS, type Material} from '../../domain/records/component';
 import {useFormatter} from '../../helpers/services';
-import {materialMessages} from '../../i18n/vocabulary';
+import {componentFieldMessages, materialMessages} from '../../i18n/vocabulary';
 import {messages} from './messages';
 
 const STAY_MATERIALS = MATERIALS.filter(
@@ -24,7 +24,7 @@ export const SpecFields: FC<{isForStay: boolean}> = ({isForStay}) => {
     <>
       <RadioField
         name="spec.material"
-        label={formatText(messages.material)}
+        label={formatText(componentFieldMessages.material)}
         options={createOptions(
           formatter,
           isForStay ? STAY_MATERIALS : MATERIALS,
@@ -35,19 +35,19 @@ export const SpecFields: FC<{isForStay: boolean}> = ({isForStay}) => {
         <IntegerField
           required
           name="spec.lifespanYears"
-          label={formatText(messages.lifespan)}
+          label={formatText(componentFieldMessages.lifespan)}
           hint={formatText(messages.lifespanHelp)}
           range={LIFESPAN_RANGE_YEARS}
         />
       )}
       <InstallDateField
         name="spec.installDate"
-        label={formatText(messages.installDate)}
+        label={formatText(componentFieldMessages.installDate)}
       />
       {isForStay && (
         <DiameterField
           name="spec.diameter"
-          label={formatText(messages.diameter)}
+          label={formatText(componentFieldMessages.diameter)}
         />
       )}
     </>

@@ -3,7 +3,6 @@ import type {VariationName} from '../../domain/rig/variations';
 import {createMessages} from '../../i18n/createMessages';
 
 export const messages = createMessages('boatSetup', {
-  addTitle: 'Add a boat',
   editTitle: 'Edit boat',
   progress: 'Step {number} of {count}',
   saveBoat: 'Save boat',
@@ -16,7 +15,6 @@ export const messages = createMessages('boatSetup', {
 
   boatName: 'Boat name',
   length: 'Length',
-  boatDetails: 'Boat details',
   boatDetailsHelp: 'Make, year, hull number, insurer and age limit',
 
   mastCount: 'Number of masts',
@@ -35,11 +33,7 @@ export const messages = createMessages('boatSetup', {
   sameForAllNew:
     'Same for all the stays you are adding. Those already on the boat keep their details.',
   unstayedHelp: 'When were the mast’s fittings installed?',
-  material: 'Material',
-  lifespan: 'Lifespan in years',
   lifespanHelp: 'Use the maker’s figure.',
-  installDate: 'Install date',
-  diameter: 'Diameter',
   chainplates: 'Chainplates',
   chainplateQuestion: 'Were they replaced at the same time?',
   chainplateHelp: 'Chainplates are often as old as the boat.',
@@ -51,10 +45,8 @@ export const messages = createMessages('boatSetup', {
   noComponents: 'Keep or add at least one component.',
   variations: 'Does yours differ?',
   components: 'Components',
-  addComponent: 'Add component',
   editComponent: 'Edit {name}',
   removeComponent: 'Remove {name}',
-  restore: 'Restore',
   restoreComponent: 'Restore {name}',
   removed: 'Removed',
 
@@ -77,7 +69,6 @@ export const messages = createMessages('boatSetup', {
   savedComponentHelp:
     'To change its material, date or size, open it from the Rig tab.',
   category: 'What is it?',
-  kind: 'Type',
   mast: 'Mast',
   side: 'Side',
   fittedTo: 'Fitted to',

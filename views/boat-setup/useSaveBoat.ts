@@ -1,7 +1,7 @@
 import {LARGE_RIG_COMPONENT_COUNT} from '../../domain/rig/plan';
 import {useNavigation} from '../../helpers/navigation';
 import {useFormatter} from '../../helpers/services';
-import {useAskChoice} from '../../helpers/useAskChoice';
+import {useConfirm} from '../../helpers/useConfirm';
 import {editBoat} from '../../store/boatEditing';
 import {createBoat} from '../../store/boats';
 import {useStoreDispatch} from '../../store/hooks';
@@ -14,7 +14,7 @@ type SaveBoat = (draft: Draft, removalReason: string) => Promise<void>;
 export const useSaveBoat = (): SaveBoat => {
   const {formatText} = useFormatter();
   const dispatch = useStoreDispatch();
-  const askChoice = useAskChoice();
+  const askToConfirm = useConfirm();
   const {closeScreen, openTab} = useNavigation();
 
   const confirmSize = async ({rig, savedRig}: Draft): Promise<boolean> => {
@@ -23,19 +23,12 @@ export const useSaveBoat = (): SaveBoat => {
     if (count <= Math.max(limit, savedRig?.components.length ?? 0)) {
       return true;
     }
-    const choice = await askChoice({
+    return askToConfirm({
       title: formatText(messages.largeRigTitle, {count}),
       message: formatText(messages.largeRigText, {limit}),
-      options: [
-        {
-          value: 'save',
-          label: formatText(messages.largeRigConfirm, {count}),
-          variant: 'primary',
-        },
-      ],
+      confirmLabel: formatText(messages.largeRigConfirm, {count}),
       cancelLabel: formatText(messages.keepReviewing),
     });
-    return choice === 'save';
   };
 
   return async (draft, removalReason) => {

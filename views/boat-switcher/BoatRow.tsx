@@ -109,8 +109,9 @@ export const BoatRow: FC<{boat: Boat}> = ({boat}) => {
           renderAction(commonMessages.edit, () =>
             openScreen('BoatSetup', {boatId}),
           )}
-        {renderAction(archived ? messages.restore : messages.archive, () =>
-          dispatch(setBoatArchived(boatId, !archived)),
+        {renderAction(
+          archived ? commonMessages.restore : messages.archive,
+          () => dispatch(setBoatArchived(boatId, !archived)),
         )}
         {renderAction(commonMessages.delete, () =>
           openScreen('BoatDeletion', {boatId}),

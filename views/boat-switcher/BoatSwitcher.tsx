@@ -5,6 +5,7 @@ import {Sheet} from '../../components/layout/Sheet';
 import {Typography} from '../../components/Typography';
 import {useNavigation} from '../../helpers/navigation';
 import {useFormatter} from '../../helpers/services';
+import {titleMessages} from '../../i18n/commonMessages';
 import {selectBoats} from '../../store/boats';
 import {useStoreSelector} from '../../store/hooks';
 import {BoatRow} from './BoatRow';
@@ -23,7 +24,7 @@ export const BoatSwitcher: FC = () => {
       footer={
         <Button
           icon="plus"
-          label={formatText(messages.addBoat)}
+          label={formatText(titleMessages.addBoat)}
           onPress={() => openScreen('BoatSetup', {})}
         />
       }>

@@ -2,12 +2,10 @@ import {createMessages} from '../../i18n/createMessages';
 
 export const messages = createMessages('boatSwitcher', {
   title: 'Your boats',
-  addBoat: 'Add a boat',
   noBoats: 'You have not added a boat yet.',
   boatRow:
     '{name}, {condition}{isCurrent, select, true {, current boat} other {}}',
   archive: 'Archive',
-  restore: 'Restore',
   boatAction: '{action} {name}',
   archived: 'Archived',
   archivedHelp: 'Their records are kept. Restore a boat to use it again.',

@@ -1,14 +1,14 @@
 import type {FC} from 'react';
+import {photoMessages} from '../../components/photos/messages';
 import {useAddPhoto} from '../../components/photos/useAddPhoto';
 import {Toolbar} from '../../components/Toolbar';
 import {isStay} from '../../domain/componentKinds';
 import type {Component} from '../../domain/records/component';
 import {useNavigation} from '../../helpers/navigation';
 import {useFormatter} from '../../helpers/services';
-import {commonMessages} from '../../i18n/commonMessages';
+import {commonMessages, titleMessages} from '../../i18n/commonMessages';
 import {useStoreSelector} from '../../store/hooks';
 import {selectOutstandingDefect} from '../../store/inspecting/quickRate';
-import {messages} from './messages';
 
 export const ComponentActions: FC<{component: Component}> = ({component}) => {
   const {formatText} = useFormatter();
@@ -24,18 +24,18 @@ export const ComponentActions: FC<{component: Component}> = ({component}) => {
       actions={[
         {
           icon: 'check-square',
-          label: formatText(messages.quickRate),
+          label: formatText(titleMessages.quickRate),
           onPress: () => openScreen('QuickRate', {componentId}),
         },
         {
           icon: 'dashboard',
-          label: formatText(messages.addTension),
+          label: formatText(titleMessages.addTension),
           isHidden: !isStay(component),
           onPress: () => openScreen('TensionForm', {componentId}),
         },
         {
           icon: 'camera',
-          label: formatText(messages.addPhoto),
+          label: formatText(photoMessages.addPhoto),
           onPress: () => addPhoto({boatId, componentId, isDefect}),
         },
         {
@@ -45,7 +45,7 @@ export const ComponentActions: FC<{component: Component}> = ({component}) => {
         },
         {
           icon: 'sync',
-          label: formatText(messages.replace),
+          label: formatText(titleMessages.replace),
           onPress: () => openScreen('Replace', {boatId, componentId}),
         },
       ]}

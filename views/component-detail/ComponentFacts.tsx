@@ -4,9 +4,11 @@ import {PageSection} from '../../components/layout/PageSection';
 import type {Life} from '../../domain/age';
 import type {Component} from '../../domain/records/component';
 import {useFormatter} from '../../helpers/services';
+import {commonMessages} from '../../i18n/commonMessages';
 import type {Message} from '../../i18n/createMessages';
 import {formatYears} from '../../i18n/statusText';
 import {
+  componentFieldMessages,
   kindMessages,
   materialMessages,
   roleMessages,
@@ -24,17 +26,20 @@ export const ComponentFacts: FC<ComponentFactsProps> = ({component, life}) => {
   const {formatText, formatInstallDate} = formatter;
   const {kind, role, installDate} = component;
   const facts: [Message, string | undefined][] = [
-    [messages.label, component.label],
+    [componentFieldMessages.label, component.label],
     [
-      messages.type,
+      componentFieldMessages.type,
       formatText(kind === 'other' ? roleMessages[role] : kindMessages[kind]),
     ],
-    [messages.material, formatText(materialMessages[component.material])],
     [
-      messages.installDate,
+      componentFieldMessages.material,
+      formatText(materialMessages[component.material]),
+    ],
+    [
+      componentFieldMessages.installDate,
       installDate
         ? formatInstallDate(installDate)
-        : formatText(messages.unknown),
+        : formatText(commonMessages.unknown),
     ],
     [
       messages.age,
@@ -46,9 +51,9 @@ export const ComponentFacts: FC<ComponentFactsProps> = ({component, life}) => {
       messages.lifespan,
       formatText(messages.lifespanYears, {years: component.lifespanYears}),
     ],
-    [messages.diameter, component.diameter?.text],
-    [messages.pinToPinLength, component.pinToPinLength?.text],
-    [messages.pinSize, component.pinSize?.text],
+    [componentFieldMessages.diameter, component.diameter?.text],
+    [componentFieldMessages.pinToPinLength, component.pinToPinLength?.text],
+    [componentFieldMessages.pinSize, component.pinSize?.text],
   ];
 
   return (

@@ -1,10 +1,6 @@
 import {createMessages} from '../../i18n/createMessages';
 
 export const messages = createMessages('componentDetail', {
-  quickRate: 'Quick rate',
-  addTension: 'Add tension',
-  addPhoto: 'Add photo',
-  replace: 'Replace',
   overdueReason:
     'Red because it is past its {lifespan}-year life, whatever its rating.',
   pendingDefect:
@@ -15,17 +11,9 @@ export const messages = createMessages('componentDetail', {
   inactive:
     '{status, select, replaced {This part has been replaced} other {This part is no longer on the boat}}. Its history is kept.',
   facts: 'Facts',
-  label: 'Label',
-  type: 'Type',
-  material: 'Material',
-  installDate: 'Install date',
-  unknown: 'Unknown',
   age: 'Age',
   lifespan: 'Lifespan',
   lifespanYears: '{years, plural, one {# year} other {# years}}',
-  diameter: 'Diameter',
-  pinToPinLength: 'Pin-to-pin length',
-  pinSize: 'Pin size',
   fittings: 'Fittings',
   stay: 'On this stay',
   timeline: 'Timeline',

@@ -24,7 +24,7 @@ import {MATERIALS, type Material} from '../../domain/records/component';
 import {useNavigation} from '../../helpers/navigation';
 import {useFormatter} from '../../helpers/services';
 import {formatComponentName} from '../../i18n/componentNames';
-import {materialMessages} from '../../i18n/vocabulary';
+import {componentFieldMessages, materialMessages} from '../../i18n/vocabulary';
 import {editComponent} from '../../store/componentEditing';
 import {selectComponent} from '../../store/components';
 import {useStoreDispatch, useStoreSelector} from '../../store/hooks';
@@ -37,7 +37,7 @@ const LifespanField: FC = () => {
   return (
     <IntegerField
       name="lifespan"
-      label={formatText(messages.lifespan)}
+      label={formatText(componentFieldMessages.lifespan)}
       range={LIFESPAN_RANGE_YEARS}
       required={material === 'other'}
       hint={
@@ -117,24 +117,34 @@ export const ComponentForm: FC<{componentId: Id}> = ({componentId}) => {
       schema={schema}
       onSubmit={saveComponent}>
       <Typography variant="secondary">{formatText(messages.advice)}</Typography>
-      <TextField name="label" label={formatText(messages.label)} required />
+      <TextField
+        name="label"
+        label={formatText(componentFieldMessages.label)}
+        required
+      />
       <RadioField
         name="material"
-        label={formatText(messages.material)}
+        label={formatText(componentFieldMessages.material)}
         options={createOptions(formatter, MATERIALS, materialMessages)}
       />
       <InstallDateField
         name="installDate"
-        label={formatText(messages.installDate)}
+        label={formatText(componentFieldMessages.installDate)}
       />
       <LifespanField />
       <PageSection title={formatText(messages.sizes)} gap="lg">
-        <DiameterField name="diameter" label={formatText(messages.diameter)} />
+        <DiameterField
+          name="diameter"
+          label={formatText(componentFieldMessages.diameter)}
+        />
         <LengthField
           name="pinToPinLength"
-          label={formatText(messages.pinToPinLength)}
+          label={formatText(componentFieldMessages.pinToPinLength)}
         />
-        <DiameterField name="pinSize" label={formatText(messages.pinSize)} />
+        <DiameterField
+          name="pinSize"
+          label={formatText(componentFieldMessages.pinSize)}
+        />
       </PageSection>
     </FormScreen>
   );

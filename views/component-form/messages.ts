@@ -4,13 +4,6 @@ export const messages = createMessages('componentForm', {
   title: 'Edit component',
   advice:
     'Edit corrects the facts. If you fitted a new part, use Replace, so that the old one keeps its history.',
-  label: 'Label',
-  material: 'Material',
-  installDate: 'Install date',
-  lifespan: 'Lifespan in years',
   lifespanHint: 'Leave blank for this material’s {years} years.',
   sizes: 'Sizes for a rigger',
-  diameter: 'Diameter',
-  pinToPinLength: 'Pin-to-pin length',
-  pinSize: 'Pin size',
 });

@@ -9,6 +9,7 @@ import type {Id} from '../../domain/records/common';
 import type {InspectionReport} from '../../domain/reports/types';
 import {useNavigation} from '../../helpers/navigation';
 import {useFormatter, useShowToast} from '../../helpers/services';
+import {titleMessages} from '../../i18n/commonMessages';
 import {formatRating} from '../../i18n/inspectionText';
 import {addCorrection} from '../../store/corrections';
 import {useStoreDispatch, useStoreSelector} from '../../store/hooks';
@@ -72,7 +73,7 @@ const CorrectionForm: FC<{report: InspectionReport}> = ({report}) => {
 
   return (
     <FormScreen
-      title={formatText(messages.title)}
+      title={formatText(titleMessages.addCorrection)}
       subtitle={`${template.name}, ${formatDate(report.date)}`}
       initialValues={INITIAL_VALUES}
       schema={createCorrectionSchema(formatter)}
@@ -106,6 +107,6 @@ export const Correction: FC<{inspectionId: Id}> = ({inspectionId}) => {
   return report ? (
     <CorrectionForm report={report} />
   ) : (
-    <Screen title={formatText(messages.title)} />
+    <Screen title={formatText(titleMessages.addCorrection)} />
   );
 };

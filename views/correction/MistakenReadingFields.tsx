@@ -3,9 +3,9 @@ import type {FC} from 'react';
 import {CheckboxControl} from '../../components/forms/CheckboxControl';
 import {CheckboxField} from '../../components/forms/CheckboxField';
 import {FieldFrame} from '../../components/forms/FieldFrame';
+import {useSelectionField} from '../../components/forms/useSelectionField';
 import {Stack} from '../../components/layout/Stack';
 import {formatSubject} from '../../documents/reports/reportText';
-import type {Id} from '../../domain/records/common';
 import type {InspectionReport} from '../../domain/reports/types';
 import {useFormatter} from '../../helpers/services';
 import {formatTension} from '../../i18n/tensionText';
@@ -17,13 +17,8 @@ export const MistakenReadingFields: FC<{report: InspectionReport}> = ({
   const formatter = useFormatter();
   const {formatText} = formatter;
   const [{value: isEnabled}] = useField<boolean>('hasMistakenReadings');
-  const [{value: readingIds}, {error, touched}, {setValue}] =
-    useField<Id[]>('mistakenReadingIds');
-
-  const toggleReading = (readingId: Id, checked: boolean): void => {
-    const otherIds = readingIds.filter(id => id !== readingId);
-    setValue(checked ? [...otherIds, readingId] : otherIds);
-  };
+  const {isSelected, setSelected, error} =
+    useSelectionField('mistakenReadingIds');
 
   return (
     <Stack>
@@ -35,15 +30,15 @@ export const MistakenReadingFields: FC<{report: InspectionReport}> = ({
       {isEnabled && (
         <FieldFrame
           label={formatText(messages.mistakenReadings)}
-          error={touched ? error : undefined}
+          error={error}
           required>
           {report.readings.map(({reading}) => (
             <CheckboxControl
               key={reading.id}
               label={formatSubject(formatter, report, reading)}
               description={formatTension(formatter, reading)}
-              checked={readingIds.includes(reading.id)}
-              onChange={checked => toggleReading(reading.id, checked)}
+              checked={isSelected([reading])}
+              onChange={checked => setSelected([reading], checked)}
             />
           ))}
         </FieldFrame>

@@ -1,7 +1,6 @@
 import {createMessages} from '../../i18n/createMessages';
 
 export const messages = createMessages('correction', {
-  title: 'Add correction',
   intro:
     'The original stays as it is. Your correction is printed with today’s date, and cannot be changed once saved.',
   note: 'Correction',

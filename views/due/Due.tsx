@@ -6,11 +6,11 @@ import {Stack} from '../../components/layout/Stack';
 import type {Id} from '../../domain/records/common';
 import {useNavigation} from '../../helpers/navigation';
 import {useFormatter} from '../../helpers/services';
+import {titleMessages} from '../../i18n/commonMessages';
 import {quoteMessages} from '../../i18n/quoteText';
 import {useStoreSelector} from '../../store/hooks';
 import {selectRig} from '../../store/rig';
 import {DueNow} from './DueNow';
-import {messages} from './messages';
 import {NextInspections} from './NextInspections';
 import {YearsAhead} from './YearsAhead';
 
@@ -18,7 +18,7 @@ export const Due: FC<{boatId: Id}> = ({boatId}) => {
   const {formatText} = useFormatter();
   const {openScreen} = useNavigation();
   const rig = useStoreSelector(state => selectRig(state, boatId));
-  const title = formatText(messages.title);
+  const title = formatText(titleMessages.due);
   if (!rig) {
     return <Screen title={title} />;
   }

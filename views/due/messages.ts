@@ -1,7 +1,6 @@
 import {createMessages} from '../../i18n/createMessages';
 
 export const messages = createMessages('due', {
-  title: 'What is due',
   now: 'Now',
   nothingNow: 'Nothing is overdue, and there are no open findings.',
   summary: '{title}: {summary}',

@@ -13,6 +13,7 @@ import {FORCE_UNITS} from '../../domain/records/tension';
 import {useNavigation} from '../../helpers/navigation';
 import {useFormatter} from '../../helpers/services';
 import {useUnitSystem} from '../../helpers/useUnitSystem';
+import {titleMessages} from '../../i18n/commonMessages';
 import {tensionUnitMessages} from '../../i18n/vocabulary';
 import {
   calibrationDeleted,
@@ -87,7 +88,9 @@ export const GaugePointsForm: FC<ScreenParams['GaugePointsForm']> = ({
 
   return (
     <FormScreen
-      title={formatText(calibrationId ? messages.editTitle : messages.addTitle)}
+      title={formatText(
+        calibrationId ? messages.editTitle : titleMessages.addGaugePoints,
+      )}
       initialValues={initialValues}
       schema={createGaugePointsSchema(formatter, diameterFormat.requiredSchema)}
       onSubmit={savePoints}>

@@ -1,6 +1,6 @@
-import {useField} from 'formik';
 import type {FC} from 'react';
 import {Chip} from '../../components/forms/Chip';
+import {useSelectionField} from '../../components/forms/useSelectionField';
 import {PageSection} from '../../components/layout/PageSection';
 import {WrapRow} from '../../components/layout/Stack';
 import {Typography} from '../../components/Typography';
@@ -16,21 +16,13 @@ import {messages} from './messages';
 export const StaySizeField: FC<{boatId: Id}> = ({boatId}) => {
   const formatter = useFormatter();
   const rig = useStoreSelector(state => selectRig(state, boatId));
-  const [{value: stayIds}, , {setValue}] = useField<Id[]>('stayIds');
+  const {isSelected, setSelected} = useSelectionField('stayIds');
   const stays = rig?.components.filter(
     component => isStay(component) && !component.diameter,
   );
   if (!rig || !stays?.length) {
     return null;
   }
-
-  const toggleStay = (stayId: Id): void => {
-    setValue(
-      stayIds.includes(stayId)
-        ? stayIds.filter(id => id !== stayId)
-        : [...stayIds, stayId],
-    );
-  };
 
   return (
     <PageSection title={formatter.formatText(messages.stays)} gap="md">
@@ -43,8 +35,8 @@ export const StaySizeField: FC<{boatId: Id}> = ({boatId}) => {
             key={stay.id}
             role="checkbox"
             label={formatComponentName(formatter, stay, rig, 'short')}
-            checked={stayIds.includes(stay.id)}
-            onPress={() => toggleStay(stay.id)}
+            checked={isSelected([stay])}
+            onPress={() => setSelected([stay], !isSelected([stay]))}
           />
         ))}
       </WrapRow>

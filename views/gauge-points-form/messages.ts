@@ -2,7 +2,6 @@ import {createMessages} from '../../i18n/createMessages';
 import type {CalibrationError} from '../../store/gaugeCalibrations';
 
 export const messages = createMessages('gaugePointsForm', {
-  addTitle: 'Add gauge points',
   editTitle: 'Edit gauge points',
   gaugeNameHelp: 'As on your readings. Blank if they name no gauge.',
   wireDiameter: 'Wire diameter',

@@ -11,6 +11,7 @@ import {isStay} from '../../domain/componentKinds';
 import {isSameWireSize} from '../../domain/tension/calibration';
 import {useNavigation} from '../../helpers/navigation';
 import {useFormatter} from '../../helpers/services';
+import {titleMessages} from '../../i18n/commonMessages';
 import {selectCalibrations} from '../../store/gaugeCalibrations';
 import {useStoreSelector} from '../../store/hooks';
 import {selectRig} from '../../store/rig';
@@ -29,7 +30,7 @@ export const GaugePoints: FC<ScreenParams['GaugePoints']> = ({boatId}) => {
       footer={
         <Button
           icon="plus"
-          label={formatText(messages.add)}
+          label={formatText(titleMessages.addGaugePoints)}
           onPress={() => openScreen('GaugePointsForm', {boatId})}
         />
       }>

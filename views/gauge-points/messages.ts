@@ -1,7 +1,6 @@
 import {createMessages} from '../../i18n/createMessages';
 
 export const messages = createMessages('gaugePoints', {
-  add: 'Add gauge points',
   emptyTitle: 'See loads as well as readings',
   emptyText:
     "A gauge's scale is not linear: a small drop in the reading can be a large drop in load. Copy the points for your wire size from the label on your own gauge.",

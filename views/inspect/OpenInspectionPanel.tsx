@@ -8,6 +8,7 @@ import {useNavigation} from '../../helpers/navigation';
 import {useFormatter} from '../../helpers/services';
 import {CORNER_RADIUS, createThemedStyles, SPACING} from '../../helpers/theme';
 import {commonMessages} from '../../i18n/commonMessages';
+import {inspectionMessages} from '../../i18n/inspectionText';
 import {selectInspectionTemplate} from '../../store/checklistSnapshots';
 import {selectOpenItemCounts} from '../../store/draftAnswers';
 import {useStoreSelector} from '../../store/hooks';
@@ -57,7 +58,7 @@ export const OpenInspectionPanel: FC<{inspectionId: Id}> = ({inspectionId}) => {
         </Typography>
       </Stack>
       <ProgressIndicator
-        label={formatText(messages.progress)}
+        label={formatText(inspectionMessages.progress)}
         fraction={answered / total}
       />
       <ActionBar

@@ -11,7 +11,6 @@ export const messages = createMessages('inspect', {
   addForm: 'Add your insurer’s form',
 
   inProgress: 'In progress',
-  progress: 'Items answered',
   started: 'Started {date} · {answered} of {total} answered',
   resume: 'Resume',
   openTitle: '{name} is not finished',

@@ -3,7 +3,7 @@ import type {ChecklistTemplate} from '../../domain/records/checklist';
 import type {Id} from '../../domain/records/common';
 import {useNavigation} from '../../helpers/navigation';
 import {useFormatter} from '../../helpers/services';
-import {useAskChoice} from '../../helpers/useAskChoice';
+import {useConfirm} from '../../helpers/useConfirm';
 import {useStoreDispatch} from '../../store/hooks';
 import {startInspection} from '../../store/inspecting/startInspection';
 import {selectSetting, settingsChanged} from '../../store/settings';
@@ -19,7 +19,7 @@ export const useStartInspection = (
   const dispatch = useStoreDispatch();
   const {formatText} = useFormatter();
   const {openScreen} = useNavigation();
-  const askChoice = useAskChoice();
+  const askToConfirm = useConfirm();
   const closeOpenInspection = useCloseOpenInspection(boatId);
 
   const confirmInsuranceNotice = async ({
@@ -29,21 +29,15 @@ export const useStartInspection = (
     if (ratingScheme !== 'threeState' || hasSeenNotice) {
       return true;
     }
-    const choice = await askChoice({
+    const isConfirmed = await askToConfirm({
       title: formatText(messages.noticeTitle),
       message: formatText(messages.noticeMessage),
-      options: [
-        {
-          value: 'start',
-          label: formatText(messages.noticeStart),
-          variant: 'primary',
-        },
-      ],
+      confirmLabel: formatText(messages.noticeStart),
     });
-    if (choice) {
+    if (isConfirmed) {
       dispatch(settingsChanged({hasSeenInsuranceNotice: true}));
     }
-    return choice !== undefined;
+    return isConfirmed;
   };
 
   return async template => {

@@ -17,6 +17,7 @@ import {useNavigation} from '../../helpers/navigation';
 import {useFormatter, useShowToast} from '../../helpers/services';
 import {formatComponentCounts} from '../../i18n/componentCounts';
 import {formatComponentName} from '../../i18n/componentNames';
+import {componentFieldMessages} from '../../i18n/vocabulary';
 import {setInstallDates} from '../../store/componentEditing';
 import {useStoreDispatch, useStoreSelector} from '../../store/hooks';
 import {selectRig} from '../../store/rig';
@@ -49,7 +50,7 @@ const UndatedList: FC<{rig: Rig; undated: Component[]}> = ({rig, undated}) => {
           <Typography>{formatText(messages.advice)}</Typography>
           <InstallDateField
             name="installDate"
-            label={formatText(messages.installDate)}
+            label={formatText(componentFieldMessages.installDate)}
             required
             autoFocus
           />

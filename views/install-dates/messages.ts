@@ -4,7 +4,6 @@ export const messages = createMessages('installDates', {
   title: 'Set install dates',
   advice:
     'If nobody knows, use the oldest they could be, such as the year the boat was built.',
-  installDate: 'Install date',
   components: 'Components of unknown age',
   selectAll: 'Tick all',
   selectNone: 'Untick all',

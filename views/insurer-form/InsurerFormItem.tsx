@@ -1,5 +1,5 @@
 import {useFormikContext} from 'formik';
-import {useRef, type FC} from 'react';
+import type {FC} from 'react';
 import {Button} from '../../components/Button';
 import {FormScreen} from '../../components/forms/FormScreen';
 import {createIntegerFormat} from '../../components/forms/inputFormats';
@@ -11,7 +11,8 @@ import type {InsurerItemDraft} from '../../domain/insurerForms/insurerForm';
 import type {ItemEdit} from '../../domain/insurerForms/itemEdits';
 import {useNavigation} from '../../helpers/navigation';
 import {useFormatter} from '../../helpers/services';
-import {commonMessages} from '../../i18n/commonMessages';
+import {useExclusiveCallback} from '../../helpers/useExclusiveCallback';
+import {commonMessages, titleMessages} from '../../i18n/commonMessages';
 import {SectionField, TargetsField} from './ItemFields';
 import {messages} from './messages';
 import {createItemSchema} from './schemas';
@@ -63,23 +64,18 @@ export const InsurerFormItem: FC<ScreenParams['InsurerFormItem']> = ({
   const formatter = useFormatter();
   const {formatText} = formatter;
   const {closeScreen} = useNavigation();
-  // A double tap must not apply the edit twice.
-  const hasSubmittedRef = useRef(false);
   const isNew = index === itemCount;
   const positionRange = {min: 1, max: isNew ? itemCount + 1 : itemCount};
   const positionFormat = createIntegerFormat(formatter, positionRange);
 
-  const submitEdit = async (edit: ItemEdit): Promise<void> => {
-    if (!hasSubmittedRef.current) {
-      hasSubmittedRef.current = true;
-      onEdit(edit);
-      await closeScreen();
-    }
-  };
+  const submitEdit = useExclusiveCallback(async (edit: ItemEdit) => {
+    onEdit(edit);
+    await closeScreen();
+  });
 
   return (
     <FormScreen<ItemValues>
-      title={formatText(isNew ? messages.addItem : messages.editItem)}
+      title={formatText(isNew ? titleMessages.addItem : messages.editItem)}
       initialValues={{
         ...item,
         position: positionFormat.toText(index + 1),

@@ -1,4 +1,4 @@
-import {useRef, type FC} from 'react';
+import type {FC} from 'react';
 import {DoubleTapGuard} from '../../components/DoubleTapGuard';
 import {FieldError} from '../../components/forms/FieldError';
 import {ActionBar} from '../../components/layout/ActionBar';
@@ -11,6 +11,7 @@ import type {Id} from '../../domain/records/common';
 import {useNavigation} from '../../helpers/navigation';
 import {useFormatter} from '../../helpers/services';
 import {useDiscardGuard} from '../../helpers/useDiscardGuard';
+import {useExclusiveCallback} from '../../helpers/useExclusiveCallback';
 import {commonMessages} from '../../i18n/commonMessages';
 import {useStoreDispatch} from '../../store/hooks';
 import {saveInsurerForm} from '../../store/insurerForms';
@@ -25,21 +26,15 @@ export const ReviewFooter: FC<{editor: FormEditor; formId?: Id}> = ({
   const {closeScreen} = useNavigation();
   const dispatch = useStoreDispatch();
   const requestClose = useDiscardGuard(previous !== undefined);
-  // A double tap on Save must not create two forms.
-  const savedFormIdRef = useRef(formId);
   const error = findItemsError(items);
   // Undoing a new form's first step would discard its details and paste.
   const canUndo = previous !== undefined && previous.details.name !== '';
 
-  const saveForm = async (): Promise<void> => {
-    const result = dispatch(
-      saveInsurerForm({...details, items}, savedFormIdRef.current),
-    );
-    if (result.ok) {
-      savedFormIdRef.current = result.value;
+  const saveForm = useExclusiveCallback(async () => {
+    if (dispatch(saveInsurerForm({...details, items}, formId)).ok) {
       await closeScreen();
     }
-  };
+  });
 
   // Save appears where Next was, so a double tap on Next would skip the review.
   return (

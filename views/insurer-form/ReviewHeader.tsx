@@ -8,8 +8,8 @@ import type {Id} from '../../domain/records/common';
 import {useNavigation} from '../../helpers/navigation';
 import {useFormatter} from '../../helpers/services';
 import {useColors} from '../../helpers/theme';
-import {useAskChoice} from '../../helpers/useAskChoice';
-import {commonMessages} from '../../i18n/commonMessages';
+import {useConfirmDeletion} from '../../helpers/useConfirm';
+import {titleMessages} from '../../i18n/commonMessages';
 import {useStoreDispatch} from '../../store/hooks';
 import {insurerFormDeleted} from '../../store/insurerForms';
 import {messages} from './messages';
@@ -22,7 +22,7 @@ export const ReviewHeader: FC<{editor: FormEditor; formId?: Id}> = ({
   const {formatText} = useFormatter();
   const {openScreen, closeScreen} = useNavigation();
   const colors = useColors();
-  const askChoice = useAskChoice();
+  const confirmDeletion = useConfirmDeletion();
   const dispatch = useStoreDispatch();
   const {details, items} = editor;
   const {pass, attention, fail} = details.ratingLabels;
@@ -37,19 +37,12 @@ export const ReviewHeader: FC<{editor: FormEditor; formId?: Id}> = ({
       onEdit: editor.editItem,
     });
 
-  const confirmDelete = async (id: Id): Promise<void> => {
-    const choice = await askChoice({
+  const requestDeletion = async (id: Id): Promise<void> => {
+    const isConfirmed = await confirmDeletion({
       title: formatText(messages.deleteTitle, {name: details.name}),
       message: formatText(messages.deleteMessage),
-      options: [
-        {
-          value: 'delete',
-          label: formatText(commonMessages.delete),
-          variant: 'destructive',
-        },
-      ],
     });
-    if (choice === 'delete') {
+    if (isConfirmed) {
       dispatch(insurerFormDeleted(id));
       await closeScreen();
     }
@@ -73,7 +66,7 @@ export const ReviewHeader: FC<{editor: FormEditor; formId?: Id}> = ({
               icon="delete"
               color={colors.alert}
               label={formatText(messages.deleteForm)}
-              onPress={() => confirmDelete(formId)}
+              onPress={() => requestDeletion(formId)}
             />
           ) : undefined
         }>
@@ -84,7 +77,7 @@ export const ReviewHeader: FC<{editor: FormEditor; formId?: Id}> = ({
       <PageSection
         title={formatText(messages.itemCount, {count: itemCount})}
         action={{
-          label: formatText(messages.addItem),
+          label: formatText(titleMessages.addItem),
           icon: 'plus',
           onPress: openNewItem,
         }}>

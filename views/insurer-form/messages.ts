@@ -31,7 +31,6 @@ export const messages = createMessages('insurerForm', {
   unusedHint:
     'These lines did not look like items, and will not be saved. Add any that belong.',
   addLine: 'Add as an item: {text}',
-  addItem: 'Add item',
   noSection: 'No section',
   coverage: 'Covers: {targets}',
   noCoverage: 'Covers no component',

@@ -1,6 +1,9 @@
-import {object, string, type AnyObjectSchema, type StringSchema} from 'yup';
+import {object, type AnyObjectSchema} from 'yup';
 import {formMessages} from '../../components/forms/formMessages';
-import {createRequiredTextSchema} from '../../components/forms/schemas';
+import {
+  createMaxLengthSchema,
+  createRequiredTextSchema,
+} from '../../components/forms/schemas';
 import {getNameKey, isBlank} from '../../domain/input/text';
 import {
   INSURER_FORM_LIMITS,
@@ -10,19 +13,9 @@ import type {Formatter} from '../../i18n/formatter';
 import {ratingMessages} from '../../i18n/vocabulary';
 import {messages} from './messages';
 
-const createLimitedSchema = (
-  {formatText}: Formatter,
-  limit: number,
-): StringSchema =>
-  string()
-    .trim()
-    .max(limit, ({value}: {value: string}) =>
-      formatText(formMessages.textTooLong, {count: value.length, limit}),
-    );
-
 export const createDetailsSchema = (formatter: Formatter): AnyObjectSchema => {
   const {formatText} = formatter;
-  const ratingLabel = createLimitedSchema(
+  const ratingLabel = createMaxLengthSchema(
     formatter,
     INSURER_FORM_LIMITS.ratingLabel,
   )
@@ -57,12 +50,12 @@ export const createDetailsSchema = (formatter: Formatter): AnyObjectSchema => {
 
 export const createItemSchema = (formatter: Formatter): AnyObjectSchema =>
   object({
-    title: createLimitedSchema(
+    title: createMaxLengthSchema(
       formatter,
       INSURER_FORM_LIMITS.itemTitle,
     ).required(formatter.formatText(formMessages.textMissing)),
-    number: createLimitedSchema(formatter, INSURER_FORM_LIMITS.itemNumber),
-    section: createLimitedSchema(formatter, INSURER_FORM_LIMITS.section),
+    number: createMaxLengthSchema(formatter, INSURER_FORM_LIMITS.itemNumber),
+    section: createMaxLengthSchema(formatter, INSURER_FORM_LIMITS.section),
   });
 
 export const trimDetails = ({

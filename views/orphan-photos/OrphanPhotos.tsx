@@ -14,8 +14,7 @@ import {Notice} from '../../components/Notice';
 import {useNavigation} from '../../helpers/navigation';
 import {useDevice, useFormatter, useShowToast} from '../../helpers/services';
 import {createThemedStyles, SPACING} from '../../helpers/theme';
-import {useAskChoice} from '../../helpers/useAskChoice';
-import {commonMessages} from '../../i18n/commonMessages';
+import {useConfirmDeletion} from '../../helpers/useConfirm';
 import {
   deleteOrphanPhotos,
   exportOrphanPhotos,
@@ -68,24 +67,17 @@ export const OrphanPhotos: FC = () => {
   const styles = useThemedStyles();
   const {formatText} = useFormatter();
   const {closeScreen} = useNavigation();
-  const askChoice = useAskChoice();
+  const confirmDeletion = useConfirmDeletion();
   const showToast = useShowToast();
   const {problem, runTask} = useBackupTask();
   const photos = useFileQuery(listOrphanPhotos) ?? [];
 
-  const confirmDeletion = async (): Promise<void> => {
-    const choice = await askChoice({
+  const requestDeletion = async (): Promise<void> => {
+    const isConfirmed = await confirmDeletion({
       title: formatText(messages.deleteTitle, {count: photos.length}),
       message: formatText(messages.deleteMessage),
-      options: [
-        {
-          value: 'delete',
-          label: formatText(commonMessages.delete),
-          variant: 'destructive',
-        },
-      ],
     });
-    if (choice && (await runTask(deleteOrphanPhotos)).ok) {
+    if (isConfirmed && (await runTask(deleteOrphanPhotos)).ok) {
       showToast({text: formatText(messages.deleted)});
       await closeScreen();
     }
@@ -116,7 +108,7 @@ export const OrphanPhotos: FC = () => {
               variant="destructive"
               icon="delete"
               label={formatText(messages.deleteAll)}
-              onPress={confirmDeletion}
+              onPress={requestDeletion}
             />
           </Stack>
         }

@@ -16,7 +16,11 @@ import {
 } from '../../domain/records/component';
 import {useFormatter} from '../../helpers/services';
 import {quoteMessages} from '../../i18n/quoteText';
-import {kindMessages, materialMessages} from '../../i18n/vocabulary';
+import {
+  componentFieldMessages,
+  kindMessages,
+  materialMessages,
+} from '../../i18n/vocabulary';
 import {messages} from './messages';
 import type {PartValues} from './partValues';
 
@@ -62,7 +66,7 @@ export const PartFields: FC = () => {
       />
       <RadioField
         name="material"
-        label={formatText(messages.material)}
+        label={formatText(componentFieldMessages.material)}
         options={createOptions(formatter, MATERIALS, materialMessages)}
       />
       <TextField name="supplier" label={formatText(messages.supplier)} />

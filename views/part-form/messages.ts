@@ -7,7 +7,6 @@ export const messages = createMessages('partForm', {
   sizeHint:
     'Start with the wire diameter, such as 8 mm or 5/16 in. Quotes suggest parts by kind, material and size.',
   kind: 'Kind',
-  material: 'Material',
   supplier: 'Supplier',
   added: 'Added to the catalog.',
   delete: 'Delete part',

@@ -1,4 +1,4 @@
-import {useMemo, useRef, type FC} from 'react';
+import {useMemo, type FC} from 'react';
 import {Badge} from '../../components/Badge';
 import {Button} from '../../components/Button';
 import {Screen} from '../../components/layout/Screen';
@@ -12,6 +12,7 @@ import type {Part} from '../../domain/records/quote';
 import {useNavigation} from '../../helpers/navigation';
 import {useFormatter} from '../../helpers/services';
 import {useColors} from '../../helpers/theme';
+import {useExclusiveCallback} from '../../helpers/useExclusiveCallback';
 import {useQuoteAction} from '../../helpers/useQuoteAction';
 import {quoteMessages} from '../../i18n/quoteText';
 import {useStoreSelector} from '../../store/hooks';
@@ -36,18 +37,14 @@ export const PartPicker: FC<ScreenParams['PartPicker']> = ({
     () => (spec ? sortByRelevance(catalog, spec) : catalog),
     [catalog, spec],
   );
-  // A double tap must not add two lines.
-  const hasChosenRef = useRef(false);
-
-  const choosePart = (part: Part): void => {
+  const choosePart = useExclusiveCallback(async (part: Part) => {
     const thunk = lineId
       ? priceLinesFromParts(quoteId, {[lineId]: part.id})
       : addPartLine(quoteId, part.id);
-    if (!hasChosenRef.current && runQuoteAction(thunk)) {
-      hasChosenRef.current = true;
-      closeScreen();
+    if (runQuoteAction(thunk)) {
+      await closeScreen();
     }
-  };
+  });
 
   return (
     <Screen

@@ -6,6 +6,7 @@ import {Typography} from '../../components/Typography';
 import {useNavigation} from '../../helpers/navigation';
 import {useFormatter} from '../../helpers/services';
 import {SPACING} from '../../helpers/theme';
+import {titleMessages} from '../../i18n/commonMessages';
 import {selectBoats} from '../../store/boats';
 import {useStoreSelector} from '../../store/hooks';
 import {selectListedQuotes} from '../../store/quotes';
@@ -32,7 +33,7 @@ export const QuoteList: FC<{hasBoat: boolean}> = ({hasBoat}) => {
       title={formatText(messages.noBoatTitle)}
       text={formatText(messages.noBoatText)}
       action={{
-        label: formatText(messages.addBoat),
+        label: formatText(titleMessages.addBoat),
         onPress: () => openScreen('BoatSetup', {}),
       }}
     />

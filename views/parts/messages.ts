@@ -9,7 +9,6 @@ export const messages = createMessages('parts', {
     'Quote replacements lists what is poor or due, ready to price. A new quote starts empty.',
   noBoatTitle: 'A quote needs a boat',
   noBoatText: 'Add a boat to price its refit. The catalog works without one.',
-  addBoat: 'Add a boat',
   quoteSummary:
     '{date} · {count, plural, =0 {No lines} one {# line} other {# lines}}',
 });

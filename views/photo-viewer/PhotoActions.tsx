@@ -10,7 +10,7 @@ import {getCalendarDate} from '../../domain/dates';
 import {useNavigation} from '../../helpers/navigation';
 import {useDevice, useFormatter, useShowToast} from '../../helpers/services';
 import {useColors} from '../../helpers/theme';
-import {useAskChoice} from '../../helpers/useAskChoice';
+import {useConfirmDeletion} from '../../helpers/useConfirm';
 import {commonMessages} from '../../i18n/commonMessages';
 import {getPhotoPath} from '../../store/directories';
 import {useStoreDispatch, useStoreSelector} from '../../store/hooks';
@@ -37,7 +37,7 @@ export const PhotoActions: FC<PhotoActionsProps> = ({
   const {files, share} = useDevice();
   const {formatText} = useFormatter();
   const {openScreen, closeScreen} = useNavigation();
-  const askChoice = useAskChoice();
+  const confirmDeletion = useConfirmDeletion();
   const showToast = useShowToast();
   const {id: photoId} = photo;
   const {fileName} = image;
@@ -63,8 +63,8 @@ export const PhotoActions: FC<PhotoActionsProps> = ({
     }
   };
 
-  const confirmDelete = async (): Promise<void> => {
-    const choice = await askChoice({
+  const requestDeletion = async (): Promise<void> => {
+    const isConfirmed = await confirmDeletion({
       title: formatText(
         isMarked ? messages.deleteCopyTitle : messages.deletePhotoTitle,
       ),
@@ -72,15 +72,8 @@ export const PhotoActions: FC<PhotoActionsProps> = ({
         isMarked ? messages.deleteCopyText : messages.deletePhotoText,
         {count: photo.markedCopies.length},
       ),
-      options: [
-        {
-          value: 'delete',
-          label: formatText(commonMessages.delete),
-          variant: 'destructive',
-        },
-      ],
     });
-    if (choice !== 'delete') {
+    if (!isConfirmed) {
       return;
     }
     dispatch(deletePhotoImage(photoId, fileName));
@@ -102,12 +95,12 @@ export const PhotoActions: FC<PhotoActionsProps> = ({
             icon="delete"
             label={formatText(commonMessages.delete)}
             color={colors.alert}
-            onPress={confirmDelete}
+            onPress={requestDeletion}
           />
         )}
         <IconButton
           icon="share-alt"
-          label={formatText(messages.share)}
+          label={formatText(commonMessages.share)}
           disabled={isFileMissing}
           onPress={shareImage}
         />

@@ -7,7 +7,6 @@ export const messages = createMessages('photoViewer', {
   numberedCopy: 'Marked {number}',
   permanent:
     'Part of a completed record, so it cannot be changed or deleted. Marking it up makes a new copy.',
-  share: 'Share',
   shareFileName:
     'Rigging photo {date}{isMarked, select, true { marked} other {}}.jpg',
   shareUnavailable: 'The photo could not be shared.',

@@ -9,6 +9,7 @@ import {Screen} from '../../components/layout/Screen';
 import type {ScreenParams} from '../../device/ports/screens';
 import {useNavigation} from '../../helpers/navigation';
 import {useFormatter, useShowToast} from '../../helpers/services';
+import {titleMessages} from '../../i18n/commonMessages';
 import {selectComponent} from '../../store/components';
 import {useStoreDispatch, useStoreSelector} from '../../store/hooks';
 import {
@@ -43,7 +44,7 @@ export const QuickRate: FC<ScreenParams['QuickRate']> = ({componentId}) => {
   const defect = useStoreSelector(state =>
     selectOutstandingDefect(state, componentId),
   );
-  const title = formatter.formatText(messages.title);
+  const title = formatter.formatText(titleMessages.quickRate);
   if (!component || !rig) {
     return <Screen title={title} />;
   }

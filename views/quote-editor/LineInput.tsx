@@ -1,6 +1,6 @@
 import {useState, type ReactElement} from 'react';
+import type {InputFormat} from '../../components/forms/createInputFormat';
 import {formMessages} from '../../components/forms/formMessages';
-import type {InputFormat} from '../../components/forms/inputFormat';
 import {
   TextControl,
   type TextControlProps,

@@ -23,13 +23,13 @@ const listSizes = (
   {representative, stayDiameter}: ReplacementGroup,
 ): string[] => {
   const {diameter, pinToPinLength, pinSize} = representative;
-  const formatSize = (message: Message, size?: Dimension): string[] =>
+  const describeSize = (message: Message, size?: Dimension): string[] =>
     size ? [formatText(message, {size: size.text})] : [];
   const sizes = [
     ...(diameter ? [diameter.text] : []),
-    ...formatSize(messages.stayDiameter, stayDiameter),
-    ...formatSize(messages.length, pinToPinLength),
-    ...formatSize(messages.pinSize, pinSize),
+    ...describeSize(messages.stayDiameter, stayDiameter),
+    ...describeSize(messages.length, pinToPinLength),
+    ...describeSize(messages.pinSize, pinSize),
   ];
   if (sizes.length === 0) {
     return [formatText(messages.noSize)];

@@ -13,7 +13,7 @@ import {PageSection} from '../../components/layout/PageSection';
 import {Screen} from '../../components/layout/Screen';
 import {ListRow} from '../../components/ListRow';
 import {useFormatter, useShowToast} from '../../helpers/services';
-import {useAskChoice} from '../../helpers/useAskChoice';
+import {useConfirm} from '../../helpers/useConfirm';
 import {commonMessages} from '../../i18n/commonMessages';
 import {startWithNoRecords} from '../../store/backup/commitImport';
 import {listLocalCopies} from '../../store/backup/localCopies';
@@ -26,7 +26,7 @@ export const Recovery: FC = () => {
   const {formatText} = useFormatter();
   const dispatch = useStoreDispatch();
   const showToast = useShowToast();
-  const askChoice = useAskChoice();
+  const askToConfirm = useConfirm();
   const loadProblem = useStoreSelector(selectLoadProblem);
   const copies = useFileQuery(listLocalCopies) ?? [];
   const {problem, runTask} = useBackupTask();
@@ -48,18 +48,13 @@ export const Recovery: FC = () => {
   };
 
   const confirmEmptyStart = async (): Promise<void> => {
-    const choice = await askChoice({
+    const isConfirmed = await askToConfirm({
       title: formatText(messages.startEmptyTitle),
       message: formatText(messages.startEmptyMessage),
-      options: [
-        {
-          value: 'start',
-          label: formatText(messages.startEmpty),
-          variant: 'destructive',
-        },
-      ],
+      confirmLabel: formatText(messages.startEmpty),
+      isDestructive: true,
     });
-    if (choice) {
+    if (isConfirmed) {
       await runTask(startWithNoRecords);
     }
   };

@@ -12,7 +12,8 @@ import type {Id} from '../../domain/records/common';
 import {includeSwages} from '../../domain/replacement';
 import {useNavigation} from '../../helpers/navigation';
 import {useFormatter, useShowToast} from '../../helpers/services';
-import {useAskChoice} from '../../helpers/useAskChoice';
+import {useConfirm} from '../../helpers/useConfirm';
+import {titleMessages} from '../../i18n/commonMessages';
 import {formatComponentCounts} from '../../i18n/componentCounts';
 import {replaceComponents} from '../../store/componentEditing';
 import {useStoreDispatch, useStoreSelector} from '../../store/hooks';
@@ -36,7 +37,7 @@ export const Replace: FC<ScreenParams['Replace']> = ({boatId, componentId}) => {
   const {formatText} = formatter;
   const dispatch = useStoreDispatch();
   const {closeScreen} = useNavigation();
-  const askChoice = useAskChoice();
+  const askToConfirm = useConfirm();
   const showToast = useShowToast();
   const dateFormat = useInstallDateFormat();
   const lifespanFormat = createIntegerFormat(formatter, LIFESPAN_RANGE_YEARS);
@@ -79,18 +80,12 @@ export const Replace: FC<ScreenParams['Replace']> = ({boatId, componentId}) => {
       formatter,
       rig.components.filter(({id}) => componentIds.includes(id)),
     );
-    const choice = await askChoice({
+    const isConfirmed = await askToConfirm({
       title: formatText(messages.confirmTitle, {components}),
       message: formatText(messages.confirmText),
-      options: [
-        {
-          value: 'replace',
-          label: formatText(messages.confirm),
-          variant: 'primary',
-        },
-      ],
+      confirmLabel: formatText(messages.confirm),
     });
-    if (!choice) {
+    if (!isConfirmed) {
       return;
     }
     dispatch(
@@ -115,7 +110,7 @@ export const Replace: FC<ScreenParams['Replace']> = ({boatId, componentId}) => {
     <FormScreen
       hasList
       title={formatText(
-        componentId ? messages.replaceTitle : messages.rerigTitle,
+        componentId ? titleMessages.replace : titleMessages.rerig,
       )}
       subtitle={rig.boat.name}
       initialValues={initialValues}

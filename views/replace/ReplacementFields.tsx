@@ -12,7 +12,7 @@ import {isStay} from '../../domain/componentKinds';
 import {MATERIALS, type Material} from '../../domain/records/component';
 import type {Rig} from '../../domain/records/inspection';
 import {useFormatter} from '../../helpers/services';
-import {materialMessages} from '../../i18n/vocabulary';
+import {componentFieldMessages, materialMessages} from '../../i18n/vocabulary';
 import {messages} from './messages';
 
 export type MaterialChoice = Material | 'same';
@@ -30,12 +30,14 @@ export const ReplacementFields: FC<{rig: Rig}> = ({rig}) => {
     <Stack gap="lg">
       <InstallDateField
         name="installDate"
-        label={formatText(messages.installDate)}
+        label={formatText(componentFieldMessages.installDate)}
       />
       <RadioField
         name="material"
         label={formatText(
-          includesStay ? messages.stayMaterial : messages.material,
+          includesStay
+            ? messages.stayMaterial
+            : componentFieldMessages.material,
         )}
         options={createOptions(formatter, ['same', ...MATERIALS], {
           same: messages.sameMaterial,
@@ -46,7 +48,7 @@ export const ReplacementFields: FC<{rig: Rig}> = ({rig}) => {
         <IntegerField
           required
           name="lifespan"
-          label={formatText(messages.lifespan)}
+          label={formatText(componentFieldMessages.lifespan)}
           range={LIFESPAN_RANGE_YEARS}
         />
       )}

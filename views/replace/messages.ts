@@ -1,15 +1,10 @@
 import {createMessages} from '../../i18n/createMessages';
 
 export const messages = createMessages('replace', {
-  replaceTitle: 'Replace',
-  rerigTitle: 'Re-rig',
   selection: 'What was replaced?',
   nothingSelected: 'Tick at least one component.',
-  installDate: 'Install date',
-  material: 'Material',
   stayMaterial: 'Material of the new stays',
   sameMaterial: 'Same as before',
-  lifespan: 'Lifespan in years',
   note: 'Note',
   noteHint:
     'Who did the work, or the invoice number. An invoice is the proof of a wire’s age.',

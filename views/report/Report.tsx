@@ -5,6 +5,7 @@ import {createInspectionDocument} from '../../documents/reports/inspectionDocume
 import type {Id} from '../../domain/records/common';
 import {useNavigation} from '../../helpers/navigation';
 import {useFormatter} from '../../helpers/services';
+import {titleMessages} from '../../i18n/commonMessages';
 import {useStoreSelector} from '../../store/hooks';
 import {
   selectAddendum,
@@ -36,7 +37,7 @@ export const Report: FC<{inspectionId: Id}> = ({inspectionId}) => {
       document={document}
       actions={[
         {
-          label: formatText(messages.addCorrection),
+          label: formatText(titleMessages.addCorrection),
           onPress: () => openScreen('Correction', {inspectionId}),
         },
       ]}>

@@ -2,5 +2,4 @@ import {createMessages} from '../../i18n/createMessages';
 
 export const messages = createMessages('report', {
   title: 'Report',
-  addCorrection: 'Add correction',
 });

@@ -4,9 +4,9 @@ import {DocumentScreen} from '../../components/document-preview/DocumentScreen';
 import {createRigSummaryDocument} from '../../documents/reports/rigSummaryDocument';
 import type {Id} from '../../domain/records/common';
 import {useFormatter} from '../../helpers/services';
+import {titleMessages} from '../../i18n/commonMessages';
 import {useStoreSelector} from '../../store/hooks';
 import {selectRigSummaryReport} from '../../store/reports/rigSummary';
-import {messages} from './messages';
 
 export const RigSummary: FC<{boatId: Id}> = ({boatId}) => {
   const formatter = useFormatter();
@@ -19,7 +19,7 @@ export const RigSummary: FC<{boatId: Id}> = ({boatId}) => {
   );
   return (
     <DocumentScreen
-      title={formatter.formatText(messages.title)}
+      title={formatter.formatText(titleMessages.rigSummary)}
       document={document}>
       {report && <BoatDetailsLink boat={report.rig.boat} />}
     </DocumentScreen>

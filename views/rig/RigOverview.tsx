@@ -2,11 +2,13 @@ import type {FC} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {ConditionBadge} from '../../components/condition/ConditionBadge';
 import {Stack, WrapRow} from '../../components/layout/Stack';
+import {tensionMessages} from '../../components/tension/messages';
 import {Toolbar} from '../../components/Toolbar';
 import {Typography} from '../../components/Typography';
 import type {Rig} from '../../domain/records/inspection';
 import {useNavigation} from '../../helpers/navigation';
 import {useFormatter} from '../../helpers/services';
+import {titleMessages} from '../../i18n/commonMessages';
 import {formatRigAge} from '../../i18n/statusText';
 import {conditionMessages, rigTypeMessages} from '../../i18n/vocabulary';
 import {useStoreSelector} from '../../store/hooks';
@@ -63,22 +65,22 @@ export const RigOverview: FC<RigOverviewProps> = ({rig, onShowFindings}) => {
           actions={[
             {
               icon: 'dashboard',
-              label: formatText(messages.tensionSheet),
+              label: formatText(tensionMessages.tensionSheet),
               onPress: () => openScreen('TensionSheet', {boatId}),
             },
             {
               icon: 'calendar',
-              label: formatText(messages.due),
+              label: formatText(titleMessages.due),
               onPress: () => openScreen('Due', {boatId}),
             },
             {
               icon: 'sync',
-              label: formatText(messages.rerig),
+              label: formatText(titleMessages.rerig),
               onPress: () => openScreen('Replace', {boatId}),
             },
             {
               icon: 'file-text',
-              label: formatText(messages.rigSummary),
+              label: formatText(titleMessages.rigSummary),
               onPress: () => openScreen('RigSummary', {boatId}),
             },
           ]}

@@ -14,10 +14,6 @@ export const messages = createMessages('rig', {
   dueSoon: 'Due soon: {components}',
   unknownAge: 'Age unknown: {components}',
   setDates: 'Set dates',
-  tensionSheet: 'Tension sheet',
-  due: 'What is due',
-  rerig: 'Re-rig',
-  rigSummary: 'Rig summary',
   findings: 'Open findings',
   components: 'Components',
   findingAge:

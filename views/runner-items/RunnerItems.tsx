@@ -11,6 +11,7 @@ import type {ChecklistItem} from '../../domain/records/checklist';
 import {useNavigation} from '../../helpers/navigation';
 import {useFormatter} from '../../helpers/services';
 import {SPACING} from '../../helpers/theme';
+import {titleMessages} from '../../i18n/commonMessages';
 import {formatItemTitle} from '../../i18n/inspectionText';
 import {selectInspectionTemplate} from '../../store/checklistSnapshots';
 import {selectOpenAnswers} from '../../store/draftAnswers';
@@ -84,7 +85,7 @@ export const RunnerItems: FC<ScreenParams['RunnerItems']> = ({
 
   return (
     <Screen
-      title={formatText(messages.title)}
+      title={formatText(titleMessages.allItems)}
       subtitle={template?.name}
       footer={
         <Button

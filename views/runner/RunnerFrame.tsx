@@ -12,7 +12,8 @@ import {useBackInterceptor, useNavigation} from '../../helpers/navigation';
 import {useFormatter} from '../../helpers/services';
 import {SPACING} from '../../helpers/theme';
 import {useKeyboard} from '../../helpers/useKeyboard';
-import {commonMessages} from '../../i18n/commonMessages';
+import {commonMessages, titleMessages} from '../../i18n/commonMessages';
+import {inspectionMessages} from '../../i18n/inspectionText';
 import {selectOpenItemCounts} from '../../store/draftAnswers';
 import {useStoreSelector} from '../../store/hooks';
 import type {InspectionRun} from './inspectionRun';
@@ -95,7 +96,7 @@ export const RunnerFrame: FC<RunnerFrameProps> = ({
           <Button
             variant="link"
             icon="unordered-list"
-            label={isSummary ? formatText(messages.allItems) : position}
+            label={isSummary ? formatText(titleMessages.allItems) : position}
             accessibilityLabel={
               isSummary
                 ? undefined
@@ -108,13 +109,13 @@ export const RunnerFrame: FC<RunnerFrameProps> = ({
           />
           <Button
             variant="link"
-            label={formatText(messages.finishLater)}
+            label={formatText(commonMessages.finishLater)}
             onPress={closeRunner}
             style={styles.link}
           />
         </WrapRow>
         <ProgressIndicator
-          label={formatText(messages.progress)}
+          label={formatText(inspectionMessages.progress)}
           fraction={(total - unanswered) / total}
         />
       </View>

@@ -3,10 +3,7 @@ import {createMessages} from '../../i18n/createMessages';
 
 export const messages = createMessages('runner', {
   position: '{number} of {total}',
-  allItems: 'All items',
   showAllItems: '{position}, all items',
-  finishLater: 'Finish later',
-  progress: 'Items answered',
   previousItem: 'Previous item',
   skip: 'Skip',
   fixField: 'Not saved yet. Check the marked field.',

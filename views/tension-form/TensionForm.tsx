@@ -17,6 +17,7 @@ import type {TensionReading} from '../../domain/records/tension';
 import type {Result} from '../../domain/result';
 import {useNavigation} from '../../helpers/navigation';
 import {useFormatter, useShowToast} from '../../helpers/services';
+import {titleMessages} from '../../i18n/commonMessages';
 import {formatTension} from '../../i18n/tensionText';
 import {selectComponent} from '../../store/components';
 import {useStoreDispatch, useStoreSelector} from '../../store/hooks';
@@ -62,7 +63,9 @@ export const TensionForm: FC<ScreenParams['TensionForm']> = ({
     gaugeName: original?.gaugeName ?? '',
     retuned: original?.retuned ?? false,
   }));
-  const title = formatText(readingId ? messages.editTitle : messages.addTitle);
+  const title = formatText(
+    readingId ? messages.editTitle : titleMessages.addTension,
+  );
   if (!component) {
     return <Screen title={title} />;
   }

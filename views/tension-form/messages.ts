@@ -1,7 +1,6 @@
 import {createMessages} from '../../i18n/createMessages';
 
 export const messages = createMessages('tensionForm', {
-  addTitle: 'Add tension',
   editTitle: 'Edit tension',
   reading: 'Reading',
   deleteReading: 'Delete reading',

@@ -1,10 +1,8 @@
 import {FormikProvider} from 'formik';
 import {useMemo, useState, type FC} from 'react';
 import {CalendarDateField} from '../../components/forms/CalendarDateField';
-import {FieldError} from '../../components/forms/FieldError';
-import {formMessages} from '../../components/forms/formMessages';
+import {FormFooter} from '../../components/forms/FormFooter';
 import {useCalendarDateFormat} from '../../components/forms/inputFormats';
-import {ActionBar} from '../../components/layout/ActionBar';
 import {Columns} from '../../components/layout/Columns';
 import {PageScroll} from '../../components/layout/PageScroll';
 import {PageSection} from '../../components/layout/PageSection';
@@ -21,7 +19,6 @@ import {Typography} from '../../components/Typography';
 import {isStay} from '../../domain/componentKinds';
 import type {Rig} from '../../domain/records/inspection';
 import {useFormatter} from '../../helpers/services';
-import {commonMessages} from '../../i18n/commonMessages';
 import {useStoreSelector} from '../../store/hooks';
 import {selectSheetDraft} from '../../store/tensionDrafts';
 import {messages} from './messages';
@@ -42,28 +39,12 @@ export const SheetForm: FC<{rig: Rig}> = ({rig}) => {
   const cancelSheet = useLeaveSheet(rig.boat.id, draft !== undefined);
   const readingsError = form.getFieldMeta('textByComponentId').error;
 
-  const footer = (
-    <>
-      {form.submitCount > 0 && !form.isValid && (
-        <FieldError
-          text={readingsError ?? formatText(formMessages.hasErrors)}
-        />
-      )}
-      <ActionBar
-        actions={[
-          {label: formatText(commonMessages.cancel), onPress: cancelSheet},
-          {label: formatText(commonMessages.save), onPress: form.submitForm},
-        ]}
-      />
-    </>
-  );
-
   return (
     <FormikProvider value={form}>
       <Screen
         title={formatText(tensionMessages.tensionSheet)}
         subtitle={rig.boat.name}
-        footer={footer}>
+        footer={<FormFooter error={readingsError} onCancel={cancelSheet} />}>
         <PageScroll>
           {isRestored && <Notice text={formatText(messages.restored)} />}
           <Columns>

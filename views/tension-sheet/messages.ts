@@ -13,6 +13,4 @@ export const messages = createMessages('tensionSheet', {
   draftKept: 'Tension sheet kept as a draft.',
   cancelTitle: 'Leave the tension sheet?',
   cancelMessage: 'Its readings have not been saved.',
-  keepDraft: 'Finish later',
-  keepEditing: 'Keep editing',
 });

@@ -29,14 +29,14 @@ export const useLeaveSheet = (
       title: formatText(messages.cancelTitle),
       message: formatText(messages.cancelMessage),
       options: [
-        {value: 'keep', label: formatText(messages.keepDraft)},
+        {value: 'keep', label: formatText(commonMessages.finishLater)},
         {
           value: 'discard',
           label: formatText(commonMessages.discard),
           variant: 'destructive',
         },
       ],
-      cancelLabel: formatText(messages.keepEditing),
+      cancelLabel: formatText(commonMessages.keepEditing),
     });
     if (choice === 'keep') {
       await closeKeepingDraft();

@@ -7,6 +7,7 @@ import type {Rig} from '../../../domain/records/inspection';
 import type {PlannedComponent} from '../../../domain/rig/preview';
 import {useFormatter} from '../../../helpers/services';
 import {SPACING} from '../../../helpers/theme';
+import {commonMessages} from '../../../i18n/commonMessages';
 import {formatComponentName} from '../../../i18n/componentNames';
 import {messages} from '../messages';
 import {formatSpec} from '../plannedText';
@@ -45,7 +46,7 @@ export const PlannedRow: FC<PlannedRowProps> = ({planned, rig, editor}) => {
   ) : (
     <Button
       variant="link"
-      label={formatText(messages.restore)}
+      label={formatText(commonMessages.restore)}
       accessibilityLabel={formatText(messages.restoreComponent, {name})}
       onPress={toggleInclusion}
     />

@@ -6,6 +6,7 @@ import {RigDiagram} from '../../../components/rig-diagram/RigDiagram';
 import {Typography} from '../../../components/Typography';
 import type {Id} from '../../../domain/records/common';
 import {useFormatter} from '../../../helpers/services';
+import {titleMessages} from '../../../i18n/commonMessages';
 import {useStoreSelector} from '../../../store/hooks';
 import {selectConditionsById} from '../../../store/rigStatus';
 import {messages, stepMessages} from '../messages';
@@ -60,7 +61,7 @@ export const ReviewStep: FC<StepProps> = ({draft}) => {
         title={formatText(messages.components)}
         action={{
           icon: 'plus',
-          label: formatText(messages.addComponent),
+          label: formatText(titleMessages.addComponent),
           onPress: editor.openCustomComponentForm,
         }}
       />

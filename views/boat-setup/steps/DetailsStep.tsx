@@ -10,6 +10,7 @@ import {Typography} from '../../../components/Typography';
 import {isStay} from '../../../domain/componentKinds';
 import {useFormatter} from '../../../helpers/services';
 import {formatComponentName} from '../../../i18n/componentNames';
+import {componentFieldMessages} from '../../../i18n/vocabulary';
 import {chainplateAgeMessages, messages, stepMessages} from '../messages';
 import {formatSpec} from '../plannedText';
 import {CHAINPLATE_AGES, type SetupValues} from '../setupValues';
@@ -84,7 +85,7 @@ export const DetailsStep: FC<StepProps> = ({draft}) => {
       ) : (
         <InstallDateField
           name="spec.installDate"
-          label={formatText(messages.installDate)}
+          label={formatText(componentFieldMessages.installDate)}
         />
       )}
       {asks.chainplates && <ChainplateFields />}

@@ -7,6 +7,7 @@ import {RetiredComponentsLink} from '../../../components/RetiredComponentsLink';
 import {Typography} from '../../../components/Typography';
 import {useNavigation} from '../../../helpers/navigation';
 import {useFormatter} from '../../../helpers/services';
+import {titleMessages} from '../../../i18n/commonMessages';
 import {messages, stepMessages} from '../messages';
 import type {StepProps} from '../useDraft';
 
@@ -27,7 +28,7 @@ export const NameStep: FC<StepProps> = ({draft: {savedRig}}) => {
       <LengthField name="boatLength" label={formatText(messages.length)} />
       {savedRig && (
         <ListRow
-          title={formatText(messages.boatDetails)}
+          title={formatText(titleMessages.boatDetails)}
           description={formatText(messages.boatDetailsHelp)}
           onPress={() => openScreen('BoatDetails', {boatId: savedRig.boat.id})}
         />

@@ -1,3 +1,0 @@
-import {createMessages} from '../../i18n/createMessages';
-
-export const messages = createMessages('rigSummary', {title: 'Rig summary'});
