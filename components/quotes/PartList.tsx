@@ -8,10 +8,9 @@ import {EmptyState} from '../EmptyState';
 import {SearchControl} from '../forms/SearchControl';
 import {contentStyles} from '../layout/contentStyles';
 import {PageList} from '../layout/PageList';
-import {ListRow} from '../ListRow';
-import {Typography} from '../Typography';
 import {messages} from './messages';
 import {createPartSearch, listPartDetails} from './partSearch';
+import {PricedRow} from './PricedRow';
 
 const styles = StyleSheet.create({list: {paddingTop: 0}});
 
@@ -52,17 +51,13 @@ export const PartList: FC<PartListProps> = ({
         data={searchParts?.(query) ?? parts}
         keyExtractor={({id}) => id}
         renderItem={({item: part}) => (
-          <ListRow
+          <PricedRow
             title={getPartDescription(part)}
             description={listPartDetails(formatter, part).join(' · ')}
-            trailing={
-              <Typography>
-                {formatPrice(formatter, part.unitPrice, part.currency)}
-              </Typography>
-            }
+            price={formatPrice(formatter, part.unitPrice, part.currency)}
             onPress={() => onSelect(part)}>
             {renderBadges?.(part)}
-          </ListRow>
+          </PricedRow>
         )}
         ListEmptyComponent={
           <EmptyState

@@ -1,7 +1,6 @@
 import {memo} from 'react';
 import {Badge} from '../../components/Badge';
-import {ListRow} from '../../components/ListRow';
-import {Typography} from '../../components/Typography';
+import {PricedRow} from '../../components/quotes/PricedRow';
 import {getQuoteTotal} from '../../domain/quotes/totals';
 import type {Quote} from '../../domain/records/quote';
 import {useNavigation} from '../../helpers/navigation';
@@ -15,15 +14,15 @@ export const QuoteRow = memo(({quote}: {quote: Quote}) => {
   const total = getQuoteTotal(quote.lines);
   const {text, detail} = formatTotal(formatter, total, quote.currency);
   return (
-    <ListRow
+    <PricedRow
       title={formatQuoteTitle(formatter, quote)}
       description={formatter.formatText(messages.quoteSummary, {
         date: formatter.formatDate(quote.createdAt),
         count: quote.lines.length,
       })}
-      trailing={total.amount !== undefined && <Typography>{text}</Typography>}
+      price={total.amount === undefined ? undefined : text}
       onPress={() => openScreen('QuoteEditor', {quoteId: quote.id})}>
       {detail ? <Badge label={detail} /> : null}
-    </ListRow>
+    </PricedRow>
   );
 });

@@ -14,6 +14,7 @@ import {
   SPACING,
   useColors,
 } from '../../helpers/theme';
+import {useIsCompactLayout} from '../../helpers/useIsCompactLayout';
 import {formatLineTitle, formatPrice} from '../../i18n/quoteText';
 
 const useThemedStyles = createThemedStyles(colors => ({
@@ -27,6 +28,7 @@ const useThemedStyles = createThemedStyles(colors => ({
   },
   summary: {flex: 1},
   text: {flexBasis: '55%', flexGrow: 1},
+  compactText: {width: '100%'},
 }));
 
 interface LineHeadingProps {
@@ -45,6 +47,7 @@ export const LineHeading: FC<LineHeadingProps> = ({
   const styles = useThemedStyles();
   const formatter = useFormatter();
   const colors = useColors();
+  const isCompact = useIsCompactLayout();
   const amount = getLineAmount(line);
   const amountText = formatPrice(formatter, amount, currency);
   const detail = [line.note, line.supplier].filter(Boolean).join(' · ');
@@ -54,7 +57,7 @@ export const LineHeading: FC<LineHeadingProps> = ({
       onPress={onPress}
       style={styles.heading}>
       <WrapRow style={styles.summary}>
-        <View style={styles.text}>
+        <View style={isCompact ? styles.compactText : styles.text}>
           <Typography variant="strong">
             {formatLineTitle(formatter, line)}
           </Typography>

@@ -11,6 +11,7 @@ import {SPACING} from '../../helpers/theme';
 import {useStoreDispatch, useStoreSelector} from '../../store/hooks';
 import {selectSuggestionLookup} from '../../store/parts';
 import {priceLinesFromParts} from '../../store/quoteLines';
+import {AddLineToolbar} from './AddLineToolbar';
 import {LineRow} from './LineRow';
 import {messages} from './messages';
 import {QuoteSettings} from './QuoteSettings';
@@ -19,7 +20,10 @@ import {useRevealNewLine} from './useRevealNewLine';
 
 const styles = StyleSheet.create({header: {paddingBottom: SPACING.md}});
 
-export const LineList: FC<{quote: Quote}> = ({quote}) => {
+export const LineList: FC<{quote: Quote; hasToolbar: boolean}> = ({
+  quote,
+  hasToolbar,
+}) => {
   const {formatText} = useFormatter();
   const dispatch = useStoreDispatch();
   const {id: quoteId, currency, lines} = quote;
@@ -70,6 +74,9 @@ export const LineList: FC<{quote: Quote}> = ({quote}) => {
             />
           )}
         </Stack>
+      }
+      ListFooterComponent={
+        hasToolbar ? <AddLineToolbar quoteId={quoteId} /> : null
       }
       ListEmptyComponent={
         <EmptyState

@@ -2,6 +2,7 @@ import type {FC} from 'react';
 import {Screen} from '../../components/layout/Screen';
 import type {Id} from '../../domain/records/common';
 import {useFormatter} from '../../helpers/services';
+import {useIsCompactLayout} from '../../helpers/useIsCompactLayout';
 import {selectBoat} from '../../store/boats';
 import {useStoreSelector} from '../../store/hooks';
 import {selectQuote} from '../../store/quotes';
@@ -15,12 +16,14 @@ export const QuoteEditor: FC<{quoteId: Id}> = ({quoteId}) => {
   const boatName = useStoreSelector(
     state => quote && selectBoat(state, quote.boatId)?.name,
   );
+  // With large text, a fixed toolbar would leave little room for the lines.
+  const isCompact = useIsCompactLayout();
   return (
     <Screen
       title={formatText(messages.screenTitle)}
       subtitle={boatName}
-      footer={quote && <QuoteFooter quote={quote} />}>
-      {quote && <LineList quote={quote} />}
+      footer={quote && <QuoteFooter quote={quote} hasToolbar={!isCompact} />}>
+      {quote && <LineList quote={quote} hasToolbar={isCompact} />}
     </Screen>
   );
 };

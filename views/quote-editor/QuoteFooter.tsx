@@ -15,7 +15,8 @@ import {AddLineToolbar} from './AddLineToolbar';
 
 const styles = StyleSheet.create({total: {flexGrow: 1, flexShrink: 1}});
 
-export const QuoteFooter: FC<{quote: Quote}> = ({
+export const QuoteFooter: FC<{quote: Quote; hasToolbar: boolean}> = ({
+  hasToolbar,
   quote: {id: quoteId, lines, currency},
 }) => {
   const formatter = useFormatter();
@@ -31,7 +32,7 @@ export const QuoteFooter: FC<{quote: Quote}> = ({
   // Above the keyboard there is room only for the total.
   return (
     <>
-      {(!isKeyboardVisible || lines.length === 0) && (
+      {hasToolbar && (!isKeyboardVisible || lines.length === 0) && (
         <AddLineToolbar quoteId={quoteId} />
       )}
       {lines.length > 0 && (
