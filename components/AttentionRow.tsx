@@ -1,9 +1,9 @@
 import type {FC} from 'react';
 import {StyleSheet} from 'react-native';
+import {COMPACT_TARGET_SIZE, CORNER_RADIUS, SPACING} from '../helpers/theme';
 import {Icon, type IconName} from './icons/Icon';
 import {Touchable} from './Touchable';
 import {Typography} from './Typography';
-import {CORNER_RADIUS, SPACING} from '../helpers/theme';
 
 const styles = StyleSheet.create({
   row: {
@@ -11,7 +11,7 @@ const styles = StyleSheet.create({
     borderRadius: CORNER_RADIUS,
     flexDirection: 'row',
     gap: SPACING.sm,
-    minHeight: 44,
+    minHeight: COMPACT_TARGET_SIZE,
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.xs,
   },

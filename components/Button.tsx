@@ -11,7 +11,7 @@ import {
 import {Icon, type IconName} from './icons/Icon';
 import {Typography} from './Typography';
 
-export type ButtonVariant = 'primary' | 'secondary' | 'destructive' | 'link';
+type ButtonVariant = 'primary' | 'secondary' | 'destructive' | 'link';
 
 export interface ButtonProps {
   label: string;

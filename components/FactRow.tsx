@@ -1,13 +1,12 @@
 import type {FC} from 'react';
-import {StyleSheet, View} from 'react-native';
-import {createThemedStyles, SPACING} from '../helpers/theme';
+import {View} from 'react-native';
+import {createThemedStyles, getDividerStyle, SPACING} from '../helpers/theme';
 import {Typography} from './Typography';
 
 const useThemedStyles = createThemedStyles(colors => ({
   row: {
+    ...getDividerStyle(colors),
     alignItems: 'baseline',
-    borderBottomColor: colors.divider,
-    borderBottomWidth: StyleSheet.hairlineWidth,
     flexDirection: 'row',
     gap: SPACING.md,
     paddingVertical: SPACING.sm,

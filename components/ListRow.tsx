@@ -1,7 +1,8 @@
 import type {FC, ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {
   createThemedStyles,
+  getDividerStyle,
   MIN_TARGET_SIZE,
   SPACING,
   useColors,
@@ -12,9 +13,8 @@ import {Typography} from './Typography';
 
 const useThemedStyles = createThemedStyles(colors => ({
   row: {
+    ...getDividerStyle(colors),
     alignItems: 'center',
-    borderBottomColor: colors.divider,
-    borderBottomWidth: StyleSheet.hairlineWidth,
     flexDirection: 'row',
     gap: SPACING.xs,
   },

@@ -1,14 +1,18 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
-import {createThemedStyles, SPACING, useColors} from '../helpers/theme';
+import {View} from 'react-native';
+import {
+  createThemedStyles,
+  getDividerStyle,
+  SPACING,
+  useColors,
+} from '../helpers/theme';
 import type {Option} from './forms/option';
 import {Touchable} from './Touchable';
 import {Typography} from './Typography';
 
 const useThemedStyles = createThemedStyles(colors => ({
   list: {
-    borderBottomColor: colors.divider,
-    borderBottomWidth: StyleSheet.hairlineWidth,
+    ...getDividerStyle(colors),
     flexDirection: 'row',
     flexWrap: 'wrap',
   },

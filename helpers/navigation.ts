@@ -11,7 +11,7 @@ import {useDevice} from './services';
 
 export const ScreenIdContext = createContext('');
 
-export interface ScreenNavigation extends Pick<
+interface ScreenNavigation extends Pick<
   NavigationPort,
   'openScreen' | 'openTab'
 > {

@@ -1,7 +1,7 @@
 import tinycolor from 'tinycolor2';
 import type {Condition} from '../domain/condition';
 
-export interface ConditionColors {
+interface ConditionColors {
   /** Lines, markers and filled buttons. */
   solid: string;
   onSolid: string;
@@ -15,7 +15,6 @@ export interface Colors {
   isDark: boolean;
   background: string;
   surface: string;
-  pressed: string;
   divider: string;
   /** Field underlines and control outlines. */
   outline: string;
@@ -52,7 +51,6 @@ export const LIGHT_COLORS: Colors = {
   isDark: false,
   background: LIGHT_BACKGROUND,
   surface: '#f2f4f7',
-  pressed: '#e4e8ee',
   divider: '#dde1e7',
   outline: '#7b838e',
   text: '#16191d',
@@ -77,7 +75,6 @@ export const DARK_COLORS: Colors = {
   isDark: true,
   background: DARK_BACKGROUND,
   surface: '#2a2d32',
-  pressed: '#363a41',
   divider: '#3b4047',
   outline: '#8d95a0',
   text: '#f4f5f7',

@@ -4,7 +4,7 @@ import type {ChoiceRequest} from '../device/ports/screens/choice';
 import {useDevice} from './services';
 
 /** Resolves after the sheet has closed, to undefined when it was dismissed. */
-export type AskChoice = <TValue extends string>(
+type AskChoice = <TValue extends string>(
   request: ChoiceRequest<TValue>,
 ) => Promise<TValue | undefined>;
 

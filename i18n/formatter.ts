@@ -10,7 +10,7 @@ import type {CalendarDate, Timestamp} from '../domain/records/common';
 import type {InstallDate} from '../domain/records/component';
 import type {Message} from './createMessages';
 
-export type MessageValues = Record<string, string | number | boolean>;
+type MessageValues = Record<string, string | number | boolean>;
 
 /** English text with the region's dates and numbers, for screens and documents. */
 export interface Formatter {

@@ -1,5 +1,6 @@
 import type {Condition} from '../domain/condition';
 import type {RigType} from '../domain/records/boat';
+import type {ItemTarget} from '../domain/records/checklist';
 import type {
   ComponentKind,
   ComponentRole,
@@ -13,7 +14,7 @@ import type {
   RerateReason,
 } from '../domain/records/inspection';
 import type {TensionUnit} from '../domain/records/tension';
-import {createMessages} from './createMessages';
+import {createMessages, type Message} from './createMessages';
 
 export const rigTypeMessages = createMessages<RigType>('rigType', {
   sloop: 'Sloop',
@@ -125,6 +126,7 @@ export const tensionUnitMessages = createMessages<TensionUnit>('tensionUnit', {
 
 export const componentFieldMessages = createMessages('componentField', {
   label: 'Label',
+  name: 'Name',
   type: 'Type',
   material: 'Material',
   installDate: 'Install date',
@@ -133,3 +135,12 @@ export const componentFieldMessages = createMessages('componentField', {
   pinToPinLength: 'Pin-to-pin length',
   pinSize: 'Pin size',
 });
+
+export const targetMessages: Record<ItemTarget, Message> = {
+  ...roleMessages,
+  ...kindMessages,
+  ...createMessages('target', {
+    customStay: 'Stays you added',
+    other: 'Parts you added',
+  }),
+};

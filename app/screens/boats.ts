@@ -1,8 +1,8 @@
 import {BoatDeletion} from '../../views/boat-deletion/BoatDeletion';
 import {BoatSetup} from '../../views/boat-setup/BoatSetup';
-import {CustomComponentForm} from '../../views/boat-setup/CustomComponentForm';
-import {PlannedComponentForm} from '../../views/boat-setup/PlannedComponentForm';
 import {BoatSwitcher} from '../../views/boat-switcher/BoatSwitcher';
+import {CustomComponentForm} from '../../views/custom-component-form/CustomComponentForm';
+import {PlannedComponentForm} from '../../views/planned-component-form/PlannedComponentForm';
 import {RetiredComponents} from '../../views/retired-components/RetiredComponents';
 import type {ScreenDefinitions} from '../screenDefinition';
 

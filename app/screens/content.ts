@@ -1,7 +1,7 @@
 import {Article} from '../../views/article/Article';
+import {InsurerFormDetails} from '../../views/insurer-form-details/InsurerFormDetails';
+import {InsurerFormItem} from '../../views/insurer-form-item/InsurerFormItem';
 import {InsurerForm} from '../../views/insurer-form/InsurerForm';
-import {InsurerFormDetails} from '../../views/insurer-form/InsurerFormDetails';
-import {InsurerFormItem} from '../../views/insurer-form/InsurerFormItem';
 import {Learn} from '../../views/learn/Learn';
 import type {ScreenDefinitions} from '../screenDefinition';
 

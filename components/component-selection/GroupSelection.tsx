@@ -1,20 +1,23 @@
 import type {FC} from 'react';
-import {StyleSheet, View} from 'react-native';
-import {CheckboxControl} from '../forms/CheckboxControl';
-import {useSelectionField} from '../forms/useSelectionField';
-import {WrapRow} from '../layout/Stack';
+import {View} from 'react-native';
 import type {ComponentGroup} from '../../domain/componentOrder';
 import type {Component} from '../../domain/records/component';
 import type {Rig} from '../../domain/records/inspection';
 import {includeSwages} from '../../domain/replacement';
 import {useFormatter} from '../../helpers/services';
-import {createThemedStyles, SPACING} from '../../helpers/theme';
+import {
+  createThemedStyles,
+  getDividerStyle,
+  SPACING,
+} from '../../helpers/theme';
 import {formatComponentName} from '../../i18n/componentNames';
+import {CheckboxControl} from '../forms/CheckboxControl';
+import {useSelectionField} from '../forms/useSelectionField';
+import {WrapRow} from '../layout/Stack';
 
 const useThemedStyles = createThemedStyles(colors => ({
   group: {
-    borderBottomColor: colors.divider,
-    borderBottomWidth: StyleSheet.hairlineWidth,
+    ...getDividerStyle(colors),
     paddingVertical: SPACING.xs,
   },
   fittings: {paddingLeft: SPACING.xl},

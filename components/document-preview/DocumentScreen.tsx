@@ -9,13 +9,13 @@ import {DocumentPreview, type DocumentPreviewProps} from './DocumentPreview';
 import {ExportStatus} from './ExportStatus';
 import {messages} from './messages';
 
-interface ExportFooterProps {
+interface PdfFooterProps {
   document: PrintableDocument;
   /** Buttons shown before Export PDF. */
   actions?: readonly ButtonProps[];
 }
 
-const ExportFooter: FC<ExportFooterProps> = ({document, actions = []}) => {
+const PdfFooter: FC<PdfFooterProps> = ({document, actions = []}) => {
   const {formatText} = useFormatter();
   const {state, sharePdf} = usePdfExport(document);
   const exportAction: ButtonProps = {
@@ -39,7 +39,7 @@ const ExportFooter: FC<ExportFooterProps> = ({document, actions = []}) => {
 };
 
 interface DocumentScreenProps
-  extends Partial<ExportFooterProps>, Pick<DocumentPreviewProps, 'children'> {
+  extends Partial<PdfFooterProps>, Pick<DocumentPreviewProps, 'children'> {
   title: string;
 }
 
@@ -53,7 +53,7 @@ export const DocumentScreen: FC<DocumentScreenProps> = ({
   <Screen
     title={title}
     subtitle={document?.boatName}
-    footer={document && <ExportFooter document={document} actions={actions} />}>
+    footer={document && <PdfFooter document={document} actions={actions} />}>
     {document && (
       <DocumentPreview document={document}>{children}</DocumentPreview>
     )}

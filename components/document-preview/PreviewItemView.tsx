@@ -1,8 +1,13 @@
 import type {FC} from 'react';
-import {StyleSheet, View} from 'react-native';
-import {CORNER_RADIUS, createThemedStyles, SPACING} from '../../helpers/theme';
-import {TensionChart} from '../charts/TensionChart';
+import {View} from 'react-native';
+import {
+  CORNER_RADIUS,
+  createThemedStyles,
+  getDividerStyle,
+  SPACING,
+} from '../../helpers/theme';
 import {RigDiagram} from '../rig-diagram/RigDiagram';
+import {TensionChart} from '../tension/TensionChart';
 import {Typography} from '../Typography';
 import {CellText} from './CellText';
 import {PhotoFigure} from './PhotoFigure';
@@ -20,8 +25,7 @@ const useThemedStyles = createThemedStyles(colors => ({
   block: {gap: SPACING.xs, paddingTop: SPACING.md},
   grid: {flexDirection: 'row', flexWrap: 'wrap'},
   fact: {
-    borderBottomColor: colors.divider,
-    borderBottomWidth: StyleSheet.hairlineWidth,
+    ...getDividerStyle(colors),
     paddingRight: SPACING.sm,
     paddingVertical: SPACING.sm,
     width: '50%',

@@ -1,7 +1,11 @@
 import type {FC} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import type {Column, Fact, TableCell} from '../../documents/model';
-import {createThemedStyles, SPACING} from '../../helpers/theme';
+import {
+  createThemedStyles,
+  getDividerStyle,
+  SPACING,
+} from '../../helpers/theme';
 import {Typography} from '../Typography';
 import {CellText} from './CellText';
 
@@ -10,8 +14,7 @@ const WIDE_LAYOUT_WIDTH = 700;
 
 const useThemedStyles = createThemedStyles(colors => ({
   row: {
-    borderBottomColor: colors.divider,
-    borderBottomWidth: StyleSheet.hairlineWidth,
+    ...getDividerStyle(colors),
     paddingVertical: SPACING.sm,
   },
   cells: {flexDirection: 'row', gap: SPACING.sm},

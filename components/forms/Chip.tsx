@@ -1,5 +1,6 @@
 import type {FC} from 'react';
 import {
+  COMPACT_TARGET_SIZE,
   CORNER_RADIUS,
   createThemedStyles,
   SPACING,
@@ -16,7 +17,7 @@ const useThemedStyles = createThemedStyles(colors => ({
     borderWidth: 1,
     justifyContent: 'center',
     maxWidth: '100%',
-    minHeight: 44,
+    minHeight: COMPACT_TARGET_SIZE,
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.xs,
   },
@@ -28,23 +29,15 @@ interface ChipProps {
   role: 'radio' | 'checkbox';
   checked: boolean;
   onPress: () => void;
-  accessibilityLabel?: string;
 }
 
-export const Chip: FC<ChipProps> = ({
-  label,
-  role,
-  checked,
-  onPress,
-  accessibilityLabel,
-}) => {
+export const Chip: FC<ChipProps> = ({label, role, checked, onPress}) => {
   const styles = useThemedStyles();
   const colors = useColors();
   return (
     <Touchable
       role={role}
       aria-checked={checked}
-      aria-label={accessibilityLabel}
       onPress={() => onPress()}
       style={[styles.chip, checked && styles.checked]}>
       <Typography color={checked ? colors.onAction : colors.text}>

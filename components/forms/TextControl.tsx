@@ -1,7 +1,12 @@
 import {useContext, useRef, useState, type FC, type RefObject} from 'react';
 import {TextInput, type TextInputProps} from 'react-native';
 import {useFormatter} from '../../helpers/services';
-import {createThemedStyles, SPACING, useColors} from '../../helpers/theme';
+import {
+  COMPACT_TARGET_SIZE,
+  createThemedStyles,
+  SPACING,
+  useColors,
+} from '../../helpers/theme';
 import {FocusedFieldContext} from '../layout/FieldRevealer';
 import {FieldFrame, type FieldFrameProps} from './FieldFrame';
 import {formMessages} from './formMessages';
@@ -12,7 +17,7 @@ const useThemedStyles = createThemedStyles(colors => ({
     borderBottomWidth: 1,
     color: colors.text,
     fontSize: 17,
-    minHeight: 44,
+    minHeight: COMPACT_TARGET_SIZE,
     // The thicker underline is the focus indicator.
     outlineStyle: 'solid',
     outlineWidth: 0,
@@ -51,7 +56,12 @@ export const TextControl: FC<TextControlProps> = ({
   const requiredHint = required ? formatText(formMessages.required) : undefined;
 
   return (
-    <FieldFrame {...{label, isLabelHidden, required, hint, error}}>
+    <FieldFrame
+      label={label}
+      isLabelHidden={isLabelHidden}
+      required={required}
+      hint={hint}
+      error={error}>
       <TextInput
         ref={ref}
         aria-label={label}

@@ -3,7 +3,7 @@ import type {Id} from '../../domain/records/common';
 
 type Records = readonly {id: Id}[];
 
-export interface SelectionField {
+interface SelectionField {
   /** True when `records` is not empty and all of them are selected. */
   isSelected: (records: Records) => boolean;
   setSelected: (records: Records, isSelected: boolean) => void;

@@ -9,7 +9,7 @@ import {useStoreDispatch} from '../../store/hooks';
 import {addPhoto} from '../../store/photoEditing';
 import {photoErrorMessages, photoMessages} from './messages';
 
-export interface AddPhotoRequest extends PhotoTarget {
+interface AddPhotoRequest extends PhotoTarget {
   isDefect: boolean;
 }
 

@@ -2,7 +2,7 @@ import type {Point} from '../../domain/diagram/geometry';
 import type {Size} from '../../domain/photos/imageSize';
 
 /** `x` and `y` are the offset of the photo's center from the stage's center. */
-export interface Zoom extends Point {
+interface Zoom extends Point {
   scale: number;
 }
 

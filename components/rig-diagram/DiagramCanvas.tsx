@@ -17,7 +17,7 @@ import {
 import type {Component} from '../../domain/records/component';
 import {useFormatter} from '../../helpers/services';
 import {useColors} from '../../helpers/theme';
-import {Drawing} from './Drawing';
+import {Drawing} from '../Drawing';
 import {messages} from './messages';
 import {
   appendStatus,

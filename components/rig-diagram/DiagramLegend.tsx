@@ -8,9 +8,9 @@ import {
 } from '../../documents/diagram/symbols';
 import {useFormatter} from '../../helpers/services';
 import {SPACING, useColors} from '../../helpers/theme';
+import {Drawing} from '../Drawing';
 import {WrapRow} from '../layout/Stack';
 import {Typography} from '../Typography';
-import {Drawing} from './Drawing';
 
 const styles = StyleSheet.create({
   legend: {columnGap: SPACING.lg},

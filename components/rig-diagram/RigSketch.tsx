@@ -8,7 +8,7 @@ import {createSideScene} from '../../domain/diagram/sideScene';
 import {DIAGRAM_WIDTH, listLinePoints} from '../../domain/diagram/types';
 import type {Rig} from '../../domain/records/inspection';
 import {useColors} from '../../helpers/theme';
-import {Drawing} from './Drawing';
+import {Drawing} from '../Drawing';
 
 // At this size the sails are what tells one rig from another.
 const SAIL_OPACITY = 0.24;

@@ -49,7 +49,10 @@ export const DiameterRows: FC<MeasuringPageProps> = ({
 
   return rig ? (
     <MeasurementGrid
-      {...{rig, components, format, textByComponentId}}
+      rig={rig}
+      components={components}
+      format={format}
+      textByComponentId={textByComponentId}
       keyboardType={MIXED_KEYBOARD_TYPE}
       onChangeText={saveText}
       renderDetails={(component, text) => (

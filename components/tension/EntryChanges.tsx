@@ -5,8 +5,8 @@ import {useFormatter} from '../../helpers/services';
 import {formatSinceBaseline} from '../../i18n/tensionText';
 import {Badge} from '../Badge';
 import {Typography} from '../Typography';
-import {ChangeSummary} from './ChangeSummary';
 import {tensionMessages} from './messages';
+import {ReadingChangeLabel} from './ReadingChangeLabel';
 
 /** A stored reading's change and drift, in words. */
 export const EntryChanges: FC<{entry: SeriesEntry}> = ({
@@ -25,7 +25,7 @@ export const EntryChanges: FC<{entry: SeriesEntry}> = ({
   }
   return (
     <>
-      <ChangeSummary change={sincePrevious} />
+      <ReadingChangeLabel change={sincePrevious} />
       {sinceBaseline && (
         <Typography variant="secondary">
           {formatSinceBaseline(formatter, sinceBaseline)}

@@ -1,8 +1,8 @@
 import {useMemo, type FC} from 'react';
 import {listChartData} from '../../domain/tension/chartData';
 import type {ComponentSeries} from '../../domain/tension/series';
-import {TensionChart} from '../charts/TensionChart';
 import {Stack} from '../layout/Stack';
+import {TensionChart} from './TensionChart';
 
 /** One chart per scale, for a stay or a port and starboard pair. */
 export const SeriesCharts: FC<{stays: readonly ComponentSeries[]}> = ({

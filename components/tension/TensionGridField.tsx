@@ -64,7 +64,11 @@ export const TensionGridField: FC<TensionGridFieldProps> = ({
       onChangeText={setText}
       renderDetails={(component, text) => (
         <TypedReadingChange
-          {...{component, text, unit, gaugeName, date}}
+          component={component}
+          text={text}
+          unit={unit}
+          gaugeName={gaugeName}
+          date={date}
           original={originals?.find(
             ({componentId}) => componentId === component.id,
           )}

@@ -12,8 +12,8 @@ import {selectToday} from '../../store/runtime';
 import {selectSeries, selectSeriesContext} from '../../store/tensionSeries';
 import {Stack} from '../layout/Stack';
 import {Typography} from '../Typography';
-import {ChangeSummary} from './ChangeSummary';
 import {tensionMessages} from './messages';
+import {ReadingChangeLabel} from './ReadingChangeLabel';
 
 interface TypedReadingChangeProps {
   component: Component;
@@ -69,7 +69,7 @@ export const TypedReadingChange = memo<TypedReadingChangeProps>(
           {formatLastReading(formatter, previous)}
         </Typography>
         {tension && entry.sincePrevious && (
-          <ChangeSummary change={entry.sincePrevious} isDateHidden />
+          <ReadingChangeLabel change={entry.sincePrevious} isDateHidden />
         )}
         {tension && !entry.sincePrevious && (
           <Typography variant="label">

@@ -6,7 +6,7 @@ import type {InstallDate} from '../../domain/records/component';
 import {NO_RIG_EDITS, type BoatPlan} from '../../domain/rig/plan';
 import {requireSuccess} from './simulation';
 
-export interface SampleBoat {
+interface SampleBoat {
   plan: BoatPlan;
   details: Record<BoatDetailField, string>;
   insurerAgeLimitYears?: number;

@@ -12,7 +12,7 @@ export interface ArchiveOptions {
   signal?: AbortSignal;
 }
 
-export interface ExtractOptions extends ArchiveOptions {
+interface ExtractOptions extends ArchiveOptions {
   /**
    * Extracts only these entries. A directory's path selects all under it. Keep
    * the list short: the native code compares every entry with every path.

@@ -1,17 +1,20 @@
 import type {FC} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {tableMessages} from '../../components/backup/messages';
 import {Typography} from '../../components/Typography';
 import type {TableComparison} from '../../domain/databaseComparison';
 import {useFormatter} from '../../helpers/services';
-import {createThemedStyles, SPACING} from '../../helpers/theme';
+import {
+  createThemedStyles,
+  getDividerStyle,
+  SPACING,
+} from '../../helpers/theme';
 import {messages} from './messages';
 
 const useThemedStyles = createThemedStyles(colors => ({
   row: {
+    ...getDividerStyle(colors),
     alignItems: 'center',
-    borderBottomColor: colors.divider,
-    borderBottomWidth: StyleSheet.hairlineWidth,
     flexDirection: 'row',
     gap: SPACING.sm,
     paddingVertical: SPACING.sm,

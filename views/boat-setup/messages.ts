@@ -16,6 +16,9 @@ export const messages = createMessages('boatSetup', {
   boatName: 'Boat name',
   length: 'Length',
   boatDetailsHelp: 'Make, year, hull number, insurer and age limit',
+  retiredCount:
+    '{count, plural, one {# retired component} other {# retired components}}',
+  retiredHelp: 'No longer on the boat. Their history is kept.',
 
   mastCount: 'Number of masts',
   masts: '{count, plural, one {# mast} other {# masts}}',
@@ -33,7 +36,6 @@ export const messages = createMessages('boatSetup', {
   sameForAllNew:
     'Same for all the stays you are adding. Those already on the boat keep their details.',
   unstayedHelp: 'When were the mast’s fittings installed?',
-  lifespanHelp: 'Use the maker’s figure.',
   chainplates: 'Chainplates',
   chainplateQuestion: 'Were they replaced at the same time?',
   chainplateHelp: 'Chainplates are often as old as the boat.',
@@ -62,19 +64,6 @@ export const messages = createMessages('boatSetup', {
   removalReason: 'Reason for removing',
   reasonInvalid: 'Not saved yet. Check the reason for removing.',
   removalReasonHelp: 'This closes the open findings on: {names}.',
-
-  editComponentTitle: 'Edit component',
-  componentName: 'Name',
-  bothSides: 'Change port and starboard together',
-  savedComponentHelp:
-    'To change its material, date or size, open it from the Rig tab.',
-  category: 'What is it?',
-  mast: 'Mast',
-  side: 'Side',
-  fittedTo: 'Fitted to',
-  noStay: 'No stay',
-  customStayHelp:
-    'A stay comes with its swage, turnbuckle, toggle and chainplate.',
 });
 
 export const stepMessages = createMessages('boatSetup.step', {

@@ -1,5 +1,9 @@
 import {useMemo} from 'react';
 import {
+  useSpecFormat,
+  type SpecValues,
+} from '../../components/component-spec/useSpecFormat';
+import {
   useInstallDateFormat,
   useLengthFormat,
 } from '../../components/forms/inputFormats';
@@ -16,7 +20,6 @@ import {
   type BoatPlan,
   type RigEdits,
 } from '../../domain/rig/plan';
-import {useSpecFormat, type SpecValues} from './specFormat';
 
 export const CHAINPLATE_AGES = ['unknown', 'sameAsStay', 'otherDate'] as const;
 

@@ -1,11 +1,11 @@
 import {object, string, type AnyObjectSchema} from 'yup';
+import {useSpecFormat} from '../../components/component-spec/useSpecFormat';
 import {
   useInstallDateFormat,
   useLengthFormat,
 } from '../../components/forms/inputFormats';
 import {createRequiredTextSchema} from '../../components/forms/schemas';
 import {useFormatter} from '../../helpers/services';
-import {useSpecFormat} from './specFormat';
 import type {Draft} from './useDraft';
 
 export const STEP_NAMES = [

@@ -1,5 +1,5 @@
 import type {FC, ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {Button} from '../../components/Button';
 import {ConditionBadge} from '../../components/condition/ConditionBadge';
 import {Icon} from '../../components/icons/Icon';
@@ -11,7 +11,12 @@ import {symbolMessages} from '../../documents/diagram/diagramText';
 import type {Boat} from '../../domain/records/boat';
 import {useNavigation} from '../../helpers/navigation';
 import {useFormatter} from '../../helpers/services';
-import {createThemedStyles, SPACING, useColors} from '../../helpers/theme';
+import {
+  createThemedStyles,
+  getDividerStyle,
+  SPACING,
+  useColors,
+} from '../../helpers/theme';
 import {commonMessages} from '../../i18n/commonMessages';
 import type {Message} from '../../i18n/createMessages';
 import {rigTypeMessages} from '../../i18n/vocabulary';
@@ -25,10 +30,7 @@ import {messages} from './messages';
 const SKETCH_SIZE = 60;
 
 const useThemedStyles = createThemedStyles(colors => ({
-  row: {
-    borderBottomColor: colors.divider,
-    borderBottomWidth: StyleSheet.hairlineWidth,
-  },
+  row: getDividerStyle(colors),
   summary: {alignItems: 'center', flexDirection: 'row', gap: SPACING.md},
   sketch: {width: SKETCH_SIZE},
   text: {flex: 1, gap: 2},

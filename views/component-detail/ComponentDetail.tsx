@@ -9,8 +9,8 @@ import {Notice} from '../../components/Notice';
 import {ComponentPhotos} from '../../components/photos/ComponentPhotos';
 import {ComponentTension} from '../../components/tension/ComponentTension';
 import {Typography} from '../../components/Typography';
+import type {ScreenParams} from '../../device/ports/screens';
 import {isStay} from '../../domain/componentKinds';
-import type {Id} from '../../domain/records/common';
 import type {Component} from '../../domain/records/component';
 import type {Rig} from '../../domain/records/inspection';
 import {isRoutineEvent, type TimelineEvent} from '../../domain/timeline';
@@ -121,7 +121,9 @@ const ComponentPage: FC<{component: Component; rig: Rig}> = ({
   );
 };
 
-export const ComponentDetail: FC<{componentId: Id}> = ({componentId}) => {
+export const ComponentDetail: FC<ScreenParams['ComponentDetail']> = ({
+  componentId,
+}) => {
   const opened = useStoreSelector(state => selectComponent(state, componentId));
   // A component that is replaced while its page is open gives way to the new one.
   const [wasActive] = useState(opened?.status === 'active');

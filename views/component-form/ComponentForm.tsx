@@ -18,8 +18,8 @@ import {createRequiredTextSchema} from '../../components/forms/schemas';
 import {TextField} from '../../components/forms/TextField';
 import {PageSection} from '../../components/layout/PageSection';
 import {Typography} from '../../components/Typography';
+import type {ScreenParams} from '../../device/ports/screens';
 import {DEFAULT_LIFESPAN_YEARS, LIFESPAN_RANGE_YEARS} from '../../domain/age';
-import type {Id} from '../../domain/records/common';
 import {MATERIALS, type Material} from '../../domain/records/component';
 import {useNavigation} from '../../helpers/navigation';
 import {useFormatter} from '../../helpers/services';
@@ -51,7 +51,9 @@ const LifespanField: FC = () => {
   );
 };
 
-export const ComponentForm: FC<{componentId: Id}> = ({componentId}) => {
+export const ComponentForm: FC<ScreenParams['ComponentForm']> = ({
+  componentId,
+}) => {
   const formatter = useFormatter();
   const {formatText} = formatter;
   const dispatch = useStoreDispatch();

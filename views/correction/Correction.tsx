@@ -3,9 +3,9 @@ import {FormScreen} from '../../components/forms/FormScreen';
 import {TextField} from '../../components/forms/TextField';
 import {Screen} from '../../components/layout/Screen';
 import {Typography} from '../../components/Typography';
+import type {ScreenParams} from '../../device/ports/screens';
 import {factMessages} from '../../documents/reports/messages';
 import {formatItem} from '../../documents/reports/reportText';
-import type {Id} from '../../domain/records/common';
 import type {InspectionReport} from '../../domain/reports/types';
 import {useNavigation} from '../../helpers/navigation';
 import {useFormatter, useShowToast} from '../../helpers/services';
@@ -99,7 +99,7 @@ const CorrectionForm: FC<{report: InspectionReport}> = ({report}) => {
   );
 };
 
-export const Correction: FC<{inspectionId: Id}> = ({inspectionId}) => {
+export const Correction: FC<ScreenParams['Correction']> = ({inspectionId}) => {
   const {formatText} = useFormatter();
   const report = useStoreSelector(state =>
     selectInspectionReport(state, inspectionId),

@@ -3,7 +3,7 @@ import {Button} from '../../components/Button';
 import {PageScroll} from '../../components/layout/PageScroll';
 import {Screen} from '../../components/layout/Screen';
 import {Stack} from '../../components/layout/Stack';
-import type {Id} from '../../domain/records/common';
+import type {ScreenParams} from '../../device/ports/screens';
 import {useNavigation} from '../../helpers/navigation';
 import {useFormatter} from '../../helpers/services';
 import {titleMessages} from '../../i18n/commonMessages';
@@ -14,7 +14,7 @@ import {DueNow} from './DueNow';
 import {NextInspections} from './NextInspections';
 import {YearsAhead} from './YearsAhead';
 
-export const Due: FC<{boatId: Id}> = ({boatId}) => {
+export const Due: FC<ScreenParams['Due']> = ({boatId}) => {
   const {formatText} = useFormatter();
   const {openScreen} = useNavigation();
   const rig = useStoreSelector(state => selectRig(state, boatId));

@@ -1,7 +1,7 @@
 import {useMemo, type FC} from 'react';
 import {DocumentScreen} from '../../components/document-preview/DocumentScreen';
+import type {ScreenParams} from '../../device/ports/screens';
 import {createEstimateDocument} from '../../documents/quotes/estimateDocument';
-import type {Id} from '../../domain/records/common';
 import {useFormatter} from '../../helpers/services';
 import {quoteMessages} from '../../i18n/quoteText';
 import {selectBoat} from '../../store/boats';
@@ -9,7 +9,7 @@ import {useStoreSelector} from '../../store/hooks';
 import {selectQuote} from '../../store/quotes';
 import {selectToday} from '../../store/runtime';
 
-export const Estimate: FC<{quoteId: Id}> = ({quoteId}) => {
+export const Estimate: FC<ScreenParams['Estimate']> = ({quoteId}) => {
   const formatter = useFormatter();
   const quote = useStoreSelector(state => selectQuote(state, quoteId));
   const boat = useStoreSelector(

@@ -3,8 +3,8 @@ import {View} from 'react-native';
 import {Columns} from '../../components/layout/Columns';
 import {WrapRow} from '../../components/layout/Stack';
 import {ListRow} from '../../components/ListRow';
-import {ChangeSummary} from '../../components/tension/ChangeSummary';
 import {tensionMessages} from '../../components/tension/messages';
+import {ReadingChangeLabel} from '../../components/tension/ReadingChangeLabel';
 import {Typography} from '../../components/Typography';
 import type {Rig} from '../../domain/records/inspection';
 import type {HaulOutComparisonRow} from '../../domain/tension/haulOuts';
@@ -58,7 +58,7 @@ export const ComparisonRow: FC<{row: HaulOutComparisonRow; rig: Rig}> = ({
       </Columns>
       {change && (
         <WrapRow>
-          <ChangeSummary change={change} isDateHidden />
+          <ReadingChangeLabel change={change} isDateHidden />
         </WrapRow>
       )}
       {earlier && later && !change && (

@@ -38,7 +38,9 @@ export const HaulOutComparison: FC<ScreenParams['HaulOutComparison']> = ({
       subtitle={rig?.boat.name}>
       {rig && earlier && later ? (
         <ComparisonTable
-          {...{rig, stays, haulOuts}}
+          rig={rig}
+          stays={stays}
+          haulOuts={haulOuts}
           initialDates={[earlier.date, later.date]}
         />
       ) : (

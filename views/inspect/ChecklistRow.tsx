@@ -1,5 +1,5 @@
 import type {FC, ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {Icon, type IconName} from '../../components/icons/Icon';
 import {Touchable} from '../../components/Touchable';
 import {Typography} from '../../components/Typography';
@@ -10,6 +10,7 @@ import {useFormatter} from '../../helpers/services';
 import {
   CORNER_RADIUS,
   createThemedStyles,
+  getDividerStyle,
   SPACING,
   useColors,
 } from '../../helpers/theme';
@@ -27,10 +28,7 @@ const ICONS_BY_TEMPLATE_ID: Record<string, IconName> = {
 };
 
 const useThemedStyles = createThemedStyles(colors => ({
-  container: {
-    borderBottomColor: colors.divider,
-    borderBottomWidth: StyleSheet.hairlineWidth,
-  },
+  container: getDividerStyle(colors),
   row: {alignItems: 'center', flexDirection: 'row'},
   button: {flex: 1, gap: SPACING.sm, paddingTop: SPACING.md},
   heading: {alignItems: 'center', flexDirection: 'row', gap: SPACING.md},

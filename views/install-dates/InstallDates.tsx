@@ -10,6 +10,7 @@ import {PageList} from '../../components/layout/PageList';
 import {PageSection} from '../../components/layout/PageSection';
 import {Stack} from '../../components/layout/Stack';
 import {Typography} from '../../components/Typography';
+import type {ScreenParams} from '../../device/ports/screens';
 import type {Id} from '../../domain/records/common';
 import type {Component} from '../../domain/records/component';
 import type {Rig} from '../../domain/records/inspection';
@@ -70,7 +71,7 @@ const UndatedList: FC<{rig: Rig; undated: Component[]}> = ({rig, undated}) => {
   );
 };
 
-export const InstallDates: FC<{boatId: Id}> = ({boatId}) => {
+export const InstallDates: FC<ScreenParams['InstallDates']> = ({boatId}) => {
   const formatter = useFormatter();
   const {formatText} = formatter;
   const dispatch = useStoreDispatch();

@@ -1,8 +1,8 @@
 import type {FC} from 'react';
+import {DetailsForm} from '../../components/insurer-form/DetailsForm';
 import type {ScreenParams} from '../../device/ports/screens';
 import {useStoreSelector} from '../../store/hooks';
 import {selectInsurerForm} from '../../store/insurerForms';
-import {DetailsForm} from './DetailsForm';
 import {FormReview} from './FormReview';
 import {useFormEditor} from './useFormEditor';
 

@@ -14,7 +14,8 @@ import {
 } from '../../domain/insurerForms/itemEdits';
 import {useFormatter} from '../../helpers/services';
 import {SPACING} from '../../helpers/theme';
-import {messages, targetMessages} from './messages';
+import {targetMessages} from '../../i18n/vocabulary';
+import {messages} from './messages';
 
 const styles = StyleSheet.create({section: {marginTop: SPACING.xl}});
 

@@ -1,5 +1,5 @@
 import type {FC} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {Icon} from '../../components/icons/Icon';
 import {PageList} from '../../components/layout/PageList';
 import {Screen} from '../../components/layout/Screen';
@@ -7,13 +7,17 @@ import {Touchable} from '../../components/Touchable';
 import {Typography} from '../../components/Typography';
 import type {OptionPickerParams} from '../../device/ports/screens/reports';
 import {useNavigation} from '../../helpers/navigation';
-import {createThemedStyles, SPACING, useColors} from '../../helpers/theme';
+import {
+  createThemedStyles,
+  getDividerStyle,
+  SPACING,
+  useColors,
+} from '../../helpers/theme';
 
 const useThemedStyles = createThemedStyles(colors => ({
   row: {
+    ...getDividerStyle(colors),
     alignItems: 'center',
-    borderBottomColor: colors.divider,
-    borderBottomWidth: StyleSheet.hairlineWidth,
     flexDirection: 'row',
     gap: SPACING.md,
     paddingVertical: SPACING.sm,

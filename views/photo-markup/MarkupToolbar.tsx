@@ -6,7 +6,12 @@ import {Typography} from '../../components/Typography';
 import {MARK_COLORS, MARKUP_TOOLS} from '../../domain/photos/marks';
 import type {Pen} from '../../domain/photos/markup';
 import {useFormatter} from '../../helpers/services';
-import {createThemedStyles, SPACING, useColors} from '../../helpers/theme';
+import {
+  COMPACT_TARGET_SIZE,
+  createThemedStyles,
+  SPACING,
+  useColors,
+} from '../../helpers/theme';
 import {commonMessages} from '../../i18n/commonMessages';
 import {MARK_PAINT} from './markPaint';
 import {messages} from './messages';
@@ -35,7 +40,7 @@ const useThemedStyles = createThemedStyles(colors => ({
     borderBottomColor: 'transparent',
     borderBottomWidth: 3,
     flexGrow: 1,
-    minWidth: 44,
+    minWidth: COMPACT_TARGET_SIZE,
     paddingBottom: SPACING.xs,
     paddingTop: SPACING.sm,
   },

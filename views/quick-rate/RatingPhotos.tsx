@@ -1,19 +1,14 @@
 import {useFormikContext} from 'formik';
 import type {FC} from 'react';
-import {Button} from '../../components/Button';
-import {Stack} from '../../components/layout/Stack';
-import {photoMessages} from '../../components/photos/messages';
-import {PhotoGrid} from '../../components/photos/PhotoGrid';
+import {AttachedPhotos} from '../../components/photos/AttachedPhotos';
 import {useAddPhoto} from '../../components/photos/useAddPhoto';
 import {isDefect} from '../../domain/condition';
 import type {Component} from '../../domain/records/component';
-import {useFormatter} from '../../helpers/services';
 import {useStoreSelector} from '../../store/hooks';
 import type {QuickRateValues} from './RatingFields';
 
 /** A photo is stored on the component at once. Save also links it to the rating. */
 export const RatingPhotos: FC<{component: Component}> = ({component}) => {
-  const {formatText} = useFormatter();
   const addPhoto = useAddPhoto();
   const {values, setFieldValue} = useFormikContext<QuickRateValues>();
   const photosById = useStoreSelector(state => state.photos);
@@ -30,14 +25,9 @@ export const RatingPhotos: FC<{component: Component}> = ({component}) => {
   };
 
   return (
-    <Stack gap="sm">
-      <PhotoGrid photos={values.photoIds.flatMap(id => photosById[id] ?? [])} />
-      <Button
-        variant="secondary"
-        icon="camera"
-        label={formatText(photoMessages.addPhoto)}
-        onPress={addRatingPhoto}
-      />
-    </Stack>
+    <AttachedPhotos
+      photos={values.photoIds.flatMap(id => photosById[id] ?? [])}
+      onAdd={addRatingPhoto}
+    />
   );
 };

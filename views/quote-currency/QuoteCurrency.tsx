@@ -10,11 +10,11 @@ import {
   CurrencyField,
   toCurrencyCode,
 } from '../../components/quotes/CurrencyField';
+import type {ScreenParams} from '../../device/ports/screens';
 import {
   CURRENCY_CHANGE_MODES,
   type CurrencyChangeMode,
 } from '../../domain/quotes/linePricing';
-import type {Id} from '../../domain/records/common';
 import type {Quote} from '../../domain/records/quote';
 import {useNavigation} from '../../helpers/navigation';
 import {useFormatter} from '../../helpers/services';
@@ -38,7 +38,7 @@ const ModeField: FC<{quote: Quote}> = ({quote: {lines, currency}}) => {
   );
 };
 
-export const QuoteCurrency: FC<{quoteId: Id}> = ({quoteId}) => {
+export const QuoteCurrency: FC<ScreenParams['QuoteCurrency']> = ({quoteId}) => {
   const formatter = useFormatter();
   const dispatch = useStoreDispatch();
   const {closeScreen} = useNavigation();

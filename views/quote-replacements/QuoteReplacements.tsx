@@ -2,6 +2,7 @@ import type {FC} from 'react';
 import {array, object} from 'yup';
 import {FormScreen} from '../../components/forms/FormScreen';
 import {Screen} from '../../components/layout/Screen';
+import type {ScreenParams} from '../../device/ports/screens';
 import {getRatingCondition} from '../../domain/condition';
 import {listDueComponents} from '../../domain/quotes/replacements';
 import type {Id} from '../../domain/records/common';
@@ -23,7 +24,9 @@ interface SelectionValues {
   findingIds: Id[];
 }
 
-export const QuoteReplacements: FC<{boatId: Id}> = ({boatId}) => {
+export const QuoteReplacements: FC<ScreenParams['QuoteReplacements']> = ({
+  boatId,
+}) => {
   const formatter = useFormatter();
   const {formatText} = formatter;
   const {replaceScreen} = useNavigation();

@@ -1,8 +1,8 @@
 import {useMemo, type FC} from 'react';
 import {BoatDetailsLink} from '../../components/document-preview/BoatDetailsLink';
 import {DocumentScreen} from '../../components/document-preview/DocumentScreen';
+import type {ScreenParams} from '../../device/ports/screens';
 import {createInspectionDocument} from '../../documents/reports/inspectionDocument';
-import type {Id} from '../../domain/records/common';
 import {useNavigation} from '../../helpers/navigation';
 import {useFormatter} from '../../helpers/services';
 import {titleMessages} from '../../i18n/commonMessages';
@@ -13,7 +13,7 @@ import {
 } from '../../store/reports/inspectionReport';
 import {messages} from './messages';
 
-export const Report: FC<{inspectionId: Id}> = ({inspectionId}) => {
+export const Report: FC<ScreenParams['Report']> = ({inspectionId}) => {
   const formatter = useFormatter();
   const {formatText} = formatter;
   const {openScreen} = useNavigation();

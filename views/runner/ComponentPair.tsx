@@ -1,5 +1,5 @@
 import type {FC} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {CheckboxControl} from '../../components/forms/CheckboxControl';
 import {WrapRow} from '../../components/layout/Stack';
 import {LocationControl} from '../../components/ratings/LocationControl';
@@ -11,7 +11,11 @@ import {
 import {findComponentRating} from '../../domain/inspections/answers';
 import type {Component} from '../../domain/records/component';
 import {useFormatter} from '../../helpers/services';
-import {createThemedStyles, SPACING} from '../../helpers/theme';
+import {
+  createThemedStyles,
+  getDividerStyle,
+  SPACING,
+} from '../../helpers/theme';
 import {
   formatComponentName,
   type NamingContext,
@@ -26,8 +30,7 @@ const MIN_CELL_WIDTH = 120;
 
 const useThemedStyles = createThemedStyles(colors => ({
   pair: {
-    borderBottomColor: colors.divider,
-    borderBottomWidth: StyleSheet.hairlineWidth,
+    ...getDividerStyle(colors),
     gap: SPACING.sm,
     paddingVertical: SPACING.xs,
   },

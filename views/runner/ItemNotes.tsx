@@ -1,12 +1,14 @@
 import type {FC} from 'react';
 import {AutosavedText} from '../../components/forms/AutosavedText';
-import {ItemPhotos} from '../../components/photos/ItemPhotos';
+import {AttachedPhotos} from '../../components/photos/AttachedPhotos';
+import {useAddPhoto} from '../../components/photos/useAddPhoto';
 import {TEXT_LIMITS} from '../../domain/records/common';
 import {useFormatter} from '../../helpers/services';
 import {inspectionMessages} from '../../i18n/inspectionText';
 import {selectDraftAnswer} from '../../store/draftAnswers';
 import {useStoreDispatch, useStoreSelector} from '../../store/hooks';
 import {saveItemNote} from '../../store/inspecting/editInspection';
+import {selectItemPhotos} from '../../store/photos';
 import type {ItemProps} from './inspectionRun';
 
 interface ItemNotesProps extends ItemProps {
@@ -17,6 +19,10 @@ export const ItemNotes: FC<ItemNotesProps> = ({run, item, hasDefect}) => {
   const itemKey = {inspectionId: run.inspection.id, itemId: item.id};
   const dispatch = useStoreDispatch();
   const {formatText} = useFormatter();
+  const addPhoto = useAddPhoto();
+  const photos = useStoreSelector(state =>
+    selectItemPhotos(state, run.inspection.id, item.id),
+  );
   const savedNote = useStoreSelector(
     state => selectDraftAnswer(state, run.inspection.id, item.id)?.note,
   );
@@ -29,10 +35,15 @@ export const ItemNotes: FC<ItemNotesProps> = ({run, item, hasDefect}) => {
         limit={TEXT_LIMITS.note}
         onSave={note => dispatch(saveItemNote({...itemKey, note}))}
       />
-      <ItemPhotos
-        {...itemKey}
-        boatId={run.inspection.boatId}
-        isDefect={hasDefect}
+      <AttachedPhotos
+        photos={photos}
+        onAdd={() =>
+          addPhoto({
+            ...itemKey,
+            boatId: run.inspection.boatId,
+            isDefect: hasDefect,
+          })
+        }
       />
     </>
   );

@@ -87,12 +87,18 @@ export const ItemPage: FC<ItemProps> = ({run, item}) => {
       }>
       <PageScroll key={item.id} scrollRef={scrollRef}>
         <ItemHeading
-          {...{run, item, components, findings}}
+          run={run}
+          item={item}
+          components={components}
+          findings={findings}
           rating={answer?.rating}
         />
         {hasDefect && (
           <DefectPicker
-            {...{run, answer, components, knownDefect}}
+            run={run}
+            answer={answer}
+            components={components}
+            knownDefect={knownDefect}
             onChange={editDefects}
           />
         )}
@@ -100,8 +106,8 @@ export const ItemPage: FC<ItemProps> = ({run, item}) => {
           <CarriedFinding key={finding.id} finding={finding} rig={rig} />
         ))}
         {!hasDefect && <ItemGuidance item={item} />}
-        <ItemMeasurements {...{run, item, components}} />
-        <ItemNotes {...{run, item, hasDefect}} />
+        <ItemMeasurements run={run} item={item} components={components} />
+        <ItemNotes run={run} item={item} hasDefect={hasDefect} />
         {hasDefect && <ItemGuidance item={item} />}
       </PageScroll>
     </RunnerFrame>

@@ -9,7 +9,6 @@ import {
 import {createTextSchema} from '../../components/forms/schemas';
 import {Screen} from '../../components/layout/Screen';
 import {readingErrorMessages} from '../../components/tension/messages';
-import {useComponentName} from '../../components/tension/useComponentName';
 import type {ScreenParams} from '../../device/ports/screens';
 import {getCalendarDate} from '../../domain/dates';
 import {toTensionText} from '../../domain/input/tension';
@@ -17,6 +16,7 @@ import type {TensionReading} from '../../domain/records/tension';
 import type {Result} from '../../domain/result';
 import {useNavigation} from '../../helpers/navigation';
 import {useFormatter, useShowToast} from '../../helpers/services';
+import {useComponentName} from '../../helpers/useComponentName';
 import {titleMessages} from '../../i18n/commonMessages';
 import {formatTension} from '../../i18n/tensionText';
 import {selectComponent} from '../../store/components';
@@ -113,7 +113,9 @@ export const TensionForm: FC<ScreenParams['TensionForm']> = ({
 
   return (
     <FormScreen
-      {...{title, initialValues, schema}}
+      title={title}
+      initialValues={initialValues}
+      schema={schema}
       subtitle={componentName}
       onSubmit={saveReading}>
       <TensionFormFields component={component} original={original} />

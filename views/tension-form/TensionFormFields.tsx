@@ -49,7 +49,10 @@ export const TensionFormFields: FC<TensionFormFieldsProps> = ({
           autoFocus={!original}
         />
         <TypedReadingChange
-          {...{component, unit, gaugeName, original}}
+          component={component}
+          unit={unit}
+          gaugeName={gaugeName}
+          original={original}
           text={readingText}
           date={dateFormat.getOptionalValue(dateText)}
         />

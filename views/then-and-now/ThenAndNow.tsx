@@ -5,9 +5,9 @@ import {Screen} from '../../components/layout/Screen';
 import {photoMessages} from '../../components/photos/messages';
 import {useComponentPhotos} from '../../components/photos/useComponentPhotos';
 import {SegmentedTabs} from '../../components/SegmentedTabs';
-import {useComponentName} from '../../components/tension/useComponentName';
 import type {ScreenParams} from '../../device/ports/screens';
 import {useFormatter} from '../../helpers/services';
+import {useComponentName} from '../../helpers/useComponentName';
 import {ComparisonPane} from './ComparisonPane';
 import {messages} from './messages';
 

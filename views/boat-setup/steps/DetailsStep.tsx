@@ -1,5 +1,6 @@
 import {useFormikContext} from 'formik';
 import type {FC} from 'react';
+import {SpecFields} from '../../../components/component-spec/SpecFields';
 import {InstallDateField} from '../../../components/forms/InstallDateField';
 import {createOptions} from '../../../components/forms/option';
 import {RadioField} from '../../../components/forms/RadioField';
@@ -14,7 +15,6 @@ import {componentFieldMessages} from '../../../i18n/vocabulary';
 import {chainplateAgeMessages, messages, stepMessages} from '../messages';
 import {formatSpec} from '../plannedText';
 import {CHAINPLATE_AGES, type SetupValues} from '../setupValues';
-import {SpecFields} from '../SpecFields';
 import type {StepProps} from '../useDraft';
 import {usePlanEditor} from '../usePlanEditor';
 

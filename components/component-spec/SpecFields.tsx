@@ -1,14 +1,14 @@
 import {useField} from 'formik';
 import type {FC} from 'react';
-import {DiameterField} from '../../components/forms/DiameterField';
-import {InstallDateField} from '../../components/forms/InstallDateField';
-import {IntegerField} from '../../components/forms/IntegerField';
-import {createOptions} from '../../components/forms/option';
-import {RadioField} from '../../components/forms/RadioField';
 import {LIFESPAN_RANGE_YEARS} from '../../domain/age';
 import {MATERIALS, type Material} from '../../domain/records/component';
 import {useFormatter} from '../../helpers/services';
 import {componentFieldMessages, materialMessages} from '../../i18n/vocabulary';
+import {DiameterField} from '../forms/DiameterField';
+import {InstallDateField} from '../forms/InstallDateField';
+import {IntegerField} from '../forms/IntegerField';
+import {createOptions} from '../forms/option';
+import {RadioField} from '../forms/RadioField';
 import {messages} from './messages';
 
 const STAY_MATERIALS = MATERIALS.filter(

@@ -1,9 +1,9 @@
-import type {Id} from '../../domain/records/common';
-import {useFormatter} from '../../helpers/services';
-import {formatComponentName} from '../../i18n/componentNames';
-import {selectComponent} from '../../store/components';
-import {useStoreSelector} from '../../store/hooks';
-import {selectRigWithHistory} from '../../store/rig';
+import type {Id} from '../domain/records/common';
+import {formatComponentName} from '../i18n/componentNames';
+import {selectComponent} from '../store/components';
+import {useStoreSelector} from '../store/hooks';
+import {selectRigWithHistory} from '../store/rig';
+import {useFormatter} from './services';
 
 /** Undefined when the component has been deleted. */
 export const useComponentName = (componentId: Id): string | undefined => {

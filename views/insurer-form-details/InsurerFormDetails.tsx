@@ -1,7 +1,7 @@
 import type {FC} from 'react';
+import {DetailsForm} from '../../components/insurer-form/DetailsForm';
 import type {ScreenParams} from '../../device/ports/screens';
 import {useNavigation} from '../../helpers/navigation';
-import {DetailsForm} from './DetailsForm';
 
 export const InsurerFormDetails: FC<ScreenParams['InsurerFormDetails']> = ({
   onSubmit,

@@ -9,13 +9,13 @@ import {
 import {Badge} from '../Badge';
 import {Typography} from '../Typography';
 
-interface ChangeSummaryProps {
+interface ReadingChangeLabelProps {
   change: ReadingChange;
   /** Set when the earlier reading's date is shown nearby. */
   isDateHidden?: boolean;
 }
 
-export const ChangeSummary: FC<ChangeSummaryProps> = ({
+export const ReadingChangeLabel: FC<ReadingChangeLabelProps> = ({
   change,
   isDateHidden,
 }) => {

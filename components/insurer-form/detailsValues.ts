@@ -1,9 +1,4 @@
 import {object, type AnyObjectSchema} from 'yup';
-import {formMessages} from '../../components/forms/formMessages';
-import {
-  createMaxLengthSchema,
-  createRequiredTextSchema,
-} from '../../components/forms/schemas';
 import {getNameKey, isBlank} from '../../domain/input/text';
 import {
   INSURER_FORM_LIMITS,
@@ -11,6 +6,11 @@ import {
 } from '../../domain/insurerForms/insurerForm';
 import type {Formatter} from '../../i18n/formatter';
 import {ratingMessages} from '../../i18n/vocabulary';
+import {formMessages} from '../forms/formMessages';
+import {
+  createMaxLengthSchema,
+  createRequiredTextSchema,
+} from '../forms/schemas';
 import {messages} from './messages';
 
 export const createDetailsSchema = (formatter: Formatter): AnyObjectSchema => {
@@ -47,16 +47,6 @@ export const createDetailsSchema = (formatter: Formatter): AnyObjectSchema => {
     declaration: createRequiredTextSchema(formatter, 'note'),
   });
 };
-
-export const createItemSchema = (formatter: Formatter): AnyObjectSchema =>
-  object({
-    title: createMaxLengthSchema(
-      formatter,
-      INSURER_FORM_LIMITS.itemTitle,
-    ).required(formatter.formatText(formMessages.textMissing)),
-    number: createMaxLengthSchema(formatter, INSURER_FORM_LIMITS.itemNumber),
-    section: createMaxLengthSchema(formatter, INSURER_FORM_LIMITS.section),
-  });
 
 export const trimDetails = ({
   insurerName,

@@ -9,7 +9,7 @@ import {
   formatChartDescription,
   formatChartTitle,
 } from '../../i18n/tensionChartText';
-import {Drawing} from '../rig-diagram/Drawing';
+import {Drawing} from '../Drawing';
 import {Typography} from '../Typography';
 
 const styles = StyleSheet.create({plot: {height: CHART_HEIGHT}});

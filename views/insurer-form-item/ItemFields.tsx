@@ -7,7 +7,8 @@ import {TextField} from '../../components/forms/TextField';
 import {WrapRow} from '../../components/layout/Stack';
 import {ITEM_TARGETS, type ItemTarget} from '../../domain/records/checklist';
 import {useFormatter} from '../../helpers/services';
-import {messages, targetMessages} from './messages';
+import {targetMessages} from '../../i18n/vocabulary';
+import {messages} from './messages';
 
 export const TargetsField: FC = () => {
   const {formatText} = useFormatter();

@@ -7,35 +7,14 @@ import {IntegerField} from '../../components/forms/IntegerField';
 import {TextField} from '../../components/forms/TextField';
 import {Stack} from '../../components/layout/Stack';
 import type {ScreenParams} from '../../device/ports/screens';
-import type {InsurerItemDraft} from '../../domain/insurerForms/insurerForm';
 import type {ItemEdit} from '../../domain/insurerForms/itemEdits';
 import {useNavigation} from '../../helpers/navigation';
 import {useFormatter} from '../../helpers/services';
 import {useExclusiveCallback} from '../../helpers/useExclusiveCallback';
 import {commonMessages, titleMessages} from '../../i18n/commonMessages';
 import {SectionField, TargetsField} from './ItemFields';
+import {createItemSchema, toItem, type ItemValues} from './itemValues';
 import {messages} from './messages';
-import {createItemSchema} from './schemas';
-
-interface ItemValues extends InsurerItemDraft {
-  /** One-based. */
-  position: string;
-  renamesSection: boolean;
-}
-
-const toItem = ({
-  id,
-  section,
-  number,
-  title,
-  appliesTo,
-}: ItemValues): InsurerItemDraft => ({
-  id,
-  section: section.trim(),
-  number: number.trim(),
-  title: title.trim(),
-  appliesTo,
-});
 
 interface EditButtonProps {
   type: 'convertToHeading' | 'joinToPrevious' | 'remove';

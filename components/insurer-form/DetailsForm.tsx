@@ -2,9 +2,6 @@ import type {FormikHelpers} from 'formik';
 import {useState, type FC} from 'react';
 import {StyleSheet} from 'react-native';
 import {string} from 'yup';
-import {FormScreen} from '../../components/forms/FormScreen';
-import {TextField} from '../../components/forms/TextField';
-import {PageSection} from '../../components/layout/PageSection';
 import {
   INSURER_FORM_LIMITS,
   type InsurerFormDetails,
@@ -15,8 +12,11 @@ import {
 } from '../../domain/insurerForms/parsePastedChecklist';
 import {useFormatter} from '../../helpers/services';
 import {commonMessages} from '../../i18n/commonMessages';
+import {FormScreen} from '../forms/FormScreen';
+import {TextField} from '../forms/TextField';
+import {PageSection} from '../layout/PageSection';
+import {createDetailsSchema, trimDetails} from './detailsValues';
 import {messages, pasteErrorMessages} from './messages';
-import {createDetailsSchema, trimDetails} from './schemas';
 
 const styles = StyleSheet.create({longText: {minHeight: 140}});
 

@@ -1,14 +1,14 @@
 import {useMemo} from 'react';
 import {object, string, type AnyObjectSchema} from 'yup';
-import {
-  createIntegerFormat,
-  useDiameterFormat,
-  useInstallDateFormat,
-} from '../../components/forms/inputFormats';
 import {LIFESPAN_RANGE_YEARS} from '../../domain/age';
 import type {Material} from '../../domain/records/component';
 import type {ComponentSpec} from '../../domain/rig/plan';
 import {useFormatter} from '../../helpers/services';
+import {
+  createIntegerFormat,
+  useDiameterFormat,
+  useInstallDateFormat,
+} from '../forms/inputFormats';
 
 /** A `ComponentSpec` as typed. */
 export interface SpecValues {

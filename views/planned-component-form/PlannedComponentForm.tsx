@@ -1,5 +1,7 @@
 import type {FC} from 'react';
 import {object} from 'yup';
+import {SpecFields} from '../../components/component-spec/SpecFields';
+import {useSpecFormat} from '../../components/component-spec/useSpecFormat';
 import {CheckboxField} from '../../components/forms/CheckboxField';
 import {FormScreen} from '../../components/forms/FormScreen';
 import {createRequiredTextSchema} from '../../components/forms/schemas';
@@ -12,9 +14,8 @@ import {useNavigation} from '../../helpers/navigation';
 import {useFormatter} from '../../helpers/services';
 import {commonMessages} from '../../i18n/commonMessages';
 import {formatComponentName} from '../../i18n/componentNames';
+import {componentFieldMessages} from '../../i18n/vocabulary';
 import {messages} from './messages';
-import {SpecFields} from './SpecFields';
-import {useSpecFormat} from './specFormat';
 
 /** Renames a planned component and, unless it is saved already, edits its spec. */
 export const PlannedComponentForm: FC<ScreenParams['PlannedComponentForm']> = ({
@@ -59,7 +60,7 @@ export const PlannedComponentForm: FC<ScreenParams['PlannedComponentForm']> = ({
       <TextField
         required
         name="label"
-        label={formatText(messages.componentName)}
+        label={formatText(componentFieldMessages.name)}
         hint={isNew ? undefined : formatText(messages.savedComponentHelp)}
       />
       {isNew && <SpecFields isForStay={isStay(component)} />}

@@ -24,7 +24,8 @@ import {
   kindMessages,
   sideMessages,
 } from '../../i18n/vocabulary';
-import {customRoleMessages, messages} from './messages';
+import {customRoleMessages} from '../boat-setup/messages';
+import {messages} from './messages';
 
 const CUSTOM_ROLES = ['customPart', 'customStay'] as const;
 const NO_STAY = '';
@@ -150,7 +151,7 @@ export const CustomComponentForm: FC<CustomComponentFormProps> = ({
         required
         autoFocus
         name="label"
-        label={formatText(messages.componentName)}
+        label={formatText(componentFieldMessages.name)}
       />
       <PositionFields rig={rig} stays={stays} />
     </FormScreen>

@@ -4,8 +4,8 @@ import {
   PATH_DEFAULTS,
   TEXT_DEFAULTS,
   type DrawingElement,
-} from '../../documents/diagram/elements';
-import {SVG_FONT_FAMILY} from '../../helpers/theme';
+} from '../documents/diagram/elements';
+import {SVG_FONT_FAMILY} from '../helpers/theme';
 
 interface DrawingProps {
   elements: readonly DrawingElement[];

@@ -1,0 +1,27 @@
+import type {FC} from 'react';
+import {ListRow} from '../../../components/ListRow';
+import type {Id} from '../../../domain/records/common';
+import {useNavigation} from '../../../helpers/navigation';
+import {useFormatter} from '../../../helpers/services';
+import {selectRetiredComponents} from '../../../store/boatEditing';
+import {useStoreSelector} from '../../../store/hooks';
+import {messages} from '../messages';
+
+/** Renders nothing while the boat has no retired component. */
+export const RetiredComponentsLink: FC<{boatId: Id}> = ({boatId}) => {
+  const {formatText} = useFormatter();
+  const {openScreen} = useNavigation();
+  const count = useStoreSelector(
+    state => selectRetiredComponents(state, boatId).length,
+  );
+  if (count === 0) {
+    return null;
+  }
+  return (
+    <ListRow
+      title={formatText(messages.retiredCount, {count})}
+      description={formatText(messages.retiredHelp)}
+      onPress={() => openScreen('RetiredComponents', {boatId})}
+    />
+  );
+};

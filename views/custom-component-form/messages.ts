@@ -1,0 +1,11 @@
+import {createMessages} from '../../i18n/createMessages';
+
+export const messages = createMessages('customComponentForm', {
+  category: 'What is it?',
+  mast: 'Mast',
+  side: 'Side',
+  fittedTo: 'Fitted to',
+  noStay: 'No stay',
+  customStayHelp:
+    'A stay comes with its swage, turnbuckle, toggle and chainplate.',
+});
