@@ -1,6 +1,6 @@
 import {useCallback, useRef} from 'react';
 import {Keyboard} from 'react-native';
-import type {ChoiceRequest} from '../device/ports/screens/choice';
+import type {ChoiceRequest} from '../device/ports/screens';
 import {useDevice} from './services';
 
 /** Resolves after the sheet has closed, to undefined when it was dismissed. */

@@ -1,4 +1,4 @@
-import type {ChoiceRequest} from '../device/ports/screens/choice';
+import type {ChoiceRequest} from '../device/ports/screens';
 import {commonMessages} from '../i18n/commonMessages';
 import {useFormatter} from './services';
 import {useAskChoice} from './useAskChoice';

@@ -1,4 +1,4 @@
-import type {ImportSource} from '../../device/ports/screens/backup';
+import type {ImportSource} from '../../device/ports/screens';
 import {useDevice, useFormatter, useShowToast} from '../../helpers/services';
 import {backupMessages} from './messages';
 

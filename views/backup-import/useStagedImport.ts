@@ -1,6 +1,6 @@
 import {useEffect, useState} from 'react';
 import type {BackupTask} from '../../components/backup/useBackupTask';
-import type {ImportSource} from '../../device/ports/screens/backup';
+import type {ImportSource} from '../../device/ports/screens';
 import {
   discardImport,
   stageLocalCopy,

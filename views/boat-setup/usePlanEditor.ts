@@ -1,6 +1,6 @@
 import {useFormikContext} from 'formik';
 import {useMemo} from 'react';
-import type {PlannedComponentEdit} from '../../device/ports/screens/boats';
+import type {PlannedComponentEdit} from '../../device/ports/screens';
 import {isStay} from '../../domain/componentKinds';
 import {pairBySide} from '../../domain/componentOrder';
 import {

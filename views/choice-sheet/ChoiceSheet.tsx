@@ -3,7 +3,7 @@ import {Button} from '../../components/Button';
 import {Sheet} from '../../components/layout/Sheet';
 import {Stack} from '../../components/layout/Stack';
 import {Typography} from '../../components/Typography';
-import type {ChoiceSheetParams} from '../../device/ports/screens/choice';
+import type {ChoiceSheetParams} from '../../device/ports/screens';
 import {useNavigation} from '../../helpers/navigation';
 import {useFormatter} from '../../helpers/services';
 import {commonMessages} from '../../i18n/commonMessages';

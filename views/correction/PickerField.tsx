@@ -5,7 +5,7 @@ import {
   type FieldFrameProps,
 } from '../../components/forms/FieldFrame';
 import {ListRow} from '../../components/ListRow';
-import type {OptionPickerParams} from '../../device/ports/screens/reports';
+import type {OptionPickerParams} from '../../device/ports/screens';
 import {useNavigation} from '../../helpers/navigation';
 import {useFormatter} from '../../helpers/services';
 import {messages} from './messages';

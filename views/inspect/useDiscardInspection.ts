@@ -1,5 +1,5 @@
 import {useStore} from 'react-redux';
-import type {ChoiceRequest} from '../../device/ports/screens/choice';
+import type {ChoiceRequest} from '../../device/ports/screens';
 import type {Id} from '../../domain/records/common';
 import {useFormatter} from '../../helpers/services';
 import {useAskChoice} from '../../helpers/useAskChoice';

@@ -5,7 +5,7 @@ import {PageList} from '../../components/layout/PageList';
 import {Screen} from '../../components/layout/Screen';
 import {Touchable} from '../../components/Touchable';
 import {Typography} from '../../components/Typography';
-import type {OptionPickerParams} from '../../device/ports/screens/reports';
+import type {OptionPickerParams} from '../../device/ports/screens';
 import {useNavigation} from '../../helpers/navigation';
 import {
   createThemedStyles,

@@ -21,12 +21,12 @@ import {
   getNavigationAppearance,
   getNavigationLabels,
 } from './navigationAppearance';
-import {screens} from './screens';
+import {getPresentation, screens} from './screens';
 import {startMaintenance} from './startMaintenance';
 
 type Store = AppStore['store'];
 
-const subscribeToValue = <TValue,>(
+const subscribeToValue = <TValue>(
   store: Store,
   selectValue: (state: RootState) => TValue,
   onChange: (value: TValue) => void,
@@ -43,19 +43,13 @@ const subscribeToValue = <TValue,>(
 
 const registerScreens = (store: Store, services: Services): void => {
   const {navigation} = services.device;
-  const registrations = Object.entries(screens).map(
-    ([name, {component, presentation}]) => ({
-      name: name as ScreenName,
-      presentation,
-      // `ScreenDefinitions` and `openScreen` check each screen's params.
-      Root: createScreenRoot({
-        Content: component as ComponentType<object>,
-        presentation,
-        store,
-        services,
-      }),
-    }),
-  );
+  const registrations = (Object.keys(screens) as ScreenName[]).map(name => {
+    const presentation = getPresentation(name);
+    // The types of `screens` and `openScreen` check each screen's params.
+    const Content = screens[name] as ComponentType<object>;
+    const Root = createScreenRoot({Content, presentation, store, services});
+    return {name, presentation, Root};
+  });
   navigation.registerScreens(
     registrations,
     getNavigationLabels(services.formatter),

@@ -1,1 +1,0 @@
-export type NoParams = Record<string, never>;
