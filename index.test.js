@@ -152,6 +152,22 @@ describe.each(PLATFORMS)('on %s', platform => {
     expect(await phone.fileSystem.checkExists(path)).toBe(true);
   });
 
+  test('a double tap on Share opens one share sheet', async () => {
+    await photographForestay(app);
+    await openForestay(app);
+    await app.pressByRole('button', /^Original photo, /);
+    await app.pressTwice(await app.findByRole('button', 'Share'));
+    expect(phone.sharedFiles).toHaveLength(1);
+  });
+
+  test('a double tap on Import backup opens one picker', async () => {
+    const pick = jest.spyOn(phone.nativeModules.RNDocumentPicker, 'pick');
+    phone.user.cancels = true;
+    await app.pressBarButton('settings');
+    await app.pressTwice(await app.findByRole('button', /^Import backup/));
+    expect(pick).toHaveBeenCalledTimes(1);
+  });
+
   test('a photo still loads after an app update', async () => {
     await photographForestay(app);
     installUpdate(phone);

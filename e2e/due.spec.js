@@ -1,7 +1,14 @@
 const {addFirstBoat} = require('./steps/boats');
 const {openComponent} = require('./steps/components');
-const {getRow, tapButton} = require('./steps/controls');
-const {runPreSailWithDefect} = require('./steps/inspections');
+const {getButton, getRow, tapButton, tapCheckbox} = require('./steps/controls');
+const {
+  jumpToItem,
+  PORT_D1F,
+  rateItem,
+  recordDefect,
+  runPreSailWithDefect,
+  startChecklist,
+} = require('./steps/inspections');
 const {
   addPart,
   exportEstimate,
@@ -94,4 +101,31 @@ test('an inspection that was never done is due now', async ({page}) => {
     'Seasonal Inspection',
     'Annual Deep Inspection',
   ]);
+});
+
+test.describe('an unfinished inspection', () => {
+  const expectAlertOnRigAndDue = async (page, text) => {
+    await restartApp(page);
+    await expect(getButton(page, text)).toBeVisible();
+    await tapButton(page, 'What is due');
+    await page.getByRole('heading', {name: 'The years ahead'}).waitFor();
+    await expect(getButton(page, text)).toBeVisible();
+  };
+
+  test.beforeEach(async ({page}) => {
+    await addFirstBoat(page);
+    await startChecklist(page);
+    await jumpToItem(page, 'Shrouds');
+  });
+
+  test('counts a defect that names no component', async ({page}) => {
+    await rateItem(page, 'Poor');
+    await expectAlertOnRigAndDue(page, '1 defect in an unfinished inspection');
+  });
+
+  test('counts each component that one item names', async ({page}) => {
+    await recordDefect(page, {component: PORT_D1F});
+    await tapCheckbox(page, 'Starboard D1F (forward lower)');
+    await expectAlertOnRigAndDue(page, '2 defects in an unfinished inspection');
+  });
 });

@@ -104,6 +104,14 @@ export const selectPendingDefectComponentIds = createSelector(
   {memoizeOptions: {resultEqualityCheck: shallowEqual}},
 );
 
+/** The open inspection's defects, on components and on the boat. */
+export const selectPendingDefectCount = createSelector(
+  [selectPendingDefects, selectBoatOpenAnswers],
+  (componentDefects, answers): number =>
+    componentDefects.length +
+    (answers ?? []).filter(({boatDefect}) => boatDefect).length,
+);
+
 export const selectPendingDefect = (
   state: RootState,
   componentId: Id,

@@ -67,6 +67,12 @@ export const renderNavigation = async startApp => {
     getTopScreen,
     sendEvent,
     press,
+    /** The second press arrives before any native call has returned. */
+    pressTwice: element =>
+      runAndSettle(() => {
+        fireEvent.press(element);
+        fireEvent.press(element);
+      }),
     /** The mock's bars have test ids but no accessibility labels. */
     pressBarButton: testId => press(getTopScreen().getByTestId(testId)),
     enterText: (element, text) => sendEvent(element, 'changeText', text),

@@ -12,7 +12,7 @@ import {useFormatter} from '../../helpers/services';
 import {CORNER_RADIUS, SPACING, useColors} from '../../helpers/theme';
 import {formatLatestRating, formatStatusWord} from '../../i18n/statusText';
 import {locationMessages, ratingMessages} from '../../i18n/vocabulary';
-import {selectPendingDefects} from '../../store/findings';
+import {selectPendingDefect} from '../../store/findings';
 import {useStoreSelector} from '../../store/hooks';
 import {messages} from './messages';
 
@@ -49,10 +49,7 @@ export const ConditionSummary: FC<{status: ComponentStatus}> = ({status}) => {
   const {formatText} = formatter;
   const {component, condition, life, latestRating} = status;
   const pendingRating = useStoreSelector(
-    state =>
-      selectPendingDefects(state, component.boatId).find(
-        ({componentId}) => componentId === component.id,
-      )?.rating,
+    state => selectPendingDefect(state, component.id)?.rating,
   );
 
   return (

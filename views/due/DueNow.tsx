@@ -1,4 +1,6 @@
 import type {FC} from 'react';
+import {PendingDefectsAlert} from '../../components/alerts/PendingDefectsAlert';
+import {UnknownAgeAlert} from '../../components/alerts/UnknownAgeAlert';
 import {AttentionRow} from '../../components/AttentionRow';
 import {CONDITION_ICONS} from '../../components/condition/ConditionBadge';
 import {PageSection} from '../../components/layout/PageSection';
@@ -14,7 +16,7 @@ import type {Message} from '../../i18n/createMessages';
 import {ratingMessages} from '../../i18n/vocabulary';
 import {
   selectOpenFindings,
-  selectPendingDefectComponentIds,
+  selectPendingDefectCount,
 } from '../../store/findings';
 import {useStoreSelector} from '../../store/hooks';
 import {selectAgeSummary} from '../../store/rigStatus';
@@ -24,13 +26,13 @@ export const DueNow: FC<{boatId: Id}> = ({boatId}) => {
   const formatter = useFormatter();
   const {formatText} = formatter;
   const colors = useColors();
-  const {openScreen, openTab} = useNavigation();
+  const {openScreen} = useNavigation();
   const {overdue, unknownAge} = useStoreSelector(state =>
     selectAgeSummary(state, boatId),
   );
   const findings = useStoreSelector(state => selectOpenFindings(state, boatId));
-  const pendingCount = useStoreSelector(
-    state => selectPendingDefectComponentIds(state, boatId).length,
+  const pendingCount = useStoreSelector(state =>
+    selectPendingDefectCount(state, boatId),
   );
 
   // Findings are sorted worst first.
@@ -73,29 +75,8 @@ export const DueNow: FC<{boatId: Id}> = ({boatId}) => {
           onPress={() => openList(messages.findings, findings)}
         />
       )}
-      {pendingCount > 0 && (
-        <AttentionRow
-          icon="exclamation-circle"
-          text={formatSummary(
-            messages.pendingDefects,
-            formatter.formatNumber(pendingCount),
-          )}
-          colors={{tint: colors.alertTint, text: colors.alert}}
-          onPress={() => openTab('Inspect')}
-        />
-      )}
-      {unknownAge.length > 0 && (
-        <AttentionRow
-          icon="question-circle"
-          text={formatSummary(
-            messages.unknownAge,
-            formatComponentCounts(formatter, unknownAge),
-          )}
-          colors={{tint: colors.surface, text: colors.text}}
-          actionLabel={formatText(messages.setDates)}
-          onPress={() => openScreen('InstallDates', {boatId})}
-        />
-      )}
+      <PendingDefectsAlert count={pendingCount} />
+      <UnknownAgeAlert boatId={boatId} components={unknownAge} />
       {overdue.length + findings.length + pendingCount + unknownAge.length ===
         0 && <Typography>{formatText(messages.nothingNow)}</Typography>}
     </PageSection>

@@ -7,9 +7,6 @@ export const messages = createMessages('due', {
   overdue: 'Overdue',
   findings: 'Open findings',
   findingCount: '{count} {rating}',
-  pendingDefects: 'Defects in an unfinished inspection',
-  unknownAge: 'Age unknown',
-  setDates: 'Set dates',
   yearsAhead: 'The years ahead',
   nothingAhead:
     'Nothing to plot: every component is already overdue or has no install date.',

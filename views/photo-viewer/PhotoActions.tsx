@@ -11,6 +11,7 @@ import {useNavigation} from '../../helpers/navigation';
 import {useDevice, useFormatter, useShowToast} from '../../helpers/services';
 import {useColors} from '../../helpers/theme';
 import {useConfirmDeletion} from '../../helpers/useConfirm';
+import {useExclusiveCallback} from '../../helpers/useExclusiveCallback';
 import {commonMessages} from '../../i18n/commonMessages';
 import {getPhotoPath} from '../../store/directories';
 import {useStoreDispatch, useStoreSelector} from '../../store/hooks';
@@ -49,7 +50,7 @@ export const PhotoActions: FC<PhotoActionsProps> = ({
     selectCanDeleteImage(state, photoId, fileName),
   );
 
-  const shareImage = async (): Promise<void> => {
+  const shareImage = useExclusiveCallback(async () => {
     const result = await share.shareFile({
       path: getPhotoPath(files, fileName),
       fileName: formatText(messages.shareFileName, {
@@ -61,7 +62,7 @@ export const PhotoActions: FC<PhotoActionsProps> = ({
     if (result === 'unavailable') {
       showToast({text: formatText(messages.shareUnavailable)});
     }
-  };
+  });
 
   const requestDeletion = async (): Promise<void> => {
     const isConfirmed = await confirmDeletion({

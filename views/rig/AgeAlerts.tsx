@@ -1,4 +1,5 @@
 import type {FC} from 'react';
+import {UnknownAgeAlert} from '../../components/alerts/UnknownAgeAlert';
 import {AttentionRow} from '../../components/AttentionRow';
 import type {Id} from '../../domain/records/common';
 import type {Component} from '../../domain/records/component';
@@ -43,15 +44,7 @@ export const AgeAlerts: FC<{boatId: Id}> = ({boatId}) => {
           onPress={openDue}
         />
       )}
-      {unknownAge.length > 0 && (
-        <AttentionRow
-          icon="question-circle"
-          text={formatAlert(messages.unknownAge, unknownAge)}
-          colors={{tint: colors.surface, text: colors.text}}
-          actionLabel={formatter.formatText(messages.setDates)}
-          onPress={() => openScreen('InstallDates', {boatId})}
-        />
-      )}
+      <UnknownAgeAlert boatId={boatId} components={unknownAge} />
     </>
   );
 };

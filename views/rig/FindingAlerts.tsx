@@ -1,27 +1,17 @@
 import type {FC} from 'react';
+import {PendingDefectsAlert} from '../../components/alerts/PendingDefectsAlert';
 import {AttentionRow} from '../../components/AttentionRow';
 import {CONDITION_ICONS} from '../../components/condition/ConditionBadge';
 import {getRatingCondition} from '../../domain/condition';
 import type {Id} from '../../domain/records/common';
-import {useNavigation} from '../../helpers/navigation';
 import {useFormatter} from '../../helpers/services';
 import {useColors} from '../../helpers/theme';
-import {selectOpenItemCounts} from '../../store/draftAnswers';
-import {selectOpenFindings} from '../../store/findings';
+import {
+  selectOpenFindings,
+  selectPendingDefectCount,
+} from '../../store/findings';
 import {useStoreSelector} from '../../store/hooks';
-import {selectBoatOpenInspection} from '../../store/openInspections';
-import type {RootState} from '../../store/types';
 import {messages} from './messages';
-
-// Counts items, so a defect that names no component shows too.
-const selectPendingDefectCount = (state: RootState, boatId: Id): number => {
-  const inspection = selectBoatOpenInspection(state, boatId);
-  if (!inspection) {
-    return 0;
-  }
-  const {fair, poor} = selectOpenItemCounts(state, inspection.id);
-  return fair + poor;
-};
 
 interface FindingAlertsProps {
   boatId: Id;
@@ -34,7 +24,6 @@ export const FindingAlerts: FC<FindingAlertsProps> = ({
 }) => {
   const {formatText} = useFormatter();
   const colors = useColors();
-  const {openTab} = useNavigation();
   const findings = useStoreSelector(state => selectOpenFindings(state, boatId));
   const pendingCount = useStoreSelector(state =>
     selectPendingDefectCount(state, boatId),
@@ -51,14 +40,7 @@ export const FindingAlerts: FC<FindingAlertsProps> = ({
           onPress={onShowFindings}
         />
       )}
-      {pendingCount > 0 && (
-        <AttentionRow
-          icon="exclamation-circle"
-          text={formatText(messages.pendingCount, {count: pendingCount})}
-          colors={{tint: colors.alertTint, text: colors.alert}}
-          onPress={() => openTab('Inspect')}
-        />
-      )}
+      <PendingDefectsAlert count={pendingCount} />
     </>
   );
 };

@@ -8,12 +8,8 @@ export const messages = createMessages('rig', {
     '{rigType}, {count, plural, one {# component} other {# components}}',
   worstCondition: 'Worst: {condition}',
   findingCount: '{count, plural, one {# open finding} other {# open findings}}',
-  pendingCount:
-    '{count, plural, one {# defect} other {# defects}} in an unfinished inspection',
   overdue: 'Overdue: {components}',
   dueSoon: 'Due soon: {components}',
-  unknownAge: 'Age unknown: {components}',
-  setDates: 'Set dates',
   findings: 'Open findings',
   components: 'Components',
   findingAge:
