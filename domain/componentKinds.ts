@@ -3,7 +3,13 @@ import {
   type ChecklistItem,
   type ItemTarget,
 } from './records/checklist';
-import {STAY_ROLES, type Component} from './records/component';
+import {
+  STAY_KINDS,
+  STAY_ROLES,
+  type Component,
+  type ComponentKind,
+  type Material,
+} from './records/component';
 
 /** Decided by role, because a triatic or a bobstay has kind `other`. */
 export const isStay = (component: Pick<Component, 'role'>): boolean =>
@@ -26,3 +32,21 @@ export const listApplicableComponents = (
 
 export const isShroud = ({kind}: Component): boolean =>
   kind === 'capShroud' || kind === 'intermediate' || kind === 'lower';
+
+/** The material that a part of `kind` most often has. */
+export const getTypicalMaterial = (kind: ComponentKind): Material => {
+  if (kind === 'other') {
+    return 'other';
+  }
+  return STAY_KINDS.some(stayKind => stayKind === kind)
+    ? 'wire1x19'
+    : 'stainlessHardware';
+};
+
+/** Chainplates are often far older than the wire, so they are dated separately. */
+export const listComponentsDatedTogether = (
+  components: readonly Component[],
+): readonly Component[] => {
+  const others = components.filter(({kind}) => kind !== 'chainplate');
+  return others.length > 0 ? others : components;
+};

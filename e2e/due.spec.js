@@ -1,6 +1,12 @@
 const {addFirstBoat} = require('./steps/boats');
 const {openComponent} = require('./steps/components');
-const {getButton, getRow, tapButton, tapCheckbox} = require('./steps/controls');
+const {
+  getButton,
+  getRow,
+  submitForm,
+  tapButton,
+  tapCheckbox,
+} = require('./steps/controls');
 const {
   jumpToItem,
   PORT_D1F,
@@ -9,16 +15,11 @@ const {
   runPreSailWithDefect,
   startChecklist,
 } = require('./steps/inspections');
-const {
-  addPart,
-  exportEstimate,
-  openParts,
-  submitForm,
-} = require('./steps/quotes');
+const {addPart, exportEstimate, openParts} = require('./steps/quotes');
 const {expectAccessible} = require('./support/accessibility');
 const {readPdfText} = require('./support/files');
 const {openApp, restartApp} = require('./support/preview');
-const {test, expect} = require('./support/test');
+const {expect, test} = require('./support/test');
 
 test.beforeEach(async ({page}) => {
   await page.clock.setSystemTime(new Date('2027-05-03T12:00:00Z'));

@@ -1,5 +1,11 @@
 const {addAnotherBoat, addFirstBoat} = require('./steps/boats');
-const {fillField, getRow, tapButton, tapRadio} = require('./steps/controls');
+const {
+  fillField,
+  getRow,
+  submitForm,
+  tapButton,
+  tapRadio,
+} = require('./steps/controls');
 const {
   addPart,
   exportEstimate,
@@ -8,12 +14,11 @@ const {
   openParts,
   openQuoteWithLines,
   startQuote,
-  submitForm,
 } = require('./steps/quotes');
 const {expectAccessible} = require('./support/accessibility');
 const {readPdfText} = require('./support/files');
 const {openApp, restartApp} = require('./support/preview');
-const {test, expect} = require('./support/test');
+const {expect, test} = require('./support/test');
 
 test.beforeEach(async ({page}) => {
   await openApp(page);

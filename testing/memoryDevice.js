@@ -8,7 +8,6 @@ const DEFAULT_REGION = {
   countryCode: 'GB',
   currency: 'GBP',
   decimalSeparator: '.',
-  groupingSeparator: ',',
   usesMetricSystem: true,
 };
 
@@ -96,33 +95,7 @@ const createShare = files => {
   };
 };
 
-/** Shows nothing. `calls` lists each command as `[methodName, ...arguments]`. */
-const createNavigation = () => {
-  const calls = [];
-  const recordCalls =
-    methodName =>
-    async (...callArguments) => {
-      calls.push([methodName, ...callArguments]);
-    };
-  return {
-    calls,
-    registerScreens: () => {},
-    addLaunchListener: listener => listener(),
-    addTabButtonListener: () => {},
-    setAppearance: () => {},
-    setTabsRoot: recordCalls('setTabsRoot'),
-    setRecoveryRoot: recordCalls('setRecoveryRoot'),
-    openScreen: recordCalls('openScreen'),
-    closeScreen: recordCalls('closeScreen'),
-    openTab: recordCalls('openTab'),
-    setTitle: () => {},
-    interceptBack: () => () => {},
-    isScreenVisible: () => true,
-    addVisibilityListener: () => () => {},
-  };
-};
-
-/** An in-memory `Device`. Its clock only moves with `clock.setNow`. */
+/** An in-memory `Device` without navigation. Only `setNow` moves its clock. */
 export const createMemoryDevice = ({
   now = '2026-06-15T12:00:00',
   region = {},
@@ -137,7 +110,6 @@ export const createMemoryDevice = ({
     return path;
   };
   return {
-    navigation: createNavigation(),
     storage: createMemoryStorage(),
     files,
     photos: createPhotos(files, createTemporaryFile),

@@ -19,8 +19,8 @@ interface FormScreenProps<TValues> {
   /** Receives the values as typed, untrimmed. It saves and closes the screen. */
   onSubmit: (values: TValues, helpers: FormikHelpers<TValues>) => Promise<void>;
   submitLabel?: string;
-  /** Set when `children` is a `PageList`, which scrolls itself. */
-  hasList?: boolean;
+  /** False when `children` fill the page themselves, as a `PageList` does. */
+  isScrollable?: boolean;
   children: ReactNode;
 }
 
@@ -32,7 +32,7 @@ export const FormScreen = <TValues extends FormikValues>({
   schema,
   onSubmit,
   submitLabel,
-  hasList,
+  isScrollable = true,
   children,
 }: FormScreenProps<TValues>): ReactElement => {
   const form = useFormik({initialValues, validationSchema: schema, onSubmit});
@@ -46,7 +46,7 @@ export const FormScreen = <TValues extends FormikValues>({
         footer={
           <FormFooter submitLabel={submitLabel} onCancel={requestClose} />
         }>
-        {hasList ? children : <PageScroll>{children}</PageScroll>}
+        {isScrollable ? <PageScroll>{children}</PageScroll> : children}
       </Screen>
     </FormikProvider>
   );

@@ -39,7 +39,6 @@ export const createFiles = (fileSystem: FileSystem): FilesPort => {
   return {
     documentDirectory: DOCUMENT_DIRECTORY,
     cacheDirectory: CACHE_DIRECTORY,
-    checkExists: async path => getNode(path) !== undefined,
     getByteCount: async path => readBlob(path).size,
     getFreeByteCount: async () => fileSystem.getFreeByteCount(),
     listDirectory: async directory =>

@@ -1,9 +1,6 @@
 import html2canvas from 'html2canvas-pro';
-import type {
-  PhotosPort,
-  PixelSize,
-  TemporaryImage,
-} from '../../device/ports/photos';
+import type {PhotosPort, TemporaryImage} from '../../device/ports/photos';
+import type {Size} from '../../domain/photos/imageSize';
 import type {Faults} from '../faults';
 import {chooseFile} from './fileDialogs';
 import type {FileSystem} from './fileSystem';
@@ -42,7 +39,7 @@ export const createPhotos = (
 ): PhotosPort => {
   const writeJpeg = async (
     source: CanvasImageSource,
-    {width, height}: PixelSize,
+    {width, height}: Size,
     quality: number,
   ): Promise<TemporaryImage> => {
     const canvas = new OffscreenCanvas(width, height);

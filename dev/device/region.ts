@@ -18,17 +18,14 @@ export const readRegion = (): Region => {
   // Chromium on Linux can report a POSIX modifier, as in `en-US@posix`.
   const locale = new Intl.Locale(navigator.language.replace(/@.*/, ''));
   const countryCode = locale.maximize().region ?? 'US';
-  const numberParts = new Intl.NumberFormat(locale.baseName).formatToParts(
-    1234567.8,
-  );
-  const findSeparator = (type: 'decimal' | 'group'): string =>
-    numberParts.find(part => part.type === type)?.value ?? '';
+  const decimalPart = new Intl.NumberFormat(locale.baseName)
+    .formatToParts(1.5)
+    .find(({type}) => type === 'decimal');
   return {
     localeTag: locale.baseName,
     countryCode,
     currency: CURRENCY_BY_COUNTRY[countryCode] ?? 'EUR',
-    decimalSeparator: findSeparator('decimal'),
-    groupingSeparator: findSeparator('group'),
+    decimalSeparator: decimalPart?.value ?? '.',
     usesMetricSystem: countryCode !== 'US',
   };
 };

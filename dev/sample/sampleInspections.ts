@@ -16,7 +16,7 @@ import {addSamplePhoto} from './samplePhotos';
 import {measureShrouds, SAMPLE_GAUGE} from './sampleTensions';
 import {requireSuccess, type Simulation} from './simulation';
 
-export interface SampleDefect {
+interface SampleDefect {
   kind: ComponentKind;
   condition: 'fair' | 'poor';
   note: string;

@@ -69,7 +69,7 @@ testOnPlatforms(
 
 testOnPlatforms(
   'writes nothing more once an abort has rejected',
-  async ({files, archive}) => {
+  async ({phone, files, archive}) => {
     const {sourcePaths, archivePath} = await writeSources(files);
     const controller = new AbortController();
     const options = {
@@ -81,18 +81,18 @@ testOnPlatforms(
     ).rejects.toThrow('cancelled');
     await files.removePath(archivePath);
     await new Promise(setImmediate);
-    expect(await files.checkExists(archivePath)).toBe(false);
+    expect(await phone.fileSystem.checkExists(archivePath)).toBe(false);
   },
 );
 
 testOnPlatforms(
   'does not start an operation that is already aborted',
-  async ({files, archive}) => {
+  async ({phone, files, archive}) => {
     const {sourcePaths, archivePath} = await writeSources(files);
     const options = {signal: AbortSignal.abort()};
     await expect(
       archive.createArchive(sourcePaths, archivePath, options),
     ).rejects.toThrow('aborted');
-    expect(await files.checkExists(archivePath)).toBe(false);
+    expect(await phone.fileSystem.checkExists(archivePath)).toBe(false);
   },
 );

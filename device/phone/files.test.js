@@ -105,11 +105,11 @@ describe.each([
     return {sourcePath, targetPath: `${files.documentDirectory}/target`};
   };
 
-  testOnPlatforms('creates the target', async ({files}) => {
+  testOnPlatforms('creates the target', async ({phone, files}) => {
     const {sourcePath, targetPath} = await writeSource(files);
     await files[method](sourcePath, targetPath);
     expect(await files.readText(targetPath)).toBe('new');
-    expect(await files.checkExists(sourcePath)).toBe(keepsSource);
+    expect(await phone.fileSystem.checkExists(sourcePath)).toBe(keepsSource);
   });
 
   testOnPlatforms('never overwrites the target', async ({files}) => {

@@ -75,7 +75,6 @@ const readLeadingBytes = async (
 export const files: FilesPort = {
   documentDirectory: fs.dirs.DocumentDir,
   cacheDirectory: fs.dirs.CacheDir,
-  checkExists: path => fs.exists(path),
   getByteCount: async path => (await fs.stat(path)).size,
   getFreeByteCount,
   listDirectory,

@@ -114,9 +114,9 @@ describe('captureView', () => {
     return options;
   };
 
-  testOnPlatforms('gives a bare path', async ({files, photos}) => {
+  testOnPlatforms('gives a bare path', async ({phone, photos}) => {
     const {path} = await photos.captureView(VIEW_TAG, SIZE);
-    expect(await files.checkExists(path)).toBe(true);
+    expect(await phone.fileSystem.checkExists(path)).toBe(true);
   });
 
   testOnPlatforms(

@@ -14,7 +14,7 @@ export const getRegion = (): Region => {
     localeTag: `${getLocales()[0]?.languageCode ?? 'en'}-${countryCode}`,
     countryCode,
     currency: getCurrencies()[0] ?? 'USD',
-    ...getNumberFormatSettings(),
+    decimalSeparator: getNumberFormatSettings().decimalSeparator,
     usesMetricSystem: usesMetricSystem(),
   };
 };

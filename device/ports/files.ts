@@ -10,7 +10,6 @@ export interface FilesPort {
   documentDirectory: string;
   /** The system may clear it at any time. */
   cacheDirectory: string;
-  checkExists: (path: string) => Promise<boolean>;
   /** Rejects when the file is missing. */
   getByteCount: (path: string) => Promise<number>;
   getFreeByteCount: () => Promise<number>;

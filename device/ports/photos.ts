@@ -1,14 +1,10 @@
 import type {View} from 'react-native';
+import type {Size} from '../../domain/photos/imageSize';
 
 export type PhotoSource = 'camera' | 'library';
 
-export interface PixelSize {
-  width: number;
-  height: number;
-}
-
 /** A temporary image that the caller must copy or remove. The size is upright. */
-export interface TemporaryImage extends PixelSize {
+export interface TemporaryImage extends Size {
   path: string;
 }
 
@@ -27,6 +23,6 @@ export interface PhotosPort {
    * A JPEG of `view`. Android only stretches the on-screen bitmap, so `view`
    * must be laid out at `size` divided by the pixel ratio.
    */
-  captureView: (view: View, size: PixelSize) => Promise<TemporaryImage>;
+  captureView: (view: View, size: Size) => Promise<TemporaryImage>;
   openSystemSettings: () => Promise<void>;
 }

@@ -6,6 +6,5 @@ export interface Region {
   /** ISO 4217 code. */
   currency: string;
   decimalSeparator: string;
-  groupingSeparator: string;
   usesMetricSystem: boolean;
 }

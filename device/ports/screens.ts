@@ -7,7 +7,7 @@ import type {PastedChecklist} from '../../domain/insurerForms/parsePastedCheckli
 import type {CalendarDate, Id} from '../../domain/records/common';
 import type {Rig} from '../../domain/records/inspection';
 import type {LineReference} from '../../domain/records/quote';
-import type {ComponentSpec} from '../../domain/rig/plan';
+import type {PlannedComponentEdit} from '../../domain/rig/planEdits';
 import type {PlannedComponent} from '../../domain/rig/preview';
 import type {Slot} from '../../domain/rig/slots';
 import type {PickedDocument} from './documentPicker';
@@ -39,12 +39,6 @@ export interface ChoiceRequest<TValue extends string = string> {
 export interface ChoiceSheetParams extends ChoiceRequest {
   /** Called after the sheet closes, with undefined when it was dismissed. */
   onResult: (optionIndex: number | undefined) => void;
-}
-
-export interface PlannedComponentEdit {
-  label: string;
-  specChanges: Partial<ComponentSpec>;
-  appliesToBothSides: boolean;
 }
 
 export interface OptionPickerParams {

@@ -30,6 +30,16 @@ const fillFields = async (scope, textByName) => {
   }
 };
 
+/** Opens a form with `buttonName`, fills it by label and saves it. */
+const submitForm = async (page, buttonName, textByLabel, radioNames = []) => {
+  await tapButton(page, buttonName);
+  await fillFields(page, textByLabel);
+  for (const name of radioNames) {
+    await tapRadio(page, name);
+  }
+  await tapButton(page, 'Save');
+};
+
 module.exports = {
   fillField,
   fillFields,
@@ -37,6 +47,7 @@ module.exports = {
   getCheckbox,
   getField,
   getRow,
+  submitForm,
   tapButton,
   tapCheckbox,
   tapRadio,

@@ -11,6 +11,17 @@ const getMarkupCanvas = page =>
 const getPhotoTiles = (page, version) =>
   page.getByRole('button', {name: new RegExp(`^${version} photo, `)});
 
+/** Every JPEG on the device, including temporary ones. */
+const listImagePaths = page =>
+  page.evaluate(() =>
+    window.preview.device.fileSystem
+      .listDescendants('')
+      .filter(path => path.endsWith('.jpg')),
+  );
+
+const getViewerImage = scope =>
+  scope.getByRole('img', {name: /^(Original|Marked) photo, /});
+
 /** Takes two taps. The default `file` is a small test photo. */
 const addPhoto = async (page, {file, source = 'Take photo'} = {}) => {
   await tapButton(page, 'Add photo');
@@ -79,6 +90,8 @@ module.exports = {
   drawOnPhoto,
   getMarkupCanvas,
   getPhotoTiles,
+  getViewerImage,
+  listImagePaths,
   readMarkedCopy,
   saveMarkup,
 };

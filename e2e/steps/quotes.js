@@ -1,21 +1,11 @@
 const {downloadFile} = require('../support/files');
 const {restartApp} = require('../support/preview');
-const {fillFields, getRow, tapButton, tapRadio, tapTab} = require('./controls');
+const {getRow, submitForm, tapButton, tapTab} = require('./controls');
 
 /** `section` is `Catalog` or `Quotes`. */
 const openParts = async (page, section) => {
   await tapTab(page, 'Parts');
   await tapTab(page, section);
-};
-
-/** Opens a form with `buttonName`, fills it by label and saves it. */
-const submitForm = async (page, buttonName, textByLabel, radioNames = []) => {
-  await tapButton(page, buttonName);
-  await fillFields(page, textByLabel);
-  for (const name of radioNames) {
-    await tapRadio(page, name);
-  }
-  await tapButton(page, 'Save');
 };
 
 const addPart = (page, textByLabel, radioNames) =>
@@ -66,5 +56,4 @@ module.exports = {
   openParts,
   openQuoteWithLines,
   startQuote,
-  submitForm,
 };

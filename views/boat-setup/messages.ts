@@ -80,11 +80,6 @@ export const chainplateAgeMessages = createMessages('boatSetup.chainplateAge', {
   otherDate: 'Another date',
 });
 
-export const customRoleMessages = createMessages('boatSetup.customRole', {
-  customPart: 'A fitting or part',
-  customStay: 'A stay',
-});
-
 export const rigTypeHelpMessages = createMessages<RigType>(
   'boatSetup.rigType',
   {

@@ -15,11 +15,8 @@ import {
   getMastChoices,
   type MastChoices,
 } from '../../domain/rig/layout';
-import {
-  NO_RIG_EDITS,
-  type BoatPlan,
-  type RigEdits,
-} from '../../domain/rig/plan';
+import {NO_RIG_EDITS, type BoatPlan} from '../../domain/rig/plan';
+import type {PlanEdits} from '../../domain/rig/planEdits';
 
 export const CHAINPLATE_AGES = ['unknown', 'sameAsStay', 'otherDate'] as const;
 
@@ -30,7 +27,7 @@ export interface SetupValues extends MastChoices {
   spec: SpecValues;
   chainplateAge: (typeof CHAINPLATE_AGES)[number];
   chainplateDate: string;
-  edits: RigEdits & Pick<BoatPlan, 'specsByKey'>;
+  edits: PlanEdits;
   removalReason: string;
 }
 

@@ -1,18 +1,19 @@
 import {useFormikContext} from 'formik';
 import {useMemo} from 'react';
-import type {PlannedComponentEdit} from '../../device/ports/screens';
 import {isStay} from '../../domain/componentKinds';
-import {pairBySide} from '../../domain/componentOrder';
+import {
+  addCustomSlot,
+  applyComponentEdit,
+  findCounterpart,
+  type PlanEdits,
+} from '../../domain/rig/planEdits';
 import {
   listPlannedComponents,
   type PlannedComponent,
 } from '../../domain/rig/preview';
-import type {Slot} from '../../domain/rig/slots';
 import {useNavigation} from '../../helpers/navigation';
 import type {SetupValues} from './setupValues';
 import type {Draft} from './useDraft';
-
-type Edits = SetupValues['edits'];
 
 export interface PlanEditor {
   plannedComponents: PlannedComponent[];
@@ -29,75 +30,36 @@ export const usePlanEditor = ({plan, rig, savedRig}: Draft): PlanEditor => {
     [plan, savedRig],
   );
 
-  const updateEdits = (getChanges: (edits: Edits) => Partial<Edits>): void => {
-    setValues(values => ({
-      ...values,
-      edits: {...values.edits, ...getChanges(values.edits)},
-    }));
+  const updateEdits = (getEdits: (edits: PlanEdits) => PlanEdits): void => {
+    setValues(values => ({...values, edits: getEdits(values.edits)}));
   };
-
-  /** The same component on the other side of the boat. */
-  const findCounterpart = (
-    planned: PlannedComponent,
-  ): PlannedComponent | undefined => {
-    const pair = pairBySide(rig.components, rig.components).find(row =>
-      row.some(({id}) => id === planned.component.id),
-    );
-    return plannedComponents.find(
-      other =>
-        other !== planned && pair?.some(({id}) => id === other.component.id),
-    );
-  };
-
-  const applyEdit = (
-    planned: PlannedComponent,
-    {label, specChanges, appliesToBothSides}: PlannedComponentEdit,
-  ): void => {
-    const counterpart = appliesToBothSides
-      ? findCounterpart(planned)
-      : undefined;
-    updateEdits(edits => {
-      const labelsByKey = {...edits.labelsByKey};
-      const specsByKey = {...edits.specsByKey};
-      for (const {slot} of counterpart ? [planned, counterpart] : [planned]) {
-        specsByKey[slot.key] = {...specsByKey[slot.key], ...specChanges};
-        if (label !== planned.slot.label) {
-          labelsByKey[slot.key] = label;
-        }
-      }
-      return {labelsByKey, specsByKey};
-    });
-  };
-
-  // A removed custom slot stays in the list, so its index is a unique key.
-  const addCustomSlot = (slot: Omit<Slot, 'key'>): void =>
-    updateEdits(({customSlots}) => ({
-      customSlots: [
-        ...customSlots,
-        {...slot, key: `custom${customSlots.length}`},
-      ],
-    }));
 
   return {
     plannedComponents,
     setInclusion: changes =>
-      updateEdits(({inclusionByKey}) => ({
-        inclusionByKey: {...inclusionByKey, ...changes},
+      updateEdits(edits => ({
+        ...edits,
+        inclusionByKey: {...edits.inclusionByKey, ...changes},
       })),
-    openComponentForm: planned =>
+    openComponentForm: planned => {
+      const counterpart = findCounterpart(planned, plannedComponents, rig);
       openScreen('PlannedComponentForm', {
         planned,
         rig,
-        hasCounterpart: findCounterpart(planned) !== undefined,
-        onSave: edit => applyEdit(planned, edit),
-      }),
+        hasCounterpart: counterpart !== undefined,
+        onSave: edit =>
+          updateEdits(edits =>
+            applyComponentEdit(edits, edit, planned.slot, counterpart?.slot),
+          ),
+      });
+    },
     openCustomComponentForm: () =>
       openScreen('CustomComponentForm', {
         stays: plannedComponents.filter(
           ({slot}) => slot.isIncluded && isStay(slot),
         ),
         rig,
-        onSave: addCustomSlot,
+        onSave: slot => updateEdits(edits => addCustomSlot(edits, slot)),
       }),
   };
 };

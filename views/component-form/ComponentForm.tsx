@@ -17,6 +17,7 @@ import {RadioField} from '../../components/forms/RadioField';
 import {createRequiredTextSchema} from '../../components/forms/schemas';
 import {TextField} from '../../components/forms/TextField';
 import {PageSection} from '../../components/layout/PageSection';
+import {Screen} from '../../components/layout/Screen';
 import {Typography} from '../../components/Typography';
 import type {ScreenParams} from '../../device/ports/screens';
 import {DEFAULT_LIFESPAN_YEARS, LIFESPAN_RANGE_YEARS} from '../../domain/age';
@@ -69,7 +70,7 @@ export const ComponentForm: FC<ScreenParams['ComponentForm']> = ({
     state => component && selectRig(state, component.boatId),
   );
   if (!component || !rig) {
-    return null;
+    return <Screen title={formatText(messages.title)} />;
   }
 
   const initialValues = {

@@ -9,3 +9,8 @@ export const messages = createMessages('customComponentForm', {
   customStayHelp:
     'A stay comes with its swage, turnbuckle, toggle and chainplate.',
 });
+
+export const customRoleMessages = createMessages('customRole', {
+  customPart: 'A fitting or part',
+  customStay: 'A stay',
+});

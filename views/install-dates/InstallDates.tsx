@@ -8,10 +8,11 @@ import {InstallDateField} from '../../components/forms/InstallDateField';
 import {useSelectionField} from '../../components/forms/useSelectionField';
 import {PageList} from '../../components/layout/PageList';
 import {PageSection} from '../../components/layout/PageSection';
+import {Screen} from '../../components/layout/Screen';
 import {Stack} from '../../components/layout/Stack';
 import {Typography} from '../../components/Typography';
 import type {ScreenParams} from '../../device/ports/screens';
-import type {Id} from '../../domain/records/common';
+import {listComponentsDatedTogether} from '../../domain/componentKinds';
 import type {Component} from '../../domain/records/component';
 import type {Rig} from '../../domain/records/inspection';
 import {useNavigation} from '../../helpers/navigation';
@@ -23,12 +24,6 @@ import {setInstallDates} from '../../store/componentEditing';
 import {useStoreDispatch, useStoreSelector} from '../../store/hooks';
 import {selectRig} from '../../store/rig';
 import {messages} from './messages';
-
-// Chainplates are often far older than the wire, so they are dated separately.
-const listPreselectedIds = (undated: Component[]): Id[] => {
-  const others = undated.filter(({kind}) => kind !== 'chainplate');
-  return (others.length > 0 ? others : undated).map(({id}) => id);
-};
 
 const UndatedList: FC<{rig: Rig; undated: Component[]}> = ({rig, undated}) => {
   const formatter = useFormatter();
@@ -81,18 +76,18 @@ export const InstallDates: FC<ScreenParams['InstallDates']> = ({boatId}) => {
   // The list stays as it was while the screen closes after Save.
   const [rig] = useState(useStoreSelector(state => selectRig(state, boatId)));
   if (!rig) {
-    return null;
+    return <Screen title={formatText(messages.title)} />;
   }
   const undated = rig.components.filter(({installDate}) => !installDate);
 
   return (
     <FormScreen
-      hasList
+      isScrollable={false}
       title={formatText(messages.title)}
       subtitle={rig.boat.name}
       initialValues={{
         installDate: '',
-        componentIds: listPreselectedIds(undated),
+        componentIds: listComponentsDatedTogether(undated).map(({id}) => id),
       }}
       schema={object({
         installDate: dateFormat.requiredSchema,

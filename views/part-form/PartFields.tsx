@@ -8,10 +8,10 @@ import {
   CurrencyField,
   toCurrencyCode,
 } from '../../components/quotes/CurrencyField';
+import {getTypicalMaterial} from '../../domain/componentKinds';
 import {
   COMPONENT_KINDS,
   MATERIALS,
-  STAY_KINDS,
   type ComponentKind,
 } from '../../domain/records/component';
 import {useFormatter} from '../../helpers/services';
@@ -30,9 +30,8 @@ export const PartFields: FC = () => {
   const {initialValues, values, setFieldValue} = useFormikContext<PartValues>();
 
   const preselectMaterial = (kind: ComponentKind): void => {
-    if (values.material === 'other' && kind !== 'other') {
-      const isStayKind = STAY_KINDS.some(stayKind => stayKind === kind);
-      setFieldValue('material', isStayKind ? 'wire1x19' : 'stainlessHardware');
+    if (values.material === 'other') {
+      setFieldValue('material', getTypicalMaterial(kind));
     }
   };
 

@@ -67,7 +67,7 @@ const MarkupForm: FC<PhotoImage> = ({photo, image}) => {
 
   return (
     <FormScreen
-      hasList
+      isScrollable={false}
       title={formatText(messages.title)}
       subtitle={formatText(messages.subtitle)}
       initialValues={{

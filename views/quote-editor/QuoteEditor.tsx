@@ -1,6 +1,6 @@
 import type {FC} from 'react';
 import {Screen} from '../../components/layout/Screen';
-import type {Id} from '../../domain/records/common';
+import type {ScreenParams} from '../../device/ports/screens';
 import {useFormatter} from '../../helpers/services';
 import {useIsCompactLayout} from '../../helpers/useIsCompactLayout';
 import {selectBoat} from '../../store/boats';
@@ -10,7 +10,7 @@ import {LineList} from './LineList';
 import {messages} from './messages';
 import {QuoteFooter} from './QuoteFooter';
 
-export const QuoteEditor: FC<{quoteId: Id}> = ({quoteId}) => {
+export const QuoteEditor: FC<ScreenParams['QuoteEditor']> = ({quoteId}) => {
   const {formatText} = useFormatter();
   const quote = useStoreSelector(state => selectQuote(state, quoteId));
   const boatName = useStoreSelector(

@@ -77,7 +77,7 @@ export const QuoteReplacements: FC<ScreenParams['QuoteReplacements']> = ({
 
   return (
     <FormScreen
-      hasList
+      isScrollable={false}
       title={title}
       subtitle={rig.boat.name}
       initialValues={initialValues}

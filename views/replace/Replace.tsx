@@ -6,6 +6,7 @@ import {
   useInstallDateFormat,
 } from '../../components/forms/inputFormats';
 import {createTextSchema} from '../../components/forms/schemas';
+import {Screen} from '../../components/layout/Screen';
 import type {ScreenParams} from '../../device/ports/screens';
 import {LIFESPAN_RANGE_YEARS} from '../../domain/age';
 import type {Id} from '../../domain/records/common';
@@ -44,8 +45,11 @@ export const Replace: FC<ScreenParams['Replace']> = ({boatId, componentId}) => {
   const today = useStoreSelector(selectToday);
   // The list stays as it was while the screen closes after Save.
   const [rig] = useState(useStoreSelector(state => selectRig(state, boatId)));
+  const title = formatText(
+    componentId ? titleMessages.replace : titleMessages.rerig,
+  );
   if (!rig) {
-    return null;
+    return <Screen title={title} />;
   }
 
   const preselected = includeSwages(
@@ -108,10 +112,8 @@ export const Replace: FC<ScreenParams['Replace']> = ({boatId, componentId}) => {
 
   return (
     <FormScreen
-      hasList
-      title={formatText(
-        componentId ? titleMessages.replace : titleMessages.rerig,
-      )}
+      isScrollable={false}
+      title={title}
       subtitle={rig.boat.name}
       initialValues={initialValues}
       schema={schema}

@@ -51,7 +51,7 @@ export const useSheetForm = (
   const defaultUnit = useStoreSelector(state =>
     selectSetting(state, 'tensionUnit'),
   );
-  // While the screen closes, a second tap must neither save again nor restore the draft.
+  // An edit made while the screen closes must not restore the draft.
   const isSavedRef = useRef(false);
 
   const formatReadingsError = (values: SheetValues): string | undefined => {
@@ -68,9 +68,6 @@ export const useSheetForm = (
   };
 
   const saveSheet = async (values: SheetValues): Promise<void> => {
-    if (isSavedRef.current) {
-      return;
-    }
     const result = dispatch(
       saveTensionSheet({
         boatId,
