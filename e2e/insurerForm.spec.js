@@ -6,38 +6,14 @@ const {
   recordDefect,
   startInsuranceChecklist,
 } = require('./steps/inspections');
+const {FORM_TITLE, pasteForm} = require('./steps/insurerForms');
 const {expectAccessible} = require('./support/accessibility');
 const {downloadFile, readPdfText} = require('./support/files');
 const {openApp, pressHardwareBack} = require('./support/preview');
 const {test, expect} = require('./support/test');
 
-const FORM_TITLE = 'Rig Condition Report';
-const PASTED_EMAIL = [
-  '> Please check the following.',
-  '>',
-  '> A. Hull',
-  '> A1 Chainplates free of',
-  '> cracks ☐ Sound ☐ Monitor ☐ Defective',
-  '> B. Deck',
-  '> B1 Turnbuckles locked',
-  '> B2 Swages',
-].join('\r\n');
-
 const getButton = (page, name) => page.getByRole('button', {name, exact: true});
 const getItemRows = page => page.getByRole('button', {name: /Covers/});
-
-const pasteForm = async (page, checklistText = PASTED_EMAIL) => {
-  await page.getByRole('tab', {name: 'Inspect'}).tap();
-  await tapButton(page, 'Add your insurer’s form');
-  await fillField(page, 'Insurer', 'Harbour Mutual');
-  await fillField(page, 'Form title', FORM_TITLE);
-  await fillField(page, 'Checklist text', checklistText);
-  await fillField(page, 'Word for no defect', 'Sound');
-  await fillField(page, 'Word for needs attention', 'Monitor');
-  await fillField(page, 'Word for failed', 'Defective');
-  await fillField(page, 'Declaration', 'I looked at every item myself.');
-  await tapButton(page, 'Next');
-};
 
 const reopenSavedForm = async page => {
   await tapButton(page, 'Save');

@@ -1,6 +1,5 @@
-import {getAgeYears} from '../../domain/age';
-import {isStay} from '../../domain/componentKinds';
 import {pairBySide} from '../../domain/componentOrder';
+import {getAgeLimitStatus} from '../../domain/forecast';
 import {countItems} from '../../domain/inspections/itemCounts';
 import {BOAT_DETAIL_FIELDS} from '../../domain/records/boat';
 import type {
@@ -34,6 +33,7 @@ const DOCUMENT_ID = 'rig-summary';
 const messages = createMessages('rigSummaryDocument', {
   title: 'Rig Summary',
   subtitle: 'The standing rigging as recorded up to {date}',
+  ageLimitDate: 'Oldest stay due {date}',
   ageLimitReached: 'At or past the insurer’s age limit: {components}',
   findings: 'Open findings',
   inspections: 'Latest inspections',
@@ -48,36 +48,39 @@ const INSPECTION_COLUMNS: ColumnDefinition[] = [
   {name: 'inspector', weight: 24, isSecondary: true},
 ];
 
-const listVesselFacts = (
-  formatter: Formatter,
-  {rig: {boat}}: RigSummaryReport,
-): Fact[] => {
-  const {formatText} = formatter;
-  const years = boat.insurerAgeLimitYears;
-  return [
-    ...listDetailFacts(formatter, boat, BOAT_DETAIL_FIELDS),
-    {
-      label: formatText(factMessages.ageLimit),
-      text: years ? formatText(factMessages.ageLimitYears, {years}) : '',
-    },
-  ].filter(({text}) => text !== '');
-};
-
-const listAgeLimitLines = (
+/** The fact that states the insurer's limit, and the open item once it is reached. */
+const describeAgeLimit = (
   formatter: Formatter,
   {rig, date}: RigSummaryReport,
-): Cell[] => {
-  const limitYears = rig.boat.insurerAgeLimitYears ?? Infinity;
-  const stays = rig.components
-    .filter(isStay)
-    .filter(
-      ({installDate}) =>
-        installDate && getAgeYears(installDate, date) >= limitYears,
-    );
-  const text = formatter.formatText(messages.ageLimitReached, {
-    components: formatComponentCounts(formatter, stays),
+): {facts: Fact[]; lines: Cell[]} => {
+  const {formatText, formatInstallDate} = formatter;
+  const years = rig.boat.insurerAgeLimitYears;
+  if (years === undefined) {
+    return {facts: [], lines: []};
+  }
+  const {reached, undated, firstDate} = getAgeLimitStatus(
+    rig.components,
+    years,
+    date,
+  );
+  const fact = {
+    label: formatText(factMessages.ageLimit),
+    text: formatText(factMessages.ageLimitYears, {years}),
+    // An undated stay may have reached the limit earlier.
+    detail:
+      firstDate && undated.length === 0
+        ? formatText(messages.ageLimitDate, {
+            date: formatInstallDate(firstDate),
+          })
+        : '',
+  };
+  const text = formatText(messages.ageLimitReached, {
+    components: formatComponentCounts(formatter, reached),
   });
-  return stays.length > 0 ? [{text, isStrong: true}] : [];
+  return {
+    facts: [fact],
+    lines: reached.length > 0 ? [{text, isStrong: true}] : [],
+  };
 };
 
 const createInspectionRow = (
@@ -142,6 +145,8 @@ export const createRigSummaryDocument = (
 ): PrintableDocument => {
   const {formatText, formatDate} = formatter;
   const {rig, date} = report;
+  const details = listDetailFacts(formatter, rig.boat, BOAT_DETAIL_FIELDS);
+  const ageLimit = describeAgeLimit(formatter, report);
   return {
     id: DOCUMENT_ID,
     boatId: rig.boat.id,
@@ -150,13 +155,12 @@ export const createRigSummaryDocument = (
     subtitle: formatText(messages.subtitle, {date: formatDate(date)}),
     date,
     blocks: [
-      {type: 'facts', facts: listVesselFacts(formatter, report)},
+      {
+        type: 'facts',
+        facts: [...details.filter(({text}) => text !== ''), ...ageLimit.facts],
+      },
       {type: 'facts', facts: listRigFacts(formatter, report)},
-      ...createOverviewBlocks(
-        formatter,
-        report,
-        listAgeLimitLines(formatter, report),
-      ),
+      ...createOverviewBlocks(formatter, report, ageLimit.lines),
       ...createSection(
         'heading',
         formatText(messages.inspections),
