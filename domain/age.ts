@@ -1,5 +1,5 @@
 import {countDaysBetween} from './dates';
-import type {CalendarDate} from './records/common';
+import type {CalendarDate, Timestamp} from './records/common';
 import type {Component, InstallDate, Material} from './records/component';
 
 /** Material `other` has no default: the owner supplies its lifespan. */
@@ -27,6 +27,22 @@ export const resolveLifespan = (
     lifespanYears: DEFAULT_LIFESPAN_YEARS[material],
     hasCustomLifespan: false,
   };
+};
+
+/** Keeps a known age that `edited` changes, so no edit hides an overdue part. */
+export const recordLifeRevision = (
+  {installDate, lifespanYears, lifeRevisions = []}: Component,
+  edited: Component,
+  revisedAt: Timestamp,
+): Component => {
+  const isUnchanged =
+    installDate?.date === edited.installDate?.date &&
+    lifespanYears === edited.lifespanYears;
+  if (!installDate || isUnchanged) {
+    return edited;
+  }
+  const revision = {revisedAt, installDate, lifespanYears};
+  return {...edited, lifeRevisions: [...lifeRevisions, revision]};
 };
 
 const DAYS_PER_YEAR = 365.25;

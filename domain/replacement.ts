@@ -90,6 +90,7 @@ export const listReplacementChanges = (
         id: successorId,
         stayId,
         installDate,
+        lifeRevisions: undefined,
         createdAt: recordedAt,
         replacesId: component.id,
       },

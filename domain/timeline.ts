@@ -1,6 +1,6 @@
 import type {RatingHistoryEntry} from './inspections/ratingHistory';
 import type {Dimension, Id, Timestamp} from './records/common';
-import type {Component} from './records/component';
+import type {Component, LifeRevision} from './records/component';
 import type {Correction, Inspection} from './records/inspection';
 import type {Photo} from './records/photo';
 import type {SeriesEntry} from './tension/series';
@@ -11,6 +11,7 @@ type EventDetails =
   | {type: 'photo'; photo: Photo}
   | {type: 'diameter'; diameter: Dimension; inspectionId: Id}
   | {type: 'correction'; correction: Correction}
+  | {type: 'lifeRevision'; revision: LifeRevision}
   | {type: 'installation' | 'removal'; component: Component};
 
 export type TimelineEvent = EventDetails & {key: string; timestamp: Timestamp};
@@ -83,6 +84,14 @@ const listDatedEvents = (sources: TimelineSources): TimelineEvent[] => [
     timestamp: photo.takenAt,
     photo,
   })),
+  ...(sources.component.lifeRevisions ?? []).map(
+    (revision, index): TimelineEvent => ({
+      type: 'lifeRevision',
+      key: `lifeRevision/${index}`,
+      timestamp: revision.revisedAt,
+      revision,
+    }),
+  ),
   ...listDiameterEvents(sources),
   ...listCorrectionEvents(sources),
 ];

@@ -91,6 +91,17 @@ test('editing records the sizes that a rigger asks for', async ({
   );
 });
 
+test('an edited install date leaves the old one on the timeline', async ({
+  page,
+  topScreen,
+}) => {
+  await openComponent(page, CAP_SHROUD);
+  await tapButton(page, 'Edit');
+  await fillField(page, 'Install date', 'last year');
+  await tapButton(page, 'Save');
+  await expect(topScreen).toContainText(/Before: installed .+, 12-year life/);
+});
+
 test('material Other needs a lifespan', async ({page}) => {
   await openComponent(page, CAP_SHROUD);
   await tapButton(page, 'Edit');

@@ -141,6 +141,43 @@ describe('changing material', () => {
   });
 });
 
+describe('editing the age of a component', () => {
+  const OLD_DATE = {date: '2005-01-01', precision: 'year'};
+  const editLower = fields =>
+    store.dispatch(
+      editComponent(findLower().id, {
+        material: 'wire1x19',
+        installDate: OLD_DATE,
+        ...fields,
+      }),
+    );
+
+  beforeEach(() => editLower({}));
+
+  test.each([
+    ['a later date', {installDate: {date: '2025-01-01', precision: 'year'}}],
+    ['an unknown date', {installDate: undefined}],
+    ['a longer lifespan', {customLifespanYears: 40}],
+    ['another material', {material: 'rod'}],
+  ])('with %s leaves the previous values on its timeline', (_name, fields) => {
+    editLower(fields);
+    expect(selectTimeline(store.getState(), findLower().id)[0]).toMatchObject({
+      revision: {installDate: OLD_DATE, lifespanYears: 12},
+    });
+  });
+
+  test('adds no event for its first date or for a size', () => {
+    editLower({pinSize: DIAMETER});
+    expect(listEventTypes(findLower())).toEqual(['installation']);
+  });
+
+  test('adds no event to its successor', () => {
+    editLower({material: 'rod'});
+    replaceParts([findLower()]);
+    expect(listEventTypes(findLower())).toEqual(['installation']);
+  });
+});
+
 describe('the timeline', () => {
   test('orders a backdated reading by the day it was taken', () => {
     rateComponent(store, findLower().id, 'good');

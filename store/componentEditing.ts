@@ -1,4 +1,4 @@
-import {resolveLifespan} from '../domain/age';
+import {recordLifeRevision, resolveLifespan} from '../domain/age';
 import {toTimestamp} from '../domain/dates';
 import type {Id} from '../domain/records/common';
 import type {Component, InstallDate} from '../domain/records/component';
@@ -25,11 +25,13 @@ export const editComponent =
     componentId: Id,
     {customLifespanYears, ...fields}: ComponentEdit,
   ): AppThunk =>
-  (dispatch, getState) => {
+  (dispatch, getState, {device}) => {
     const component = selectComponent(getState(), componentId);
     if (component?.status === 'active') {
       const lifespan = resolveLifespan(fields.material, customLifespanYears);
-      dispatch(componentsSaved([{...component, ...fields, ...lifespan}]));
+      const edited = {...component, ...fields, ...lifespan};
+      const now = toTimestamp(device.clock.getNow());
+      dispatch(componentsSaved([recordLifeRevision(component, edited, now)]));
     }
   };
 
@@ -39,10 +41,13 @@ export const setInstallDates =
     componentIds: readonly Id[],
     installDate: InstallDate | undefined,
   ): AppThunk =>
-  (dispatch, getState) => {
+  (dispatch, getState, {device}) => {
+    const now = toTimestamp(device.clock.getNow());
     const components = (selectRig(getState(), boatId)?.components ?? [])
       .filter(({id}) => componentIds.includes(id))
-      .map(component => ({...component, installDate}));
+      .map(component =>
+        recordLifeRevision(component, {...component, installDate}, now),
+      );
     dispatch(componentsSaved(components));
   };
 

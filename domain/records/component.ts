@@ -81,6 +81,13 @@ export interface InstallDate {
   precision: (typeof DATE_PRECISIONS)[number];
 }
 
+/** The install date and lifespan that an edit superseded at `revisedAt`. */
+export interface LifeRevision {
+  revisedAt: Timestamp;
+  installDate: InstallDate;
+  lifespanYears: number;
+}
+
 export const COMPONENT_STATUSES = ['active', 'replaced', 'retired'] as const;
 
 export interface Component extends BoatRecord {
@@ -98,6 +105,8 @@ export interface Component extends BoatRecord {
   lifespanYears: number;
   /** True when the owner set `lifespanYears`: a new material then keeps it. */
   hasCustomLifespan: boolean;
+  /** Oldest first. */
+  lifeRevisions?: LifeRevision[];
   diameter?: Dimension;
   pinToPinLength?: Dimension;
   pinSize?: Dimension;

@@ -17,6 +17,7 @@ import {
   SIDES,
   type Component,
   type InstallDate,
+  type LifeRevision,
 } from '../../domain/records/component';
 import type {RigSnapshot} from '../../domain/records/inspection';
 import {MAX_MAST_COUNT, SPREADER_COUNTS} from '../../domain/rig/layout';
@@ -64,6 +65,17 @@ export const mastSchema = createObjectSchema<Mast>({
   status: v.picklist(['active', 'retired']),
 });
 
+const installDateSchema = createObjectSchema<InstallDate>({
+  date: calendarDateSchema,
+  precision: v.picklist(DATE_PRECISIONS),
+});
+
+const lifeRevisionSchema = createObjectSchema<LifeRevision>({
+  revisedAt: timestampSchema,
+  installDate: installDateSchema,
+  lifespanYears: yearCountSchema,
+});
+
 export const componentSchema = createObjectSchema<Component>({
   ...boatRecordFields,
   mastId: v.optional(idSchema),
@@ -73,14 +85,10 @@ export const componentSchema = createObjectSchema<Component>({
   role: v.picklist(COMPONENT_ROLES),
   side: v.picklist(SIDES),
   material: v.picklist(MATERIALS),
-  installDate: v.optional(
-    createObjectSchema<InstallDate>({
-      date: calendarDateSchema,
-      precision: v.picklist(DATE_PRECISIONS),
-    }),
-  ),
+  installDate: v.optional(installDateSchema),
   lifespanYears: yearCountSchema,
   hasCustomLifespan: v.boolean(),
+  lifeRevisions: v.optional(v.array(lifeRevisionSchema)),
   diameter: v.optional(dimensionSchema),
   pinToPinLength: v.optional(dimensionSchema),
   pinSize: v.optional(dimensionSchema),

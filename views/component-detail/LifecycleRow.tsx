@@ -1,7 +1,7 @@
 import type {FC} from 'react';
 import {ListRow} from '../../components/ListRow';
 import {Typography} from '../../components/Typography';
-import type {Component} from '../../domain/records/component';
+import type {Component, LifeRevision} from '../../domain/records/component';
 import {useFormatter} from '../../helpers/services';
 import {useColors} from '../../helpers/theme';
 import {useOpenComponent} from '../../helpers/useOpenComponent';
@@ -80,5 +80,23 @@ export const RemovalRow: FC<{component: Component; dateText: string}> = ({
       linkedComponentId={replacedById}
       linkLabel={messages.openSuccessor}
     />
+  );
+};
+
+export const LifeRevisionRow: FC<{revision: LifeRevision}> = ({
+  revision: {revisedAt, installDate, lifespanYears},
+}) => {
+  const {formatText, formatDate, formatInstallDate} = useFormatter();
+  return (
+    <ListRow
+      title={formatText(messages.lifeRevised)}
+      description={formatDate(revisedAt)}>
+      <Typography>
+        {formatText(messages.previousLife, {
+          date: formatInstallDate(installDate),
+          lifespanYears,
+        })}
+      </Typography>
+    </ListRow>
   );
 };

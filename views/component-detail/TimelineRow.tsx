@@ -8,7 +8,7 @@ import type {TimelineEvent} from '../../domain/timeline';
 import {useNavigation} from '../../helpers/navigation';
 import {useFormatter} from '../../helpers/services';
 import {locationMessages, reasonMessages} from '../../i18n/vocabulary';
-import {InstallationRow, RemovalRow} from './LifecycleRow';
+import {InstallationRow, LifeRevisionRow, RemovalRow} from './LifecycleRow';
 import {messages} from './messages';
 
 const RatingRow: FC<{entry: RatingHistoryEntry}> = ({entry}) => {
@@ -44,6 +44,8 @@ export const TimelineRow = memo(({event}: {event: TimelineEvent}) => {
       return <InstallationRow component={event.component} />;
     case 'removal':
       return <RemovalRow component={event.component} dateText={dateText} />;
+    case 'lifeRevision':
+      return <LifeRevisionRow revision={event.revision} />;
     case 'photo':
       return (
         <ListRow

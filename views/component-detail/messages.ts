@@ -24,6 +24,8 @@ export const messages = createMessages('componentDetail', {
   installed: 'Installed',
   installedUnknown: 'Date unknown',
   removed: '{status, select, replaced {Replaced} other {Removed}}',
+  lifeRevised: 'Install date or lifespan edited',
+  previousLife: 'Before: installed {date}, {lifespanYears}-year life.',
   recordedOn: 'Recorded {date}',
   openSuccessor: 'See the part that replaced it',
   openPredecessor: 'See the part it replaced',
