@@ -26,6 +26,7 @@ const messages = createMessages('reportAddendum', {
   mistakenReading: 'Marked as mistaken: {subject}, {tension}',
   events: 'Since this inspection',
   rated: 'Rated {rating}',
+  pending: 'Rated {rating} in an unfinished inspection',
   resolved: 'Finding closed',
   replaced: 'Replaced',
   installed: 'new part installed {date}',

@@ -14,15 +14,16 @@ import type {
   Rating,
   RerateReason,
 } from '../records/inspection';
+import type {ReportFinding} from './reportFindings';
 
 /** A repair, replacement or new defect that an inspection's body does not show. */
 export interface LaterEvent {
-  type: 'rated' | 'resolved' | 'replaced' | 'retired';
+  type: 'rated' | 'pending' | 'resolved' | 'replaced' | 'retired';
   occurredAt: Timestamp;
   /** Absent for a defect on the boat, which has a `description` instead. */
   componentId?: Id;
   description?: string;
-  /** Set, with `sourceName`, when `type` is `rated`. */
+  /** Set, with `sourceName`, when `type` is `rated` or `pending`. */
   rating?: Rating;
   sourceName?: string;
   reason?: RerateReason;
@@ -42,6 +43,8 @@ interface BoatRecords {
   /** Includes replaced and retired components. */
   components: readonly Component[];
   boatFindings: readonly BoatFinding[];
+  /** The defects in the boat's open inspection. */
+  unfinishedFindings: readonly ReportFinding[];
 }
 
 const listWorstNamedResults = ({answers}: Inspection): ComponentResult[] =>
@@ -133,7 +136,24 @@ const listRemovalEvents = (
       : [],
   );
 
-// A removal has no sequence, so it is placed by time. The other events keep
+const toPendingEvent = ({
+  componentId,
+  description,
+  rating,
+  sourceName,
+  ratedAt,
+  notes,
+}: ReportFinding): LaterEvent => ({
+  type: 'pending',
+  occurredAt: ratedAt,
+  componentId,
+  description,
+  rating,
+  sourceName,
+  note: notes.join('\n'),
+});
+
+// A removal has no sequence, so it is inserted by time. The other events keep
 // their order, which a clock set back cannot change.
 const mergeByTime = (
   sequencedEvents: readonly LaterEvent[],
@@ -149,7 +169,10 @@ const mergeByTime = (
   return events;
 };
 
-/** Oldest first. New defects are included: repairs alone would be better news. */
+/**
+ * Oldest first, then the pending defects. New defects are included, because
+ * repairs alone would overstate the rig's condition.
+ */
 export const listLaterEvents = (
   inspection: Inspection,
   inspectedComponents: readonly Component[],
@@ -163,5 +186,8 @@ export const listLaterEvents = (
     ...inspectedComponents.map(({id}) => id),
     ...events.map(({componentId}) => componentId),
   ]);
-  return mergeByTime(events, listRemovalEvents(componentIds, records));
+  return [
+    ...mergeByTime(events, listRemovalEvents(componentIds, records)),
+    ...records.unfinishedFindings.map(toPendingEvent),
+  ];
 };

@@ -34,6 +34,7 @@ import {selectAllPhotos, selectInspectionPhotos, sortPhotos} from '../photos';
 import {selectRigWithHistory} from '../rig';
 import {selectToday} from '../runtime';
 import type {RootState} from '../types';
+import {selectUnfinishedFindings} from './unfinishedFindings';
 
 const selectBoatId = (state: RootState, inspectionId: Id): Id =>
   selectInspection(state, inspectionId)?.boatId ?? '';
@@ -176,6 +177,8 @@ export const selectAddendum = createSelector(
     selectBoatInspections,
     (state: RootState) => state.checklistSnapshots,
     (state: RootState) => state.boatFindings,
+    (state: RootState, inspectionId: Id) =>
+      selectUnfinishedFindings(state, selectBoatId(state, inspectionId)),
     selectCorrections,
     selectToday,
   ],
@@ -186,6 +189,7 @@ export const selectAddendum = createSelector(
     inspections,
     checklistSnapshots,
     boatFindings,
+    unfinishedFindings,
     corrections,
     today,
   ): Addendum | undefined =>
@@ -201,6 +205,7 @@ export const selectAddendum = createSelector(
           inspections,
           checklistSnapshots,
           components: currentRig.components,
+          unfinishedFindings,
           boatFindings: Object.values(boatFindings).filter(
             ({boatId}) => boatId === inspection.boatId,
           ),

@@ -3,7 +3,6 @@ import {shallowEqual} from 'react-redux';
 import {QUICK_RATE_TEMPLATE_ID} from '../../domain/records/checklist';
 import type {Photo} from '../../domain/records/photo';
 import {
-  listAnswerFindings,
   sortWorstFirst,
   toReportFinding,
 } from '../../domain/reports/reportFindings';
@@ -17,21 +16,19 @@ import {
   findLatestEntry,
   type ComponentSeries,
 } from '../../domain/tension/series';
-import {selectInspectionTemplate} from '../checklistSnapshots';
-import {selectOpenAnswers} from '../draftAnswers';
-import {selectOpenFindings, selectPendingDefectComponentIds} from '../findings';
+import {selectOpenFindings} from '../findings';
 import {selectFindingPhoto} from '../componentPhotos';
 import {selectLastCompletions} from '../inspections';
-import {selectBoatOpenInspection} from '../openInspections';
-import {selectBoatIdArgument, selectRig} from '../rig';
+import {selectRig} from '../rig';
 import {selectComponentStatuses} from '../rigStatus';
 import {selectToday} from '../runtime';
 import {listComponentSeries} from '../tensionSeries';
 import type {RootState} from '../types';
+import {selectUnfinishedFindings} from './unfinishedFindings';
 
 const selectState = (state: RootState): RootState => state;
 
-// The next three selectors read the whole state. They keep their result's
+// The next two selectors read the whole state. They keep their result's
 // identity while its content is equal, so other changes rebuild no summary.
 const selectRigSeries = createSelector(
   [selectState, selectRig],
@@ -47,37 +44,6 @@ const selectOpenFindingPhotos = createSelector(
   (state, findings): (Photo | undefined)[] =>
     findings.map(finding => selectFindingPhoto(state, finding)),
   {memoizeOptions: {resultEqualityCheck: shallowEqual}},
-);
-
-const selectUnfinishedFindings = createSelector(
-  [selectState, selectBoatIdArgument],
-  (state, boatId): ListedFinding[] => {
-    const inspectionId = selectBoatOpenInspection(state, boatId)?.id;
-    if (!inspectionId) {
-      return [];
-    }
-    const pendingIds = selectPendingDefectComponentIds(state, boatId).filter(
-      id => state.components[id]?.status === 'active',
-    );
-    return listAnswerFindings(selectOpenAnswers(state, inspectionId), {
-      inspectionId,
-      sourceName: selectInspectionTemplate(state, inspectionId)?.name ?? '',
-    })
-      .filter(
-        ({componentId}) => !componentId || pendingIds.includes(componentId),
-      )
-      .map(finding => ({
-        ...finding,
-        origin: 'unfinishedInspection',
-        photos: [],
-      }));
-  },
-  {
-    memoizeOptions: {
-      resultEqualityCheck: (left, right) =>
-        JSON.stringify(left) === JSON.stringify(right),
-    },
-  },
 );
 
 const selectLatestInspections = createSelector(
