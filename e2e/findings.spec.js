@@ -1,6 +1,11 @@
 const {addFirstBoat} = require('./steps/boats');
 const {findComponentRow} = require('./steps/components');
-const {getButton, tapButton} = require('./steps/controls');
+const {
+  getButton,
+  tapButton,
+  tapCheckbox,
+  tapRadio,
+} = require('./steps/controls');
 const {
   finishInspection,
   getRatingButton,
@@ -83,4 +88,20 @@ test('a finding on the boat is carried forward until it is closed', async ({
   await tapButton(page, 'Close finding');
   await expect(getButton(page, 'Skip')).toBeVisible();
   await expect(finding).toHaveCount(0);
+});
+
+test('a Poor finding on the boat can stay open as Fair', async ({page}) => {
+  await startChecklist(page);
+  await jumpToItem(page, 'Gooseneck');
+  await rateItem(page, 'Poor');
+  await page.getByRole('textbox', {name: 'What and where'}).fill('Worn pin');
+  await finishInspection(page);
+  await startNextPreSailAt(page, 'Gooseneck');
+  await tapButton(page, 'Re-rate Worn pin');
+  await tapRadio(page, 'Repaired');
+  await tapCheckbox(page, 'Better, but keep it open as Fair');
+  await tapButton(page, 'Save as Fair');
+  await expect(
+    page.getByRole('group', {name: 'Worn pin is still Fair'}),
+  ).toBeVisible();
 });

@@ -3,18 +3,11 @@ import {
   createSlice,
   type PayloadAction,
 } from '@reduxjs/toolkit';
-import {compareTimestamps, toTimestamp} from '../domain/dates';
+import {compareTimestamps} from '../domain/dates';
 import {getBoatDefectKey} from '../domain/inspections/findings';
-import {TEXT_LIMITS, type Id, type Table} from '../domain/records/common';
-import {
-  RERATE_REASONS,
-  type BoatFinding,
-  type RerateReason,
-} from '../domain/records/inspection';
-import {createFailure, createSuccess, type Result} from '../domain/result';
-import {selectNextSequence, sequenceAllocated} from './counters';
-import {transactionCommitted} from './databaseActions';
-import type {AppThunk, RootState} from './types';
+import type {Id, Table} from '../domain/records/common';
+import type {BoatFinding} from '../domain/records/inspection';
+import type {RootState} from './types';
 
 const initialState: Table<BoatFinding> = {};
 
@@ -36,7 +29,8 @@ export const boatFindingsSlice = createSlice({
   },
 });
 
-export const {boatFindingOpened} = boatFindingsSlice.actions;
+export const {boatFindingOpened, boatFindingsResolved} =
+  boatFindingsSlice.actions;
 
 export const selectBoatFinding = (
   state: RootState,
@@ -56,42 +50,3 @@ export const selectDefectRecords = createSelector(
       )
       .sort((left, right) => compareTimestamps(right.openedAt, left.openedAt)),
 );
-
-interface ResolutionInput {
-  findingId: Id;
-  reason: RerateReason;
-  note?: string;
-}
-
-type ResolutionError = 'findingNotOpen' | 'reasonRequired' | 'textTooLong';
-
-export const resolveBoatFinding =
-  ({
-    findingId,
-    reason,
-    note = '',
-  }: ResolutionInput): AppThunk<Result<void, ResolutionError>> =>
-  (dispatch, getState, {device}) => {
-    const finding = selectBoatFinding(getState(), findingId);
-    if (!finding || finding.resolution) {
-      return createFailure('findingNotOpen');
-    }
-    if (!RERATE_REASONS.includes(reason)) {
-      return createFailure('reasonRequired');
-    }
-    if (note.length > TEXT_LIMITS.note) {
-      return createFailure('textTooLong');
-    }
-    const sequence = selectNextSequence(getState());
-    const resolvedAt = toTimestamp(device.clock.getNow());
-    dispatch(
-      transactionCommitted([
-        sequenceAllocated(sequence),
-        boatFindingsSlice.actions.boatFindingsResolved({
-          ids: selectDefectRecords(getState(), findingId).map(({id}) => id),
-          resolution: {reason, note: note.trim(), resolvedAt, sequence},
-        }),
-      ]),
-    );
-    return createSuccess(undefined);
-  };

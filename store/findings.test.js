@@ -6,7 +6,6 @@ import {
   rateComponent,
   runInspection,
 } from '../testing/inspections';
-import {resolveBoatFinding} from './boatFindings';
 import {
   selectFindingsAtCompletion,
   selectOpenFindings,
@@ -14,6 +13,7 @@ import {
 } from './findings';
 import {answerItem} from './inspecting/editInspection';
 import {saveQuickRating} from './inspecting/quickRate';
+import {resolveBoatFinding} from './inspecting/resolveBoatFinding';
 import {selectBoatCondition} from './rigStatus';
 
 const CRACKED_SPREADER = {
@@ -157,6 +157,20 @@ describe('a finding on the boat', () => {
     const findingId = recordCrackedSpreader();
     store.dispatch(resolveBoatFinding({findingId, reason: 'repaired'}));
     expect(listFindings()).toEqual([]);
+  });
+
+  test('goes from Poor to Fair with a reason, and stays on its page', () => {
+    const findingId = recordCrackedSpreader();
+    store.dispatch(
+      resolveBoatFinding({findingId, reason: 'repaired', isStillFair: true}),
+    );
+    expect(listFindings()).toMatchObject([
+      {
+        rating: 'fair',
+        description: 'Cracked port spreader',
+        itemId: 'viewAloft',
+      },
+    ]);
   });
 
   test('recorded again as Fair stays one Poor finding with its first date', () => {

@@ -1,5 +1,5 @@
 import {listApplicableComponents} from '../domain/componentKinds';
-import {resolveBoatFinding} from '../store/boatFindings';
+import {resolveBoatFinding} from '../store/inspecting/resolveBoatFinding';
 import {saveBoatDetails} from '../store/boats';
 import {selectInspectionTemplate} from '../store/checklistSnapshots';
 import {replaceComponents} from '../store/componentEditing';

@@ -3,7 +3,7 @@ import {RATINGS_BY_SCHEME} from '../domain/inspections/ratings';
 import {RERATE_REASONS} from '../domain/records/inspection';
 import {deleteBoat} from '../store/boatDeletion';
 import {editBoat} from '../store/boatEditing';
-import {resolveBoatFinding} from '../store/boatFindings';
+import {resolveBoatFinding} from '../store/inspecting/resolveBoatFinding';
 import {selectInspectionTemplate} from '../store/checklistSnapshots';
 import {editComponent, replaceComponents} from '../store/componentEditing';
 import {addCorrection} from '../store/corrections';

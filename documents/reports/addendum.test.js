@@ -1,4 +1,4 @@
-import {resolveBoatFinding} from '../../store/boatFindings';
+import {resolveBoatFinding} from '../../store/inspecting/resolveBoatFinding';
 import {replaceComponents} from '../../store/componentEditing';
 import {addCorrection} from '../../store/corrections';
 import {refreshToday} from '../../store/runtime';
@@ -47,6 +47,17 @@ test('a later all-Good run is not listed as a repair', async () => {
   runInspection(store, {boatId});
 
   expect(getAddendum()).toBe(EMPTY_ADDENDUM);
+});
+
+test('a defect in an unfinished inspection is listed', async () => {
+  const {store, boatId, starboardId, getAddendum} = await createDefectFixture();
+  openInspection(store, {
+    boatId,
+    answers: {shrouds: createDefectAnswer(starboardId, 'poor', {note: 'Kink'})},
+  });
+  expect(getAddendum()).toContain(
+    '1 Aug 2026 | Starboard D1F (forward lower) | Rated Poor in an unfinished inspection | Pre-Sail Quick Check · Kink',
+  );
 });
 
 test("another boat's defects are not listed", async () => {

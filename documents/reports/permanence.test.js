@@ -1,5 +1,5 @@
 import {editBoat} from '../../store/boatEditing';
-import {resolveBoatFinding} from '../../store/boatFindings';
+import {resolveBoatFinding} from '../../store/inspecting/resolveBoatFinding';
 import {editComponent, replaceComponents} from '../../store/componentEditing';
 import {addCorrection} from '../../store/corrections';
 import {saveCalibration} from '../../store/gaugeCalibrations';

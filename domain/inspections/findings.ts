@@ -13,7 +13,6 @@ import type {
   LatestRating,
   Rating,
 } from '../records/inspection';
-import {QUICK_RATE_ITEM} from './quickRating';
 import {compareRatings} from './ratings';
 
 interface FindingBase {
@@ -69,16 +68,9 @@ export const getBoatFindingNote = (
     ({itemId}) => itemId === finding.itemId,
   )?.note ?? '';
 
-/**
- * Equal for records of one defect: the same description on the same item. Kept
- * quick ratings share one item id whatever page they came from, so none match.
- */
-export const getBoatDefectKey = ({
-  id,
-  itemId,
-  description,
-}: BoatFinding): string =>
-  itemId === QUICK_RATE_ITEM.id ? id : `${itemId}/${getNameKey(description)}`;
+/** Equal for records of one defect: the same description on the same item. */
+export const getBoatDefectKey = ({itemId, description}: BoatFinding): string =>
+  `${itemId}/${getNameKey(description)}`;
 
 /** `records` are oldest first. The latest of the worst represents them. */
 const toBoatFinding = (

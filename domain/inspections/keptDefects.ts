@@ -4,7 +4,6 @@ import type {Answer, LatestRating, Rating} from '../records/inspection';
 import type {Photo} from '../records/photo';
 import {findComponentRating, findWorstAssignedDefect} from './answers';
 import {isNewerThan} from './latestRatings';
-import {QUICK_RATE_ITEM} from './quickRating';
 import {
   findWorstResult,
   groupByComponent,
@@ -15,8 +14,6 @@ import {
 /** The defects of one page of a discarded inspection, as a quick rating. */
 interface KeptDefects {
   answer: Answer;
-  /** The page that they come from. */
-  itemId: string;
   /** Every page with a defect on the same components. */
   relatedItemIds: string[];
 }
@@ -59,7 +56,6 @@ export const listKeptDefects = (
     const {itemId, boatDefect} = source;
     const answer = {
       ...source,
-      itemId: QUICK_RATE_ITEM.id,
       componentRatings: source.componentRatings
         .filter(({componentId}) => findKeptItemId(componentId) === itemId)
         .map(toFourStateDefect),
@@ -70,10 +66,13 @@ export const listKeptDefects = (
       diameters: undefined,
     };
     const rating = findWorstAssignedDefect(answer);
-    const relatedItemIds = defects
-      .filter(({componentId}) => findComponentRating(answer, componentId))
-      .map(defect => defect.itemId);
-    return rating ? {answer: {...answer, rating}, itemId, relatedItemIds} : [];
+    const related = defects.filter(({componentId}) =>
+      findComponentRating(answer, componentId),
+    );
+    const relatedItemIds = related.map(defect => defect.itemId);
+    const note =
+      [source, ...related].find(page => page.note !== '')?.note ?? '';
+    return rating ? {answer: {...answer, rating, note}, relatedItemIds} : [];
   });
 };
 
@@ -84,11 +83,11 @@ export const listKeptPhotos = (
 ): Photo[] =>
   photos.flatMap(photo => {
     const kept =
-      keptDefects.find(({itemId}) => itemId === photo.itemId) ??
+      keptDefects.find(({answer}) => answer.itemId === photo.itemId) ??
       keptDefects.find(({relatedItemIds}) =>
         relatedItemIds.some(itemId => itemId === photo.itemId),
       );
     return kept
-      ? {...photo, inspectionId: kept.quickRatingId, itemId: QUICK_RATE_ITEM.id}
+      ? {...photo, inspectionId: kept.quickRatingId, itemId: kept.answer.itemId}
       : [];
   });

@@ -22,3 +22,9 @@ export const QUICK_RATE_TEMPLATE: ChecklistTemplate = {
   tools: [],
   items: [QUICK_RATE_ITEM],
 };
+
+/** For a defect from a checklist's page, which carries it forward by `itemId`. */
+export const createQuickRateTemplate = (itemId: string): ChecklistTemplate => ({
+  ...QUICK_RATE_TEMPLATE,
+  items: [{...QUICK_RATE_ITEM, id: itemId}],
+});

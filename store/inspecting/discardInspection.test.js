@@ -103,6 +103,25 @@ describe('keeping the records', () => {
     ]);
   });
 
+  test('leaves a defect on the boat on its page for the next inspection', async () => {
+    await discardAnnual(true);
+    expect(selectOpenFindings(store.getState(), boatId)[1].itemId).toBe('boom');
+  });
+
+  test("keeps the note of a component's lesser defect", async () => {
+    answerItems(store, inspectionId, {
+      stockingTest: {
+        ...createDefectAnswer(portId, 'fair'),
+        withdrawalReason: 'mistake',
+      },
+      staysAloft: createDefectAnswer(portId, 'poor'),
+    });
+    await discardAnnual(true);
+    expect(selectOpenFindings(store.getState(), boatId)[0].note).toBe(
+      'Broken strand',
+    );
+  });
+
   test('keeps no Good', async () => {
     await discardAnnual(true);
     expect(getCondition(starboardId)).toBe('unrated');

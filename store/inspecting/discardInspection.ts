@@ -3,7 +3,6 @@ import {
   listKeptDefects,
   listKeptPhotos,
 } from '../../domain/inspections/keptDefects';
-import {QUICK_RATE_TEMPLATE} from '../../domain/inspections/quickRating';
 import type {Id} from '../../domain/records/common';
 import {createFailure, createSuccess, type Result} from '../../domain/result';
 import {transactionCommitted} from '../databaseActions';
@@ -18,11 +17,7 @@ import {
   selectInspectionReadings,
 } from '../tensionReadings';
 import type {AppThunk, RootState} from '../types';
-import {
-  createRatingContext,
-  findOrCreateChecklistSnapshot,
-  listCompletionActions,
-} from './ratingContext';
+import {createRatingContext, listQuickRatingActions} from './ratingContext';
 
 const createReadingsAction = (
   state: RootState,
@@ -64,23 +59,12 @@ export const discardInspection =
     const defects = listKeptDefects(keptAnswers, state.latestRatings).map(
       defect => ({...defect, quickRatingId: device.ids.createId()}),
     );
-    const checklist = findOrCreateChecklistSnapshot(
-      context,
-      boatId,
-      QUICK_RATE_TEMPLATE,
-    );
     const quickRatingActions = defects.flatMap(
       ({quickRatingId, answer}, index) =>
-        listCompletionActions(
+        listQuickRatingActions(
           {...context, sequence: context.sequence + index},
-          checklist,
-          {
-            id: quickRatingId,
-            startedAt: answer.answeredAt,
-            notes: '',
-            readingComparisons: [],
-            answers: [answer],
-          },
+          quickRatingId,
+          answer,
         ),
     );
     const photos = selectInspectionPhotos(state, inspectionId);

@@ -6,10 +6,7 @@ import {
   findAnswerError,
   type AnswerError,
 } from '../../domain/inspections/answerValidation';
-import {
-  QUICK_RATE_ITEM,
-  QUICK_RATE_TEMPLATE,
-} from '../../domain/inspections/quickRating';
+import {QUICK_RATE_ITEM} from '../../domain/inspections/quickRating';
 import {findWorstDefect} from '../../domain/inspections/ratings';
 import {TEXT_LIMITS, type Id} from '../../domain/records/common';
 import type {Rating} from '../../domain/records/inspection';
@@ -18,11 +15,7 @@ import {transactionCommitted} from '../databaseActions';
 import {selectPendingDefect} from '../findings';
 import {photosSaved} from '../photos';
 import type {AppThunk, RootState} from '../types';
-import {
-  createRatingContext,
-  findOrCreateChecklistSnapshot,
-  listCompletionActions,
-} from './ratingContext';
+import {createRatingContext, listQuickRatingActions} from './ratingContext';
 
 /**
  * The worse of the component's open finding and its defect in an unfinished
@@ -86,17 +79,7 @@ export const saveQuickRating =
       itemId: QUICK_RATE_ITEM.id,
       note: note.trim(),
     };
-    const actions = listCompletionActions(
-      context,
-      findOrCreateChecklistSnapshot(context, boatId, QUICK_RATE_TEMPLATE),
-      {
-        id,
-        startedAt: context.now,
-        notes: '',
-        readingComparisons: [],
-        answers: [answer],
-      },
-    );
+    const actions = listQuickRatingActions(context, id, answer);
     const photos = photoIds
       .flatMap(photoId => state.photos[photoId] ?? [])
       .filter(photo => photo.componentId === componentId && !photo.inspectionId)

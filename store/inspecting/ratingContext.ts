@@ -3,9 +3,11 @@ import type {Device} from '../../device/ports/device';
 import {toTimestamp} from '../../domain/dates';
 import {createBoatFindings} from '../../domain/inspections/completion';
 import {listLatestRatingUpdates} from '../../domain/inspections/latestRatings';
+import {createQuickRateTemplate} from '../../domain/inspections/quickRating';
 import type {ChecklistTemplate} from '../../domain/records/checklist';
 import type {Id, Timestamp} from '../../domain/records/common';
 import type {
+  Answer,
   ChecklistSnapshot,
   Inspection,
   RigSnapshot,
@@ -118,3 +120,25 @@ export const listCompletionActions = (
     ...findings.map(finding => boatFindingOpened(finding)),
   ];
 };
+
+/** Stores `answer` as the completed one-item inspection `inspectionId`. */
+export const listQuickRatingActions = (
+  context: RatingContext,
+  inspectionId: Id,
+  answer: Answer,
+): UnknownAction[] =>
+  listCompletionActions(
+    context,
+    findOrCreateChecklistSnapshot(
+      context,
+      context.rigSnapshot.boatId,
+      createQuickRateTemplate(answer.itemId),
+    ),
+    {
+      id: inspectionId,
+      startedAt: answer.answeredAt,
+      notes: '',
+      readingComparisons: [],
+      answers: [answer],
+    },
+  );

@@ -1,4 +1,5 @@
-import type {FC} from 'react';
+import {useState, type FC} from 'react';
+import {CheckboxControl} from '../../components/forms/CheckboxControl';
 import {object} from 'yup';
 import {FormScreen} from '../../components/forms/FormScreen';
 import {
@@ -12,12 +13,14 @@ import {Screen} from '../../components/layout/Screen';
 import {ReasonField} from '../../components/ratings/ReasonField';
 import {Typography} from '../../components/Typography';
 import type {ScreenParams} from '../../device/ports/screens';
+import {getRatingCondition} from '../../domain/condition';
 import type {RerateReason} from '../../domain/records/inspection';
 import {useNavigation} from '../../helpers/navigation';
 import {useFormatter} from '../../helpers/services';
 import {inspectionMessages} from '../../i18n/inspectionText';
 import {reasonMessages} from '../../i18n/vocabulary';
-import {resolveBoatFinding, selectBoatFinding} from '../../store/boatFindings';
+import {selectBoatFinding} from '../../store/boatFindings';
+import {resolveBoatFinding} from '../../store/inspecting/resolveBoatFinding';
 import {useStoreDispatch, useStoreSelector} from '../../store/hooks';
 import {FindingFacts} from './FindingFacts';
 import {messages} from './messages';
@@ -36,6 +39,7 @@ export const BoatFinding: FC<ScreenParams['BoatFinding']> = ({findingId}) => {
   const finding = useStoreSelector(state =>
     selectBoatFinding(state, findingId),
   );
+  const [isStillFair, setIsStillFair] = useState(false);
   const {formatText, formatDate} = formatter;
   const title = formatText(messages.title);
   if (!finding) {
@@ -65,7 +69,9 @@ export const BoatFinding: FC<ScreenParams['BoatFinding']> = ({findingId}) => {
     note,
   }: ResolutionValues): Promise<void> => {
     if (reason) {
-      dispatch(resolveBoatFinding({findingId, reason, note: note.trim()}));
+      dispatch(
+        resolveBoatFinding({findingId, reason, note: note.trim(), isStillFair}),
+      );
       await closeScreen();
     }
   };
@@ -78,11 +84,20 @@ export const BoatFinding: FC<ScreenParams['BoatFinding']> = ({findingId}) => {
         reason: createRequiredChoiceSchema(formatter),
         note: createTextSchema(formatter, 'note'),
       })}
-      submitLabel={formatText(messages.close)}
+      submitLabel={formatText(
+        isStillFair ? messages.saveAsFair : messages.close,
+      )}
       onSubmit={closeFinding}>
       <FindingFacts finding={finding} />
       <PageSection title={formatText(messages.closeTitle)} gap="lg">
         <ReasonField defect={finding.rating} />
+        {getRatingCondition(finding.rating) === 'poor' && (
+          <CheckboxControl
+            label={formatText(messages.stillFair)}
+            checked={isStillFair}
+            onChange={setIsStillFair}
+          />
+        )}
         <TextField
           multiline
           name="note"
