@@ -1,5 +1,6 @@
-const {addFirstBoat, fillField, tapButton, tapRadio} = require('./steps/boats');
+const {addFirstBoat} = require('./steps/boats');
 const {findComponentRow, openComponent} = require('./steps/components');
+const {fillField, tapButton, tapRadio, tapTab} = require('./steps/controls');
 const {
   finishInspection,
   jumpToItem,
@@ -15,7 +16,7 @@ const {test, expect} = require('./support/test');
 
 const PORT_LOWER = 'Port D1F (forward lower)';
 
-const openHistory = page => page.getByRole('tab', {name: 'History'}).tap();
+const openHistory = page => tapTab(page, 'History');
 
 const getEntries = page =>
   page.getByRole('button').filter({hasText: '3 May 2026'});
@@ -107,7 +108,7 @@ test('a correction can also re-rate the component', async ({page}) => {
   await tapButton(page, 'Save');
   await closeReport(page);
 
-  await page.getByRole('tab', {name: 'Rig'}).tap();
+  await tapTab(page, 'Rig');
 
   await expect(await findComponentRow(page, PORT_LOWER)).toHaveAccessibleName(
     /, Good,/,

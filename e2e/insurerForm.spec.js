@@ -1,4 +1,5 @@
-const {addFirstBoat, fillField, tapButton} = require('./steps/boats');
+const {addFirstBoat} = require('./steps/boats');
+const {fillField, getButton, tapButton, tapTab} = require('./steps/controls');
 const {
   expectPosition,
   finishInspection,
@@ -12,7 +13,6 @@ const {downloadFile, readPdfText} = require('./support/files');
 const {openApp, pressHardwareBack} = require('./support/preview');
 const {test, expect} = require('./support/test');
 
-const getButton = (page, name) => page.getByRole('button', {name, exact: true});
 const getItemRows = page => page.getByRole('button', {name: /Covers/});
 
 const reopenSavedForm = async page => {
@@ -65,7 +65,7 @@ test('keeps the order chosen in review', async ({page}) => {
 
 test('adds a line that was left out', async ({page}) => {
   await pasteForm(page);
-  await page.getByRole('tab', {name: '1 line left out'}).tap();
+  await tapTab(page, '1 line left out');
   await tapButton(page, /^Add as an item/);
   await expect(getItemRows(page).last()).toContainText('Please check');
 });

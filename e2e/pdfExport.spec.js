@@ -1,5 +1,6 @@
 const {getDocumentProxy} = require('unpdf');
-const {addFirstBoat, tapButton, tapRadio} = require('./steps/boats');
+const {addFirstBoat} = require('./steps/boats');
+const {tapButton, tapRadio, tapTab} = require('./steps/controls');
 const {finishInspection, startChecklist} = require('./steps/inspections');
 const {addPhoto, getPhotoTiles} = require('./steps/photos');
 const {exportPdf, openReport} = require('./steps/reports');
@@ -68,7 +69,7 @@ test.describe('on a tablet, where the preview has table headers', () => {
     topScreen,
   }) => {
     await openApp(page, {sample: 'usual'});
-    await page.getByRole('tab', {name: 'History'}).tap();
+    await tapTab(page, 'History');
     await tapRadio(page, 'Annual');
     await openReport(page, 'Annual Deep Inspection');
     const {text: pdfText} = await exportPdf(page);

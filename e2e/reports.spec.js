@@ -1,13 +1,12 @@
 const {
   addFirstBoat,
   chooseSpreaders,
-  fillField,
   goToStep,
   saveBoat,
-  tapButton,
   tapInSwitcher,
 } = require('./steps/boats');
 const {openComponent} = require('./steps/components');
+const {fillField, tapButton, tapTab} = require('./steps/controls');
 const {
   finishInspection,
   jumpToItem,
@@ -122,7 +121,7 @@ test("last year's body is unchanged after renames, replacements, removals and a 
   await chooseSpreaders(page, [1]);
   await goToStep(page, 'Review');
   await saveBoat(page);
-  await page.getByRole('tab', {name: 'Inspect'}).tap();
+  await tapTab(page, 'Inspect');
   await tapButton(page, `Edit ${FORM_TITLE}`);
   await page.getByRole('button', {name: 'Edit details'}).tap();
   await fillField(page, 'Word for failed', 'Renew');

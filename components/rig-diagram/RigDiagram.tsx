@@ -1,4 +1,5 @@
 import {useMemo, useState, type FC} from 'react';
+import {diagramMessages} from '../../documents/diagram/diagramText';
 import {
   createDiagram,
   listOmittedComponents,
@@ -20,8 +21,8 @@ import {useChooseComponent} from './useChooseComponent';
 import {ViewpointSwitch} from './ViewpointSwitch';
 
 const HELP_MESSAGES = {
-  side: messages.sideHelp,
-  closeUp: messages.sideHelp,
+  side: diagramMessages.sideHelp,
+  closeUp: diagramMessages.sideHelp,
   overview: messages.overviewHelp,
   astern: messages.asternHelp,
 };

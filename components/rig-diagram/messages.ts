@@ -4,8 +4,6 @@ export const messages = createMessages('rigDiagram', {
   view: 'View',
   mast: 'Mast',
   wholeBoat: 'Whole boat',
-  sideHelp:
-    'Where port and starboard overlap, the worse one shows. The mark at the foot of a stay is its worst fitting.',
   asternHelp: 'The mark at the foot of a stay is its worst fitting.',
   overviewHelp:
     'Tap a mast for a closer look. The mark under it is its worst stay or fitting.',

@@ -11,6 +11,8 @@ export const diagramMessages = createMessages('diagram', {
   astern: 'From astern',
   mastSide: '{mast}, from the side',
   mastAstern: '{mast}, from astern',
+  sideHelp:
+    'Where port and starboard overlap, the worse one shows. The mark at the foot of a stay is its worst fitting.',
   poor: 'Poor or overdue',
   pending: 'Defect in an unfinished inspection',
 });

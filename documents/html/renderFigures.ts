@@ -5,7 +5,11 @@ import {LIGHT_COLORS} from '../../helpers/palette';
 import {createMessages} from '../../i18n/createMessages';
 import type {Formatter} from '../../i18n/formatter';
 import {formatChartTitle} from '../../i18n/tensionChartText';
-import {formatViewpointTitle, symbolMessages} from '../diagram/diagramText';
+import {
+  diagramMessages,
+  formatViewpointTitle,
+  symbolMessages,
+} from '../diagram/diagramText';
 import {drawDiagram} from '../diagram/drawDiagram';
 import {LEGEND_CONDITIONS} from '../diagram/symbols';
 import type {DiagramBlock, DocumentChart, DocumentPhoto} from '../model';
@@ -21,8 +25,6 @@ const CHART_WIDTH = 360;
 
 const messages = createMessages('documentFigure', {
   photoMissing: 'Photo missing',
-  diagramHelp:
-    'Where port and starboard overlap, the worse one shows. The mark at the foot of a stay is its worst fitting.',
 });
 
 export interface FigureContext {
@@ -84,7 +86,7 @@ export const renderDiagram = (
   );
   const firstRow = renderRow('diagram', figures.slice(0, VIEWS_PER_ROW));
   return [
-    markup`${firstRow}<div class="legend">${legend}<div class="detail">${formatter.formatText(messages.diagramHelp)}</div></div>`,
+    markup`${firstRow}<div class="legend">${legend}<div class="detail">${formatter.formatText(diagramMessages.sideHelp)}</div></div>`,
     ...renderGrid('diagram', figures.slice(VIEWS_PER_ROW), VIEWS_PER_ROW),
   ];
 };

@@ -1,4 +1,4 @@
-const {fillField, tapButton} = require('./boats');
+const {fillField, tapButton, tapTab} = require('./controls');
 
 const FORM_TITLE = 'Rig Condition Report';
 const PASTED_EMAIL = [
@@ -14,7 +14,7 @@ const PASTED_EMAIL = [
 
 /** Ends on the review step. */
 const pasteForm = async (page, checklistText = PASTED_EMAIL) => {
-  await page.getByRole('tab', {name: 'Inspect'}).tap();
+  await tapTab(page, 'Inspect');
   await tapButton(page, 'Add your insurer’s form');
   await fillField(page, 'Insurer', 'Harbour Mutual');
   await fillField(page, 'Form title', FORM_TITLE);

@@ -1,4 +1,5 @@
 const {downloadFile, readPdfPages} = require('../support/files');
+const {tapTab} = require('./controls');
 
 /** Starts on a document's preview. Resolves to the shared file and its text. */
 const exportPdf = async (page, buttonName = 'Export PDF') => {
@@ -9,7 +10,7 @@ const exportPdf = async (page, buttonName = 'Export PDF') => {
 
 /** Opens the newest History entry that contains `text`. */
 const openReport = async (page, text) => {
-  await page.getByRole('tab', {name: 'History'}).tap();
+  await tapTab(page, 'History');
   await page.getByRole('button').filter({hasText: text}).first().tap();
   await page.getByRole('button', {name: 'Export PDF'}).waitFor();
 };
