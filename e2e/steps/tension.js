@@ -16,7 +16,7 @@ const saveTensionSheet = (page, textByLabel) =>
 
 const openTensionTrends = async page => {
   await tapTab(page, 'History');
-  await tapTab(page, 'Tension');
+  await tapTab(page, 'Tension trends');
 };
 
 module.exports = {addTension, openTensionTrends, saveTensionSheet};
