@@ -2,6 +2,7 @@ const {addFirstBoat, fillSetup, goToStep, saveBoat} = require('./steps/boats');
 const {
   findComponentRow,
   openComponent,
+  PORT_V1,
   scrollUntilVisible,
 } = require('./steps/components');
 const {
@@ -14,7 +15,7 @@ const {
 } = require('./steps/controls');
 const {expectAccessible} = require('./support/accessibility');
 const {openApp, pressHardwareBack, restartApp} = require('./support/preview');
-const {test, expect} = require('./support/test');
+const {expect, test} = require('./support/test');
 
 test.beforeEach(({page}) => openApp(page));
 
@@ -28,9 +29,9 @@ test('Rig, Inspect and History ask for a first boat', async ({page}) => {
 test('a sloop takes at most 10 taps', async ({page, tapCounter}) => {
   await addFirstBoat(page, {installDate: '10 years ago'});
   expect(await tapCounter.getCount()).toBeLessThanOrEqual(10);
-  await expect(
-    await findComponentRow(page, 'Port V1 (cap shroud)'),
-  ).toContainText('2.0 years left');
+  await expect(await findComponentRow(page, PORT_V1)).toContainText(
+    '2.0 years left',
+  );
 });
 
 test.describe('in the wizard', () => {

@@ -7,7 +7,7 @@ const {
   switchBoat,
   tapInSwitcher,
 } = require('./steps/boats');
-const {findComponentRow} = require('./steps/components');
+const {findComponentRow, PORT_V1} = require('./steps/components');
 const {
   fillField,
   getButton,
@@ -17,7 +17,7 @@ const {
 const {PORT_D1F, runPreSailWithDefect} = require('./steps/inspections');
 const {expectAccessible} = require('./support/accessibility');
 const {openApp, restartApp} = require('./support/preview');
-const {test, expect} = require('./support/test');
+const {expect, test} = require('./support/test');
 
 const BOAT_NAME = "Sailor's Rest";
 
@@ -49,9 +49,9 @@ test('a third spreader adds ten components and changes no other', async ({
   await expect(topScreen.getByText('10 added, not rated yet')).toBeVisible();
   await saveBoat(page);
 
-  await expect(
-    await findComponentRow(page, 'Port V1 (cap shroud)'),
-  ).toContainText('2.0 years left');
+  await expect(await findComponentRow(page, PORT_V1)).toContainText(
+    '2.0 years left',
+  );
   await expect(
     await findComponentRow(page, 'Port D3 (upper intermediate)'),
   ).toContainText('Age unknown');

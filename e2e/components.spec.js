@@ -1,5 +1,9 @@
 const {addFirstBoat} = require('./steps/boats');
-const {openComponent, scrollUntilVisible} = require('./steps/components');
+const {
+  openComponent,
+  PORT_V1,
+  scrollUntilVisible,
+} = require('./steps/components');
 const {
   fillField,
   getCheckbox,
@@ -9,9 +13,7 @@ const {
 } = require('./steps/controls');
 const {expectAccessible} = require('./support/accessibility');
 const {openApp, pressHardwareBack} = require('./support/preview');
-const {test, expect} = require('./support/test');
-
-const CAP_SHROUD = 'Port V1 (cap shroud)';
+const {expect, test} = require('./support/test');
 
 const confirmReplacement = async page => {
   await tapButton(page, 'Save');
@@ -45,9 +47,9 @@ test('twelve wires and their swages are replaced in at most 8 taps', async ({
 test('replacing a wire ticks its swage and no other fitting', async ({
   page,
 }) => {
-  await openComponent(page, CAP_SHROUD);
+  await openComponent(page, PORT_V1);
   await tapButton(page, 'Replace');
-  await expect(getCheckbox(page, `${CAP_SHROUD}, swage`)).toBeChecked();
+  await expect(getCheckbox(page, `${PORT_V1}, swage`)).toBeChecked();
   await expect(page.getByRole('checkbox', {checked: false})).toHaveText([
     'Turnbuckle',
     'Toggle',
@@ -59,7 +61,7 @@ test('the timeline of a new wire leads to the old wire’s', async ({
   page,
   topScreen,
 }) => {
-  await openComponent(page, CAP_SHROUD);
+  await openComponent(page, PORT_V1);
   await tapButton(page, 'Replace');
   await fillField(page, 'Note', 'Invoice 1042');
   await confirmReplacement(page);
@@ -79,7 +81,7 @@ test('editing records the sizes that a rigger asks for', async ({
   page,
   topScreen,
 }) => {
-  await openComponent(page, CAP_SHROUD);
+  await openComponent(page, PORT_V1);
   await tapButton(page, 'Edit');
   await fillField(page, 'Diameter', '5/16"');
   await fillField(page, 'Pin-to-pin length', '14,25 m');
@@ -95,7 +97,7 @@ test('an edited install date leaves the old one on the timeline', async ({
   page,
   topScreen,
 }) => {
-  await openComponent(page, CAP_SHROUD);
+  await openComponent(page, PORT_V1);
   await tapButton(page, 'Edit');
   await fillField(page, 'Install date', 'last year');
   await tapButton(page, 'Save');
@@ -103,7 +105,7 @@ test('an edited install date leaves the old one on the timeline', async ({
 });
 
 test('material Other needs a lifespan', async ({page}) => {
-  await openComponent(page, CAP_SHROUD);
+  await openComponent(page, PORT_V1);
   await tapButton(page, 'Edit');
   await tapRadio(page, 'Other');
   await tapButton(page, 'Save');
@@ -111,7 +113,7 @@ test('material Other needs a lifespan', async ({page}) => {
 });
 
 test('Back asks before discarding an edit', async ({page}) => {
-  await openComponent(page, CAP_SHROUD);
+  await openComponent(page, PORT_V1);
   await tapButton(page, 'Edit');
   await fillField(page, 'Label', 'Upper');
   await pressHardwareBack(page);

@@ -82,7 +82,7 @@ test('a finding on the boat is carried forward until it is closed', async ({
   await page.getByRole('textbox', {name: 'What and where'}).fill('Worn pin');
   await finishInspection(page);
   await startNextPreSailAt(page, 'Gooseneck');
-  await getButton(finding, 'Re-rate Worn pin').tap();
+  await tapButton(finding, 'Re-rate Worn pin');
   await page.getByRole('radio', {name: 'Repaired'}).tap();
   await expectAccessible(page);
   await tapButton(page, 'Close finding');

@@ -60,7 +60,7 @@ test('each checklist has its number of items', async ({page}) => {
     await expectPosition(page, `1 of ${itemCount}`);
     await tapButton(page, 'Back');
     await tapButton(page, 'Discard');
-    await getButton(page.getByRole('dialog'), 'Discard').tap();
+    await tapButton(page.getByRole('dialog'), 'Discard');
   }
 });
 
@@ -117,7 +117,7 @@ test.describe('starting a checklist while another is open', () => {
   });
 
   test('can resume the open one', async ({page}) => {
-    await getButton(page.getByRole('dialog'), 'Resume').tap();
+    await tapButton(page.getByRole('dialog'), 'Resume');
     await expectPosition(page, '8 of 15');
   });
 
@@ -131,9 +131,9 @@ test.describe('starting a checklist while another is open', () => {
 
   test('can discard it and keep its defect', async ({page}) => {
     const dialog = page.getByRole('dialog');
-    await getButton(dialog, 'Discard').tap();
+    await tapButton(dialog, 'Discard');
     await expect(dialog).toContainText('This deletes 3 answers, 1 defect.');
-    await getButton(dialog, 'Discard, but keep the defects').tap();
+    await tapButton(dialog, 'Discard, but keep the defects');
     await expectPosition(page, '1 of 10');
     await restartApp(page);
     await expect(await findComponentRow(page, PORT_D1F)).toContainText('Poor');

@@ -1,11 +1,13 @@
 const {addFirstBoat} = require('./steps/boats');
-const {findComponentRow, openComponent} = require('./steps/components');
+const {
+  findComponentRow,
+  openComponent,
+  PORT_V1,
+} = require('./steps/components');
 const {fillField, tapButton, tapRadio} = require('./steps/controls');
 const {expectAccessible} = require('./support/accessibility');
 const {openApp, restartApp, setFault} = require('./support/preview');
-const {test, expect} = require('./support/test');
-
-const CAP_SHROUD = 'Port V1 (cap shroud)';
+const {expect, test} = require('./support/test');
 
 test.beforeEach(({page}) => openApp(page));
 
@@ -15,7 +17,7 @@ test('ten-year-old wire is due soon only once the threshold is 2 years', async (
 }) => {
   await addFirstBoat(page, {installDate: '10 years ago'});
   await expect(topScreen.getByText('Sloop, 50 components')).toBeVisible();
-  const row = await findComponentRow(page, CAP_SHROUD);
+  const row = await findComponentRow(page, PORT_V1);
   await expect(row).toContainText('2.0 years left');
   await expect(topScreen.getByText('Due soon')).toHaveCount(0);
 
@@ -31,7 +33,7 @@ test('ten-year-old wire is due soon only once the threshold is 2 years', async (
 test('an overdue wire says why it is red', async ({page, topScreen}) => {
   await addFirstBoat(page, {installDate: '13 years ago'});
   await expect(topScreen.getByText('Overdue: 10 stays')).toBeVisible();
-  await openComponent(page, CAP_SHROUD);
+  await openComponent(page, PORT_V1);
   await expect(topScreen.getByText('past its 12-year life')).toBeVisible();
   await expectAccessible(page);
 });

@@ -1,5 +1,6 @@
 const {addFirstBoat} = require('./steps/boats');
 const {
+  fillField,
   getButton,
   getCheckbox,
   tapButton,
@@ -19,7 +20,7 @@ const {
 } = require('./steps/inspections');
 const {expectAccessible} = require('./support/accessibility');
 const {openApp, restartApp} = require('./support/preview');
-const {test, expect} = require('./support/test');
+const {expect, test} = require('./support/test');
 
 const getNoteField = page => page.getByRole('textbox', {name: 'Note'});
 
@@ -149,6 +150,16 @@ test.describe('on a measuring page', () => {
   test('Good does not move on', async ({page}) => {
     await rateItem(page, 'Good');
     await expect(getButton(page, 'Next')).toBeVisible();
+    await expectPosition(page, '8 of 48');
+  });
+
+  test('a gauge name that is too long keeps the page open', async ({
+    page,
+    topScreen,
+  }) => {
+    await fillField(page, 'Gauge name', 'x'.repeat(61));
+    await tapButton(page, 'Skip');
+    await expect(topScreen.getByText('Not saved yet.')).toBeVisible();
     await expectPosition(page, '8 of 48');
   });
 

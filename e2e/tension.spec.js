@@ -1,5 +1,5 @@
 const {addFirstBoat} = require('./steps/boats');
-const {openComponent} = require('./steps/components');
+const {openComponent, PORT_V1} = require('./steps/components');
 const {fillFields, getField, tapButton, tapTab} = require('./steps/controls');
 const {jumpToItem, startChecklist} = require('./steps/inspections');
 const {
@@ -22,7 +22,7 @@ test.beforeEach(async ({page}) => {
 });
 
 test.describe("a stay's page", () => {
-  test.beforeEach(({page}) => openComponent(page, 'Port V1 (cap shroud)'));
+  test.beforeEach(({page}) => openComponent(page, PORT_V1));
 
   test('charts 30 then 25 and flags the drop', async ({page}) => {
     await addTension(page, {Reading: '30'});

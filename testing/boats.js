@@ -1,8 +1,9 @@
+import {BOAT_DETAIL_FIELDS} from '../domain/records/boat';
 import {buildRig} from '../domain/rig/buildRig';
 import {listMastPositions, MAST_COUNT_RANGES} from '../domain/rig/layout';
 import {listPlannedSlots, NO_RIG_EDITS} from '../domain/rig/plan';
 import {listVariations} from '../domain/rig/variations';
-import {createBoat} from '../store/boats';
+import {createBoat, saveBoatDetails} from '../store/boats';
 import {selectRig} from '../store/rig';
 
 /**
@@ -105,3 +106,14 @@ export const createCustomSlot = overrides => ({
   isDefault: true,
   ...overrides,
 });
+
+export const setBoatDetails = (
+  {dispatch},
+  boatId,
+  {ageLimitYears, ...values},
+) => {
+  const blankValues = Object.fromEntries(
+    BOAT_DETAIL_FIELDS.map(field => [field, '']),
+  );
+  dispatch(saveBoatDetails(boatId, {...blankValues, ...values}, ageLimitYears));
+};

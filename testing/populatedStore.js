@@ -1,11 +1,10 @@
 import {listApplicableComponents} from '../domain/componentKinds';
-import {resolveBoatFinding} from '../store/inspecting/resolveBoatFinding';
-import {saveBoatDetails} from '../store/boats';
 import {selectInspectionTemplate} from '../store/checklistSnapshots';
 import {replaceComponents} from '../store/componentEditing';
 import {addCorrection} from '../store/corrections';
 import {saveCalibration} from '../store/gaugeCalibrations';
 import {saveItemDiameter} from '../store/inspecting/editInspection';
+import {resolveBoatFinding} from '../store/inspecting/resolveBoatFinding';
 import {saveItemTensions} from '../store/inspectionTensions';
 import {saveInsurerForm} from '../store/insurerForms';
 import {addPart} from '../store/partEditing';
@@ -13,7 +12,7 @@ import {createQuote} from '../store/quoteEditing';
 import {addLine, addPartLine} from '../store/quoteLines';
 import {sheetDraftChanged} from '../store/tensionDrafts';
 import {addReading} from '../store/tensionEditing';
-import {addBoat, findComponent} from './boats';
+import {addBoat, findComponent, setBoatDetails} from './boats';
 import {
   createDefectAnswer,
   openInspection,
@@ -23,16 +22,9 @@ import {
   unwrapResult,
 } from './inspections';
 import {markPhoto, takePhoto} from './photos';
+import {createPartDraft} from './quotes';
 import {createTestStore} from './testStore';
 
-const BOAT_DETAILS = {
-  make: '',
-  year: '1988',
-  hullNumber: 'HULL-0042',
-  ownerName: '',
-  insurerName: '',
-  policyNumber: '',
-};
 const WIRE_DIAMETER = {millimeters: 8, unit: 'mm', text: '8 mm'};
 const READING_OPTIONS = {
   unit: 'gauge',
@@ -155,18 +147,7 @@ const addMeasurements = (app, boatId, stay) => {
 
 const addQuote = ({dispatch}, boatId) => {
   const currency = 'GBP';
-  const partId = unwrapResult(
-    dispatch(
-      addPart({
-        name: 'Turnbuckle',
-        kind: 'turnbuckle',
-        material: 'stainlessHardware',
-        size: '8 mm',
-        unitPrice: '120.00',
-        currency,
-      }),
-    ),
-  );
+  const partId = unwrapResult(dispatch(addPart(createPartDraft({currency}))));
   const quoteId = unwrapResult(
     dispatch(createQuote({boatId, title: 'Refit', currency})),
   );
@@ -200,7 +181,11 @@ export const createPopulatedStore = async options => {
   });
   const boatId = rig.boat.id;
   const stay = findComponent(rig, 'D1F', 'port');
-  app.dispatch(saveBoatDetails(boatId, BOAT_DETAILS, 10));
+  setBoatDetails(app, boatId, {
+    year: '1988',
+    hullNumber: 'HULL-0042',
+    ageLimitYears: 10,
+  });
   const componentIds = [findComponent(rig, 'Forestay').id];
   app.dispatch(replaceComponents(boatId, {componentIds, note: 'Kinked'}));
   addMeasurements(app, boatId, stay);

@@ -1,9 +1,7 @@
 import {renderHtml} from '../documents/html/renderHtml';
 import {createInspectionDocument} from '../documents/reports/inspectionDocument';
 import {createRigSummaryDocument} from '../documents/reports/rigSummaryDocument';
-import {BOAT_DETAIL_FIELDS} from '../domain/records/boat';
 import {createFormatter} from '../i18n/formatter';
-import {saveBoatDetails} from '../store/boats';
 import {
   selectAddendum,
   selectInspectionReport,
@@ -83,15 +81,4 @@ export const getReportText = (store, inspectionId) => {
   );
   const [body, addendum] = text.split(' | Addendum | ');
   return {body, addendum};
-};
-
-export const setBoatDetails = (
-  {dispatch},
-  boatId,
-  {ageLimitYears, ...values},
-) => {
-  const blankValues = Object.fromEntries(
-    BOAT_DETAIL_FIELDS.map(field => [field, '']),
-  );
-  dispatch(saveBoatDetails(boatId, {...blankValues, ...values}, ageLimitYears));
 };

@@ -2,6 +2,7 @@ import {buildSeries} from '../domain/tension/series';
 import {addReading} from '../store/tensionEditing';
 import {selectSeries} from '../store/tensionSeries';
 import {addBoat, findComponent} from './boats';
+import {restartStore} from './storedRecords';
 import {createTestStore} from './testStore';
 
 export const WIRE_DIAMETER = {millimeters: 7.9375, unit: 'in', text: '5/16 in'};
@@ -56,9 +57,7 @@ export const createTensionStore = async () => {
       ),
     getPortSeries: () => selectSeries(testStore.getState(), portId),
     /** The state of a second store, loaded from the same device. */
-    getStateAfterRestart: async () => {
-      await testStore.saveChanges();
-      return (await createTestStore({device: testStore.device})).getState();
-    },
+    getStateAfterRestart: async () =>
+      (await restartStore(testStore)).getState(),
   };
 };

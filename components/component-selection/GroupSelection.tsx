@@ -11,6 +11,7 @@ import {
   SPACING,
 } from '../../helpers/theme';
 import {formatComponentName} from '../../i18n/componentNames';
+import {joinText} from '../../i18n/joinText';
 import {CheckboxControl} from '../forms/CheckboxControl';
 import {useSelectionField} from '../forms/useSelectionField';
 import {WrapRow} from '../layout/Stack';
@@ -54,12 +55,13 @@ export const GroupSelection: FC<GroupSelectionProps> = ({
             <CheckboxControl
               label={fitting.label}
               description={describeComponent?.(fitting)}
-              accessibilityLabel={[
-                formatComponentName(formatter, fitting, rig),
-                describeComponent?.(fitting),
-              ]
-                .filter(Boolean)
-                .join(', ')}
+              accessibilityLabel={joinText(
+                [
+                  formatComponentName(formatter, fitting, rig),
+                  describeComponent?.(fitting),
+                ],
+                ', ',
+              )}
               checked={isSelected([fitting])}
               onChange={checked => setSelected([fitting], checked)}
             />

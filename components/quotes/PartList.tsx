@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {getPartDescription} from '../../domain/quotes/linePricing';
 import type {Part} from '../../domain/records/quote';
 import {useFormatter} from '../../helpers/services';
+import {joinDetails} from '../../i18n/joinText';
 import {formatPrice} from '../../i18n/quoteText';
 import {EmptyState} from '../EmptyState';
 import {SearchControl} from '../forms/SearchControl';
@@ -53,7 +54,7 @@ export const PartList: FC<PartListProps> = ({
         renderItem={({item: part}) => (
           <PricedRow
             title={getPartDescription(part)}
-            description={listPartDetails(formatter, part).join(' · ')}
+            description={joinDetails(listPartDetails(formatter, part))}
             price={formatPrice(formatter, part.unitPrice, part.currency)}
             onPress={() => onSelect(part)}>
             {renderBadges?.(part)}

@@ -2,6 +2,7 @@ import type {FC} from 'react';
 import type {SeriesEntry} from '../../domain/tension/series';
 import {useNavigation} from '../../helpers/navigation';
 import {useFormatter} from '../../helpers/services';
+import {joinDetails} from '../../i18n/joinText';
 import {formatTensionWithLoad} from '../../i18n/tensionText';
 import {useStoreSelector} from '../../store/hooks';
 import {selectOpenInspection} from '../../store/openInspections';
@@ -41,7 +42,7 @@ export const ReadingRow: FC<{entry: SeriesEntry}> = ({entry}) => {
   return (
     <ListRow
       title={formatTensionWithLoad(formatter, reading, load)}
-      description={details.filter(Boolean).join(' · ')}
+      description={joinDetails(details)}
       onPress={openSource}>
       <EntryChanges entry={entry} />
     </ListRow>

@@ -16,6 +16,7 @@ import {
 } from '../../store/inspectionTensions';
 import {selectSetting} from '../../store/settings';
 import {selectMeasurementDraft} from '../../store/tensionDrafts';
+import {useReportInvalidField} from '../forms/invalidFields';
 import {createTextSchema} from '../forms/schemas';
 import {Stack} from '../layout/Stack';
 import {useOpenInspectionRig, type MeasuringPageProps} from './measuringPage';
@@ -77,10 +78,10 @@ export const TensionRows: FC<MeasuringPageProps> = ({
     onSubmit: () => {},
   });
   const {values} = form;
+  const isGaugeNameValid = gaugeNameSchema.isValidSync(values.gaugeName);
+  useReportInvalidField(!isGaugeNameValid);
   // An invalid name has its own error, and must not keep readings from being stored.
-  const gaugeName = gaugeNameSchema.isValidSync(values.gaugeName)
-    ? values.gaugeName
-    : '';
+  const gaugeName = isGaugeNameValid ? values.gaugeName : '';
 
   useEffect(() => {
     const result = dispatch(

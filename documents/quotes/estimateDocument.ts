@@ -8,6 +8,7 @@ import type {CalendarDate} from '../../domain/records/common';
 import type {Quote, QuoteLine} from '../../domain/records/quote';
 import {createMessages} from '../../i18n/createMessages';
 import type {Formatter} from '../../i18n/formatter';
+import {joinDetails, joinText} from '../../i18n/joinText';
 import {
   formatLineTitle,
   formatPrice,
@@ -17,7 +18,6 @@ import {
 } from '../../i18n/quoteText';
 import {rigTypeMessages} from '../../i18n/vocabulary';
 import type {Cell, Column, Fact, PrintableDocument} from '../model';
-import {joinText} from '../reports/blocks';
 import {listDetailFacts} from '../reports/boatFacts';
 import {factMessages} from '../reports/messages';
 
@@ -72,7 +72,7 @@ const createLineRow = (
     },
     {
       text: formatPrice(formatter, getPiecePrice(line), currency),
-      detail: joinText([rate, supplier], ' · '),
+      detail: joinDetails([rate, supplier]),
     },
     {
       text: formatPrice(formatter, amount, currency),

@@ -1,8 +1,8 @@
-import {resolveBoatFinding} from '../../store/inspecting/resolveBoatFinding';
 import {replaceComponents} from '../../store/componentEditing';
 import {addCorrection} from '../../store/corrections';
+import {resolveBoatFinding} from '../../store/inspecting/resolveBoatFinding';
 import {refreshToday} from '../../store/runtime';
-import {addBoat, findComponent} from '../../testing/boats';
+import {addBoat, findComponent, setBoatDetails} from '../../testing/boats';
 import {createInspectionFixture} from '../../testing/inspectionFixture';
 import {
   createDefectAnswer,
@@ -12,7 +12,7 @@ import {
   skipRemainingAndComplete,
 } from '../../testing/inspections';
 import {markPhoto, takePhoto} from '../../testing/photos';
-import {getReportText, setBoatDetails} from '../../testing/reports';
+import {getReportText} from '../../testing/reports';
 
 /** Port D1F was found Poor on 15 Jun 2026. The clock is now at 1 Aug 2026. */
 const createDefectFixture = async () => {

@@ -4,15 +4,11 @@ import type {Addendum, InspectionReport} from '../../domain/reports/types';
 import {createMessages} from '../../i18n/createMessages';
 import type {Formatter} from '../../i18n/formatter';
 import {formatRating} from '../../i18n/inspectionText';
+import {joinDetails, joinText} from '../../i18n/joinText';
 import {formatTension} from '../../i18n/tensionText';
 import {reasonMessages} from '../../i18n/vocabulary';
 import type {Block, Cell} from '../model';
-import {
-  createSection,
-  createTable,
-  joinText,
-  type ColumnDefinition,
-} from './blocks';
+import {createSection, createTable, type ColumnDefinition} from './blocks';
 import {listPrintedDetailFields} from './inspectionCover';
 import {boatDetailMessages, factMessages} from './messages';
 import {createRatingCell, formatItem, formatSubject} from './reportText';
@@ -109,7 +105,7 @@ const createEventRow = (
     {
       text: joinText([text, reasonText, installText], ': '),
       condition: ratingCell?.condition,
-      detail: joinText([sourceName, note], ' · '),
+      detail: joinDetails([sourceName, note]),
     },
   ];
 };
@@ -147,7 +143,7 @@ const createLaterMarkupBlocks = (
       formatItem(report.template, photo.itemId),
       formatText(messages.markedUp, {date: formatDate(image.createdAt)}),
     ];
-    return {photoId: photo.id, image, caption: joinText(captionParts, ' · ')};
+    return {photoId: photo.id, image, caption: joinDetails(captionParts)};
   });
   return photos.length > 0 ? [{type: 'photos', photos}] : [];
 };

@@ -26,9 +26,3 @@ export const createSection = (
   content: Block[],
 ): Block[] =>
   content.length > 0 && text !== '' ? [{type, text}, ...content] : content;
-
-/** Joins the parts that are not empty. */
-export const joinText = (
-  parts: readonly (string | false | undefined)[],
-  separator: string,
-): string => parts.filter(Boolean).join(separator);

@@ -6,10 +6,10 @@ import type {Component} from '../../domain/records/component';
 import type {Rig} from '../../domain/records/inspection';
 import type {RigReport} from '../../domain/reports/types';
 import type {Formatter} from '../../i18n/formatter';
+import {joinText} from '../../i18n/joinText';
 import {formatLife, formatRigAge} from '../../i18n/statusText';
 import {materialMessages, rigTypeMessages} from '../../i18n/vocabulary';
 import type {Cell, Fact} from '../model';
-import {joinText} from './blocks';
 import {boatDetailMessages, factMessages} from './messages';
 
 /** A missing detail has empty text. */

@@ -3,9 +3,9 @@ import type {Id} from '../../domain/records/common';
 import type {ListedFinding} from '../../domain/reports/types';
 import {createMessages} from '../../i18n/createMessages';
 import type {Formatter} from '../../i18n/formatter';
+import {joinDetails} from '../../i18n/joinText';
 import {locationMessages} from '../../i18n/vocabulary';
 import type {Cell, FindingBlock} from '../model';
-import {joinText} from './blocks';
 import {
   createDocumentPhoto,
   createRatingCell,
@@ -89,14 +89,11 @@ export const createFindingBlocks = (
       type: 'finding',
       title: `${reference}: ${formatSubject(formatter, report, finding)}`,
       rating: createFindingRatingCell(formatter, report, finding),
-      source: joinText(
-        [
-          ...listSourceParts(formatter, report, finding),
-          earlierIndex !== undefined &&
-            formatText(messages.sharedPhotos, {number: earlierIndex + 1}),
-        ],
-        ' · ',
-      ),
+      source: joinDetails([
+        ...listSourceParts(formatter, report, finding),
+        earlierIndex !== undefined &&
+          formatText(messages.sharedPhotos, {number: earlierIndex + 1}),
+      ]),
       note: finding.notes.join('\n'),
       photos: finding.photos
         .filter((_, photoIndex) => printingIndexes[photoIndex] === index)

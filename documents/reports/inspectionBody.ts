@@ -5,8 +5,9 @@ import {
 import type {InspectionReport} from '../../domain/reports/types';
 import {createMessages, type Message} from '../../i18n/createMessages';
 import type {Formatter} from '../../i18n/formatter';
+import {joinText} from '../../i18n/joinText';
 import type {Block} from '../model';
-import {createSection, joinText} from './blocks';
+import {createSection} from './blocks';
 import {createFindingBlocks, findPhotoFindingIndex} from './findings';
 import {
   createCountBlocks,

@@ -1,9 +1,9 @@
+import {setInstallDates} from '../../store/componentEditing';
 import {
   saveInspectionDetails,
   saveItemDiameter,
 } from '../../store/inspecting/editInspection';
-import {setInstallDates} from '../../store/componentEditing';
-import {findComponent} from '../../testing/boats';
+import {findComponent, setBoatDetails} from '../../testing/boats';
 import {createInspectionFixture} from '../../testing/inspectionFixture';
 import {
   answerItems,
@@ -14,11 +14,7 @@ import {
   skipRemainingAndComplete,
 } from '../../testing/inspections';
 import {markPhoto, takePhoto} from '../../testing/photos';
-import {
-  getInspectionDocument,
-  getReportText,
-  setBoatDetails,
-} from '../../testing/reports';
+import {getInspectionDocument, getReportText} from '../../testing/reports';
 
 const runAndGetBody = ({store, boatId}, options) =>
   getReportText(store, runInspection(store, {boatId, ...options})).body;

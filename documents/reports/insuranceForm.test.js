@@ -1,4 +1,5 @@
 import {saveInsurerForm} from '../../store/insurerForms';
+import {setBoatDetails} from '../../testing/boats';
 import {createInspectionFixture} from '../../testing/inspectionFixture';
 import {
   createDefectAnswer,
@@ -9,7 +10,6 @@ import {
   getInspectionDocument,
   getReportText,
   INSURER_FORM_DRAFT,
-  setBoatDetails,
 } from '../../testing/reports';
 
 const runOwnersForm = async () => {

@@ -4,15 +4,11 @@ import {formatComponentName, formatMastName} from '../../i18n/componentNames';
 import {createMessages} from '../../i18n/createMessages';
 import type {Formatter} from '../../i18n/formatter';
 import {formatRating} from '../../i18n/inspectionText';
+import {joinText} from '../../i18n/joinText';
 import {formatLife, formatYears} from '../../i18n/statusText';
 import {conditionMessages, materialMessages} from '../../i18n/vocabulary';
 import type {Block, Cell} from '../model';
-import {
-  createSection,
-  createTable,
-  joinText,
-  type ColumnDefinition,
-} from './blocks';
+import {createSection, createTable, type ColumnDefinition} from './blocks';
 import type {AnyReport} from './reportText';
 
 const messages = createMessages('reportInventory', {

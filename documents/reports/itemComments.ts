@@ -7,9 +7,9 @@ import {formatComponentCounts} from '../../i18n/componentCounts';
 import {createMessages} from '../../i18n/createMessages';
 import type {Formatter} from '../../i18n/formatter';
 import {formatRating} from '../../i18n/inspectionText';
+import {joinText} from '../../i18n/joinText';
 import {reasonMessages} from '../../i18n/vocabulary';
 import type {Cell} from '../model';
-import {joinText} from './blocks';
 import {findReportComponent, formatSubject} from './reportText';
 
 const messages = createMessages('reportComments', {

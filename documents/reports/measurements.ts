@@ -7,6 +7,7 @@ import type {
 import {createMessages} from '../../i18n/createMessages';
 import {formatDiameterChange} from '../../i18n/diameterText';
 import type {Formatter} from '../../i18n/formatter';
+import {joinDetails} from '../../i18n/joinText';
 import {
   formatChange,
   formatSinceBaseline,
@@ -14,12 +15,7 @@ import {
   formatTensionWithLoad,
 } from '../../i18n/tensionText';
 import type {Block, Cell} from '../model';
-import {
-  createSection,
-  createTable,
-  joinText,
-  type ColumnDefinition,
-} from './blocks';
+import {createSection, createTable, type ColumnDefinition} from './blocks';
 import {findReportComponent, formatSubject} from './reportText';
 
 const messages = createMessages('reportMeasurements', {
@@ -71,14 +67,11 @@ const createReadingRow = (
     {text: formatSubject(formatter, report, reading, 'short')},
     {
       text: formatTensionWithLoad(formatter, reading, load),
-      detail: joinText(
-        [
-          formatDate(reading.takenAt),
-          gaugeName,
-          reading.retuned && formatText(messages.retuned),
-        ],
-        ' · ',
-      ),
+      detail: joinDetails([
+        formatDate(reading.takenAt),
+        gaugeName,
+        reading.retuned && formatText(messages.retuned),
+      ]),
     },
     {
       text: sincePrevious ? formatTension(formatter, sincePrevious.from) : '',
@@ -117,7 +110,7 @@ export const createDiameterSection = (
     return [
       {text: formatSubject(formatter, report, {componentId}, 'short')},
       {text: diameter.text},
-      {text: joinText(changes, ' · ')},
+      {text: joinDetails(changes)},
     ];
   });
   return createSection(

@@ -1,15 +1,15 @@
 import {editBoat} from '../../store/boatEditing';
-import {resolveBoatFinding} from '../../store/inspecting/resolveBoatFinding';
 import {editComponent, replaceComponents} from '../../store/componentEditing';
 import {addCorrection} from '../../store/corrections';
 import {saveCalibration} from '../../store/gaugeCalibrations';
+import {resolveBoatFinding} from '../../store/inspecting/resolveBoatFinding';
 import {saveItemTensions} from '../../store/inspectionTensions';
 import {insurerFormDeleted, saveInsurerForm} from '../../store/insurerForms';
 import {savePhotoCaption} from '../../store/photoEditing';
 import {refreshToday} from '../../store/runtime';
 import {settingsChanged} from '../../store/settings';
 import {addReading, deleteReading} from '../../store/tensionEditing';
-import {createBoatPlan} from '../../testing/boats';
+import {createBoatPlan, setBoatDetails} from '../../testing/boats';
 import {createInspectionFixture} from '../../testing/inspectionFixture';
 import {
   createDefectAnswer,
@@ -24,7 +24,6 @@ import {
   getInspectionDocument,
   getReportText,
   INSURER_FORM_DRAFT,
-  setBoatDetails,
 } from '../../testing/reports';
 import {CALIBRATION} from '../../testing/tension';
 import {createTestStore} from '../../testing/testStore';

@@ -13,8 +13,8 @@ import type {
 import {formatComponentName, type NameLength} from '../../i18n/componentNames';
 import type {Formatter} from '../../i18n/formatter';
 import {formatItemTitle, formatRating} from '../../i18n/inspectionText';
+import {joinDetails} from '../../i18n/joinText';
 import type {Cell, DocumentPhoto} from '../model';
-import {joinText} from './blocks';
 
 /** An inspection's report, or a rig summary, which has no checklist. */
 export type AnyReport = RigReport &
@@ -81,7 +81,7 @@ export const createDocumentPhoto = (
 ): DocumentPhoto => ({
   photoId: photo.id,
   image,
-  caption: joinText([subject, photo.caption, formatDate(photo.takenAt)], ' · '),
+  caption: joinDetails([subject, photo.caption, formatDate(photo.takenAt)]),
 });
 
 /** `1 Poor` and `2 Fair`, for the counts that are not zero. */

@@ -3,6 +3,7 @@ import {addCorrection} from '../../store/corrections';
 import {selectRigSummaryReport} from '../../store/reports/rigSummary';
 import {refreshToday} from '../../store/runtime';
 import {addReading} from '../../store/tensionEditing';
+import {setBoatDetails} from '../../testing/boats';
 import {createInspectionFixture} from '../../testing/inspectionFixture';
 import {
   answerItems,
@@ -11,11 +12,7 @@ import {
   rateComponent,
   runInspection,
 } from '../../testing/inspections';
-import {
-  getDocumentText,
-  getRigSummaryDocument,
-  setBoatDetails,
-} from '../../testing/reports';
+import {getDocumentText, getRigSummaryDocument} from '../../testing/reports';
 
 const getSummaryText = ({store, boatId}) =>
   getDocumentText(store, getRigSummaryDocument(store, boatId));

@@ -12,14 +12,10 @@ import {formatComponentName} from '../../i18n/componentNames';
 import {createMessages} from '../../i18n/createMessages';
 import type {Formatter} from '../../i18n/formatter';
 import {formatCheckedCount} from '../../i18n/inspectionText';
+import {joinDetails} from '../../i18n/joinText';
 import {methodMessages} from '../../i18n/vocabulary';
 import type {Block, Cell, Fact, PrintableDocument} from '../model';
-import {
-  createSection,
-  createTable,
-  joinText,
-  type ColumnDefinition,
-} from './blocks';
+import {createSection, createTable, type ColumnDefinition} from './blocks';
 import {listDetailFacts, listRigFacts} from './boatFacts';
 import {createFindingBlocks} from './findings';
 import {createInventorySection} from './inventory';
@@ -101,7 +97,7 @@ const createInspectionRow = (
       ].join(', '),
       detail: isCorrected ? formatter.formatText(messages.corrected) : '',
     },
-    {text: joinText([inspectorName, methodText], ' · ')},
+    {text: joinDetails([inspectorName, methodText])},
   ];
 };
 

@@ -1,6 +1,8 @@
 const {expect} = require('@playwright/test');
 const {getButton, tapTab} = require('./controls');
 
+const PORT_V1 = 'Port V1 (cap shroud)';
+
 const escapeRegExp = text => text.replace(/[$()*+.?[\\\]^{|}]/g, '\\$&');
 
 /** Scrolls a virtualized list down until it has rendered `locator`. */
@@ -32,4 +34,4 @@ const openComponent = async (page, name) => {
   await expect(getButton(page, 'Quick rate')).toBeVisible();
 };
 
-module.exports = {findComponentRow, openComponent, scrollUntilVisible};
+module.exports = {findComponentRow, openComponent, PORT_V1, scrollUntilVisible};

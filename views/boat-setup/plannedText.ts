@@ -2,6 +2,7 @@ import type {Component} from '../../domain/records/component';
 import type {MastLayout} from '../../domain/rig/layout';
 import {formatMastName} from '../../i18n/componentNames';
 import type {Formatter} from '../../i18n/formatter';
+import {joinDetails} from '../../i18n/joinText';
 import {formatLife} from '../../i18n/statusText';
 import {materialMessages} from '../../i18n/vocabulary';
 import {messages} from './messages';
@@ -20,10 +21,10 @@ export const formatSpec = (
   formatter: Formatter,
   {material, diameter, installDate}: Component,
 ): string =>
-  [
+  joinDetails([
     formatter.formatText(materialMessages[material]),
-    ...(diameter ? [diameter.text] : []),
+    diameter?.text,
     installDate
       ? formatter.formatInstallDate(installDate)
       : formatLife(formatter, {state: 'unknown'}),
-  ].join(' · ');
+  ]);

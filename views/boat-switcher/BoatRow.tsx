@@ -19,6 +19,7 @@ import {
 } from '../../helpers/theme';
 import {commonMessages} from '../../i18n/commonMessages';
 import type {Message} from '../../i18n/createMessages';
+import {joinDetails} from '../../i18n/joinText';
 import {rigTypeMessages} from '../../i18n/vocabulary';
 import {setBoatArchived} from '../../store/boats';
 import {useStoreDispatch, useStoreSelector} from '../../store/hooks';
@@ -81,9 +82,7 @@ export const BoatRow: FC<{boat: Boat}> = ({boat}) => {
       </View>
       <View style={styles.text}>
         <Typography variant="strong">{name}</Typography>
-        <Typography variant="secondary">
-          {facts.filter(Boolean).join(' · ')}
-        </Typography>
+        <Typography variant="secondary">{joinDetails(facts)}</Typography>
         <ConditionBadge condition={condition} label={conditionText} />
       </View>
       {isCurrent && <Icon name="check" color={colors.action} />}

@@ -7,6 +7,7 @@ import type {RatingHistoryEntry} from '../../domain/inspections/ratingHistory';
 import type {TimelineEvent} from '../../domain/timeline';
 import {useNavigation} from '../../helpers/navigation';
 import {useFormatter} from '../../helpers/services';
+import {joinDetails} from '../../i18n/joinText';
 import {locationMessages, reasonMessages} from '../../i18n/vocabulary';
 import {InstallationRow, LifeRevisionRow, RemovalRow} from './LifecycleRow';
 import {messages} from './messages';
@@ -22,7 +23,7 @@ const RatingRow: FC<{entry: RatingHistoryEntry}> = ({entry}) => {
   return (
     <ListRow
       title={entry.sourceName}
-      description={details.filter(Boolean).join(' · ')}
+      description={joinDetails(details)}
       trailing={<RatingBadge rating={entry.rating} />}
       onPress={() => openScreen('Report', {inspectionId: entry.inspectionId})}>
       {entry.note ? <Typography>{entry.note}</Typography> : null}

@@ -1,4 +1,3 @@
-import {joinText} from '../../documents/reports/blocks';
 import {
   createRatingCell,
   listDefectCounts,
@@ -13,6 +12,7 @@ import type {Inspection, Rig} from '../../domain/records/inspection';
 import {formatComponentName} from '../../i18n/componentNames';
 import type {Formatter} from '../../i18n/formatter';
 import {formatCheckedCount} from '../../i18n/inspectionText';
+import {joinDetails} from '../../i18n/joinText';
 
 interface InspectionDescription {
   description: string;
@@ -40,10 +40,11 @@ export const describeInspection = (
     .filter(({id}) => componentIds.includes(id))
     .map(component => formatComponentName(formatter, component, rig, 'short'));
   return {
-    description: joinText(
-      [date, ...componentNames, answer.boatDefect?.description],
-      ' · ',
-    ),
+    description: joinDetails([
+      date,
+      ...componentNames,
+      answer.boatDefect?.description,
+    ]),
     badges: [createRatingCell(formatter, answer.rating)],
   };
 };

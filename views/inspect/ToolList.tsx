@@ -5,6 +5,7 @@ import {Touchable} from '../../components/Touchable';
 import {Typography} from '../../components/Typography';
 import {useFormatter} from '../../helpers/services';
 import {SPACING, useColors} from '../../helpers/theme';
+import {joinDetails} from '../../i18n/joinText';
 import {messages} from './messages';
 
 const styles = StyleSheet.create({
@@ -24,7 +25,7 @@ export const ToolList: FC<{tools: readonly string[]}> = ({tools}) => {
   const [isExpanded, setIsExpanded] = useState(false);
   const toolsText = isExpanded
     ? tools.map(tool => `\n• ${tool}`).join('')
-    : tools.join(' · ');
+    : joinDetails(tools);
   return (
     <Touchable
       aria-expanded={isExpanded}

@@ -15,6 +15,7 @@ import {
   useColors,
 } from '../../helpers/theme';
 import {useIsCompactLayout} from '../../helpers/useIsCompactLayout';
+import {joinDetails} from '../../i18n/joinText';
 import {formatLineTitle, formatPrice} from '../../i18n/quoteText';
 
 const useThemedStyles = createThemedStyles(colors => ({
@@ -50,7 +51,7 @@ export const LineHeading: FC<LineHeadingProps> = ({
   const isCompact = useIsCompactLayout();
   const amount = getLineAmount(line);
   const amountText = formatPrice(formatter, amount, currency);
-  const detail = [line.note, line.supplier].filter(Boolean).join(' · ');
+  const detail = joinDetails([line.note, line.supplier]);
   return (
     <Touchable
       aria-expanded={isExpanded}

@@ -1,11 +1,11 @@
 import type {FC} from 'react';
 import {AttentionRow} from '../../components/AttentionRow';
-import {joinText} from '../../documents/reports/blocks';
 import {getPartDescription} from '../../domain/quotes/linePricing';
 import type {LineReference, Part} from '../../domain/records/quote';
 import {useNavigation} from '../../helpers/navigation';
 import {useFormatter} from '../../helpers/services';
 import {useColors} from '../../helpers/theme';
+import {joinDetails} from '../../i18n/joinText';
 import {formatPrice} from '../../i18n/quoteText';
 import {useStoreDispatch} from '../../store/hooks';
 import {priceLinesFromParts} from '../../store/quoteLines';
@@ -39,7 +39,7 @@ export const LineSuggestion: FC<LineSuggestionProps> = ({
       : {
           text: formatText(messages.suggestion, {
             price: formatPrice(formatter, part.unitPrice, part.currency),
-            part: joinText([getPartDescription(part), part.supplier], ' · '),
+            part: joinDetails([getPartDescription(part), part.supplier]),
           }),
           onPress: () =>
             dispatch(priceLinesFromParts(quoteId, {[lineId]: part.id})),

@@ -3,6 +3,7 @@ import {listOppositeStays} from '../../domain/quotes/replacements';
 import type {Component} from '../../domain/records/component';
 import type {Rig} from '../../domain/records/inspection';
 import {useFormatter} from '../../helpers/services';
+import {joinDetails} from '../../i18n/joinText';
 import {formatLifeWithWarning, formatStatusWord} from '../../i18n/statusText';
 import {selectPendingDefectComponentIds} from '../../store/findings';
 import {useStoreSelector} from '../../store/hooks';
@@ -46,6 +47,6 @@ export const useDescribeCandidate = ({
         !isSelected([component]) &&
         formatText(messages.swageSelected),
     ];
-    return reasons.filter(Boolean).join(' · ') || undefined;
+    return joinDetails(reasons) || undefined;
   };
 };

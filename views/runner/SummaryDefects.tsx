@@ -13,6 +13,7 @@ import {useFormatter} from '../../helpers/services';
 import {formatComponentName} from '../../i18n/componentNames';
 import type {Formatter} from '../../i18n/formatter';
 import {formatItemTitle} from '../../i18n/inspectionText';
+import {joinText} from '../../i18n/joinText';
 import {useStoreSelector} from '../../store/hooks';
 import type {InspectionRun} from './inspectionRun';
 import {messages} from './messages';
@@ -67,9 +68,7 @@ export const SummaryDefects: FC<SummaryDefectsProps> = ({run, answers}) => {
           <ListRow
             key={`${item.id}/${defect.key}`}
             title={defect.name}
-            description={[formatItemTitle(item), answer.note]
-              .filter(Boolean)
-              .join(': ')}
+            description={joinText([formatItemTitle(item), answer.note], ': ')}
             trailing={
               <RatingBadge rating={defect.rating} template={run.template} />
             }
