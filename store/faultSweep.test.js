@@ -1,3 +1,4 @@
+import {readFileSync} from 'node:fs';
 import {isDeepStrictEqual} from 'node:util';
 import {listPhotoFileNames} from '../domain/records/photo';
 import {importContent, restoreLocalCopy, saveExport} from '../testing/backups';
@@ -23,6 +24,8 @@ import {repairFiles, saveSnapshot} from './backup/maintenance';
 import {deleteBoat} from './boatDeletion';
 import {replaceComponents} from './componentEditing';
 import {deletePhotoImage} from './photoDeletion';
+
+const FAULT_MODES = ['error', 'kill'];
 
 let fixture;
 let otherBackup;
@@ -93,7 +96,7 @@ const readOutcome = device =>
 const sweepFaults = async (operation, wrapStorage) => {
   const {callCount} = await runWithFault(operation, {wrapStorage});
   const runs = [];
-  for (const mode of ['error', 'kill']) {
+  for (const mode of FAULT_MODES) {
     for (let callIndex = 0; callIndex < callCount; callIndex += 1) {
       const {device} = await runWithFault(operation, {
         callIndex,
@@ -131,6 +134,17 @@ test.each(Object.keys(OPERATIONS))(
     expect(await findInconsistentRuns(OPERATIONS[name])).toEqual([]);
   },
 );
+
+test('the documentation gives the number of fault points', async () => {
+  let callCount = 0;
+  for (const operation of Object.values(OPERATIONS)) {
+    callCount += (await runWithFault(operation, {})).callCount;
+  }
+  const page = readFileSync(require.resolve('../docs/data-formats.md'), 'utf8');
+  expect(page.match(/\d+ calls and \d+ fault points/)[0]).toBe(
+    `${callCount} calls and ${callCount * FAULT_MODES.length} fault points`,
+  );
+});
 
 test('the next launch finishes an interrupted boat deletion', async () => {
   const boatId = fixture.rig.boat.id;
