@@ -1,7 +1,7 @@
 import {addDays} from 'date-fns/addDays';
 import {subYears} from 'date-fns/subYears';
-import {getLife, resolveLifespan} from './age';
-import {toCalendarDate} from './dates';
+import {getAgeYears, getFirstDateAtAge, getLife, resolveLifespan} from './age';
+import {toCalendarDate, toLocalDate} from './dates';
 
 const createWire = installedOn => ({
   installDate: {date: toCalendarDate(installedOn), precision: 'day'},
@@ -57,4 +57,14 @@ test.each([
   ['stainlessHardware', 20],
 ])('%s lasts %i years by default', (material, expected) => {
   expect(resolveLifespan(material, undefined).lifespanYears).toBe(expected);
+});
+
+test('getFirstDateAtAge is the first day of each whole age', () => {
+  const installDate = {date: '2016-01-01', precision: 'day'};
+  for (let ageYears = 1; ageYears <= 100; ageYears += 1) {
+    const date = getFirstDateAtAge(installDate, ageYears);
+    const previousDate = toCalendarDate(addDays(toLocalDate(date), -1));
+    expect(getAgeYears(installDate, date)).toBe(ageYears);
+    expect(getAgeYears(installDate, previousDate)).toBeLessThan(ageYears);
+  }
 });

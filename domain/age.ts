@@ -1,4 +1,5 @@
-import {countDaysBetween} from './dates';
+import {addDays} from 'date-fns/addDays';
+import {countDaysBetween, toCalendarDate, toLocalDate} from './dates';
 import type {CalendarDate, Timestamp} from './records/common';
 import type {Component, InstallDate, Material} from './records/component';
 
@@ -67,6 +68,15 @@ export const getAgeYears = (
   installDate: InstallDate,
   today: CalendarDate,
 ): number => getAgeTenths(installDate, today) / 10;
+
+/** The first day on which `getAgeYears` rounds to `ageYears`. */
+export const getFirstDateAtAge = (
+  {date}: InstallDate,
+  ageYears: number,
+): CalendarDate => {
+  const dayCount = Math.ceil(((ageYears * 10 - 0.5) * DAYS_PER_YEAR) / 10);
+  return toCalendarDate(addDays(toLocalDate(date), dayCount));
+};
 
 /** Works in whole tenths, so the state always agrees with the displayed years. */
 export const getLife = (

@@ -3,6 +3,7 @@ import {
   addCalendarMonths,
   createYearAxis,
   getAgeLimitStatus,
+  isMostlyChecked,
   listForecastGroups,
 } from './forecast';
 import {listComponentStatuses} from './rigStatus';
@@ -22,15 +23,15 @@ describe('listForecastGroups', () => {
     expect(
       listGroups(createRig({installDate: '2016-06-15'})).map(summarizeGroup),
     ).toEqual([
-      [10, '2028-06-15'],
-      [30, '2036-06-15'],
+      [10, '2028-05-28'],
+      [30, '2036-05-28'],
     ]);
   });
 
   test('omits overdue components', () => {
     expect(
       listGroups(createRig({installDate: '2010-06-15'})).map(summarizeGroup),
-    ).toEqual([[30, '2030-06-15']]);
+    ).toEqual([[30, '2030-05-28']]);
   });
 
   test('dates a group by the component that is due first', () => {
@@ -42,15 +43,15 @@ describe('listForecastGroups', () => {
       installDate: {date, precision: 'day'},
     }));
     expect(listGroups({components}).map(summarizeGroup)).toEqual([
-      [2, '2030-02-01'],
+      [2, '2030-01-14'],
     ]);
   });
 
-  test('is no more precise than the install date', () => {
+  test('gives the month in which a roughly dated stay turns overdue', () => {
     const installDate = {date: '2016-01-01', precision: 'year'};
     expect(listGroups(createRig({installDate}))[0].endDate).toEqual({
-      date: '2028-01-01',
-      precision: 'year',
+      date: '2027-12-14',
+      precision: 'month',
     });
   });
 });
@@ -66,7 +67,7 @@ describe('getAgeLimitStatus', () => {
   test('dates a limit that lies ahead', () => {
     expect(getStatus('2020-03-01')).toMatchObject({
       reached: [],
-      firstDate: {date: '2030-03-01'},
+      firstDate: {date: '2030-02-12'},
     });
   });
 
@@ -99,5 +100,16 @@ describe('createYearAxis', () => {
 test('addCalendarMonths counts from the recorded day and clamps to the month', () => {
   expect(addCalendarMonths('2026-08-31T23:30:00.000-10:00', 6)).toBe(
     '2027-02-28',
+  );
+});
+
+test.each([
+  [['good', 'poor', 'notChecked'], true],
+  [['good', 'na', 'na'], true],
+  [['good', 'notChecked'], false],
+  [['na', 'na'], false],
+])('isMostlyChecked for the ratings %j is %s', (ratings, expected) => {
+  expect(isMostlyChecked({answers: ratings.map(rating => ({rating}))})).toBe(
+    expected,
   );
 });

@@ -1,17 +1,24 @@
 import {addMonths} from 'date-fns/addMonths';
-import {monthsInYear} from 'date-fns/constants';
-import {getAgeYears, type KnownLife} from './age';
+import {getAgeYears, getFirstDateAtAge, type KnownLife} from './age';
 import {groupByKey} from './collections';
 import {isStay} from './componentKinds';
 import {countDaysBetween, toCalendarDate, toLocalDate} from './dates';
+import {countItems} from './inspections/itemCounts';
 import type {CalendarDate, Timestamp} from './records/common';
 import type {Component, InstallDate} from './records/component';
+import type {Inspection} from './records/inspection';
 import type {ComponentStatus} from './rigStatus';
 
 export const INSPECTION_SCHEDULES = [
   {templateId: 'seasonal', intervalMonths: 6},
   {templateId: 'annual', intervalMonths: 12},
 ] as const;
+
+/** Only an inspection that checked most of its items moves the next due date. */
+export const isMostlyChecked = ({answers}: Inspection): boolean => {
+  const {checked, notChecked} = countItems(answers);
+  return checked > notChecked;
+};
 
 export const addCalendarMonths = (
   date: CalendarDate | Timestamp,
@@ -20,13 +27,12 @@ export const addCalendarMonths = (
 
 const getYear = (date: CalendarDate): number => toLocalDate(date).getFullYear();
 
-/** A forecast is precise to the month at best. */
-const getAnniversary = (
-  {date, precision}: InstallDate,
-  years: number,
+const getMonthAtAge = (
+  installDate: InstallDate,
+  ageYears: number,
 ): InstallDate => ({
-  date: addCalendarMonths(date, years * monthsInYear),
-  precision: precision === 'year' ? 'year' : 'month',
+  date: getFirstDateAtAge(installDate, ageYears),
+  precision: 'month',
 });
 
 const compareDates = (left: InstallDate, right: InstallDate): number =>
@@ -55,7 +61,7 @@ export const getAgeLimitStatus = (
         installDate && getAgeYears(installDate, today) >= limitYears,
     ),
     undated: stays.filter(({installDate}) => !installDate),
-    firstDate: oldestDate && getAnniversary(oldestDate, limitYears),
+    firstDate: oldestDate && getMonthAtAge(oldestDate, limitYears),
   };
 };
 
@@ -76,7 +82,7 @@ export const listForecastGroups = (
     .flatMap(({component, life}) => {
       const {installDate, lifespanYears} = component;
       return installDate && (life.state === 'fine' || life.state === 'warning')
-        ? {component, life, endDate: getAnniversary(installDate, lifespanYears)}
+        ? {component, life, endDate: getMonthAtAge(installDate, lifespanYears)}
         : [];
     })
     .sort((left, right) => compareDates(left.endDate, right.endDate));

@@ -8,6 +8,7 @@ const {
   tapCheckbox,
 } = require('./steps/controls');
 const {
+  finishInspection,
   jumpToItem,
   PORT_D1F,
   rateItem,
@@ -72,7 +73,7 @@ test('the years ahead name what reaches end of life and when', async ({
   await page.setViewportSize({width: 320, height: 640});
   await openDue(page, 'Jun 2020');
   await expect(
-    getRow(page, '10 stays: end of life Jun 2032. 5.1 years left'),
+    getRow(page, '10 stays: end of life May 2032. 5.1 years left'),
   ).toBeVisible();
   await expectAccessible(page);
 });
@@ -92,7 +93,7 @@ test('an insurer’s limit shows without making anything overdue', async ({
   await getRow(page, 'Insurer’s age limit').tap();
   await page.getByRole('textbox', {name: 'age limit'}).fill('10');
   await tapButton(page, 'Save');
-  await expect(topScreen).toContainText('Reached by 10 stays, from Jan 2027.');
+  await expect(topScreen).toContainText('Reached by 10 stays, from Dec 2026.');
   await expect(topScreen).not.toContainText('Overdue');
 });
 
@@ -102,6 +103,18 @@ test('an inspection that was never done is due now', async ({page}) => {
     'Seasonal Inspection',
     'Annual Deep Inspection',
   ]);
+});
+
+test('a mostly skipped inspection stays due', async ({page}) => {
+  await addFirstBoat(page);
+  await startChecklist(page, 'Annual Deep Inspection');
+  await rateItem(page, 'Good');
+  await finishInspection(page);
+  await restartApp(page);
+  await tapButton(page, 'What is due');
+  await expect(getRow(page, 'Annual Deep Inspection')).toContainText(
+    /1 of 48 checked: too few to move the due date.*Due now/,
+  );
 });
 
 test.describe('an unfinished inspection', () => {

@@ -4,14 +4,21 @@ import {PageSection} from '../../components/layout/PageSection';
 import {ListRow} from '../../components/ListRow';
 import {Typography} from '../../components/Typography';
 import {BUNDLED_TEMPLATES} from '../../content/checklists';
-import {addCalendarMonths, INSPECTION_SCHEDULES} from '../../domain/forecast';
+import {
+  addCalendarMonths,
+  INSPECTION_SCHEDULES,
+  isMostlyChecked,
+} from '../../domain/forecast';
 import {countItems} from '../../domain/inspections/itemCounts';
 import type {CalendarDate, Id} from '../../domain/records/common';
 import {useNavigation} from '../../helpers/navigation';
 import {useFormatter} from '../../helpers/services';
 import {formatCheckedCount} from '../../i18n/inspectionText';
 import {useStoreSelector} from '../../store/hooks';
-import {selectLastCompletions} from '../../store/inspections';
+import {
+  selectCompletedInspections,
+  selectLastCompletions,
+} from '../../store/inspections';
 import {selectToday} from '../../store/runtime';
 import {messages} from './messages';
 
@@ -37,13 +44,21 @@ export const NextInspections: FC<{boatId: Id}> = ({boatId}) => {
   const lastCompletions = useStoreSelector(state =>
     selectLastCompletions(state, boatId),
   );
+  const inspections = useStoreSelector(state =>
+    selectCompletedInspections(state, boatId),
+  );
   return (
     <PageSection title={formatText(messages.inspections)}>
       {INSPECTION_SCHEDULES.map(({templateId, intervalMonths}) => {
         const last = lastCompletions[templateId];
+        const lastCounted = inspections.find(
+          inspection =>
+            inspection.templateId === templateId && isMostlyChecked(inspection),
+        );
         const description = last
           ? formatText(messages.lastDone, {
               intervalMonths,
+              isCounted: last === lastCounted,
               date: formatDate(last.completedAt),
               checkedCount: formatCheckedCount(
                 formatter,
@@ -59,7 +74,8 @@ export const NextInspections: FC<{boatId: Id}> = ({boatId}) => {
             onPress={() => openTab('Inspect')}>
             <DueDate
               dueDate={
-                last && addCalendarMonths(last.completedAt, intervalMonths)
+                lastCounted &&
+                addCalendarMonths(lastCounted.completedAt, intervalMonths)
               }
             />
           </ListRow>

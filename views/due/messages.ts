@@ -23,7 +23,8 @@ export const messages = createMessages('due', {
   limitUndated: 'Age unknown for {components}.',
   inspections: 'Next inspections',
   neverDone: 'Every {intervalMonths} months. Not done yet.',
-  lastDone: 'Every {intervalMonths} months. Last done {date}, {checkedCount}.',
+  lastDone:
+    'Every {intervalMonths} months. Last done {date}, {checkedCount}{isCounted, select, true {} other {: too few to move the due date}}.',
   dueNow: 'Due now',
   dueSince: 'Due since {date}',
   dueOn: 'Due {date}',
