@@ -6,15 +6,16 @@ import {
 import {listAnswers} from '../domain/inspections/completion';
 import {countItems, type ItemCounts} from '../domain/inspections/itemCounts';
 import type {Id, Table} from '../domain/records/common';
-import type {Answer, DraftAnswer} from '../domain/records/inspection';
+import {
+  getDraftId,
+  type Answer,
+  type DraftAnswer,
+} from '../domain/records/inspection';
 import {selectInspectionTemplate} from './checklistSnapshots';
 import {inspectionClosed} from './openInspections';
 import type {RootState} from './types';
 
 const initialState: Table<DraftAnswer> = {};
-
-export const getDraftAnswerId = (inspectionId: Id, itemId: string): Id =>
-  `${inspectionId}:${itemId}`;
 
 export const draftAnswersSlice = createSlice({
   name: 'draftAnswers',
@@ -41,7 +42,7 @@ export const selectDraftAnswer = (
   inspectionId: Id,
   itemId: string,
 ): DraftAnswer | undefined =>
-  state.draftAnswers[getDraftAnswerId(inspectionId, itemId)];
+  state.draftAnswers[getDraftId(inspectionId, itemId)];
 
 /** Unordered. Includes pages that have only a note or a measurement. */
 export const selectDraftAnswers = createSelector(

@@ -4,6 +4,7 @@ import {
   type PayloadAction,
 } from '@reduxjs/toolkit';
 import {TEXT_LIMITS, type Id, type Table} from '../domain/records/common';
+import {getDraftId} from '../domain/records/inspection';
 import type {
   MeasurementDraft,
   SheetDraft,
@@ -12,9 +13,6 @@ import type {
 import type {RootState} from './types';
 
 const initialState: Table<TensionDraft> = {};
-
-const getMeasurementDraftId = (inspectionId: Id, itemId: string): Id =>
-  `${inspectionId}:${itemId}`;
 
 // A pasted page must not overflow a storage row. Its field keeps the whole text
 // and reports it as invalid, which the stored prefix still is.
@@ -59,7 +57,7 @@ export const tensionDraftsSlice = createSlice({
       table,
       {payload}: PayloadAction<Omit<MeasurementDraft, 'id'>>,
     ) => {
-      const id = getMeasurementDraftId(payload.inspectionId, payload.itemId);
+      const id = getDraftId(payload.inspectionId, payload.itemId);
       if (Object.keys(payload.textByComponentId).length > 0) {
         table[id] = {
           ...payload,
@@ -101,8 +99,7 @@ export const selectMeasurementDraft = (
   inspectionId: Id,
   itemId: string,
 ): MeasurementDraft | undefined => {
-  const draft =
-    state.tensionDrafts[getMeasurementDraftId(inspectionId, itemId)];
+  const draft = state.tensionDrafts[getDraftId(inspectionId, itemId)];
   return draft && isMeasurementDraft(draft) ? draft : undefined;
 };
 

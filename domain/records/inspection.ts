@@ -120,6 +120,10 @@ export interface DraftAnswer extends BoatRecord {
   answer?: AnswerRatings;
 }
 
+/** The id of an item's `DraftAnswer`, and of its `MeasurementDraft`. */
+export const getDraftId = (inspectionId: Id, itemId: string): Id =>
+  `${inspectionId}:${itemId}`;
+
 /** Immutable. */
 export interface Inspection extends InspectionBase {
   completedAt: Timestamp;

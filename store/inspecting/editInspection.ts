@@ -12,18 +12,15 @@ import {
   type Dimension,
   type Id,
 } from '../../domain/records/common';
-import type {
-  DraftAnswer,
-  OpenInspection,
+import {
+  getDraftId,
+  type DraftAnswer,
+  type OpenInspection,
 } from '../../domain/records/inspection';
 import {createFailure, createSuccess, type Result} from '../../domain/result';
 import {selectInspectionTemplate} from '../checklistSnapshots';
 import {transactionCommitted} from '../databaseActions';
-import {
-  draftAnswerSaved,
-  getDraftAnswerId,
-  selectDraftAnswer,
-} from '../draftAnswers';
+import {draftAnswerSaved, selectDraftAnswer} from '../draftAnswers';
 import {openInspectionSaved, selectOpenInspection} from '../openInspections';
 import type {AppThunk, RootState} from '../types';
 import {createRatingContext, listContextActions} from './ratingContext';
@@ -57,7 +54,7 @@ const findOpenItem = (
     return undefined;
   }
   const draft = selectDraftAnswer(state, inspectionId, itemId) ?? {
-    id: getDraftAnswerId(inspectionId, itemId),
+    id: getDraftId(inspectionId, itemId),
     boatId: inspection.boatId,
     inspectionId,
     itemId,

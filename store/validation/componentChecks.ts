@@ -1,3 +1,4 @@
+import {getDraftId} from '../../domain/records/inspection';
 import type {Id, Table} from '../../domain/records/common';
 import type {Component} from '../../domain/records/component';
 import type {Database} from '../../domain/records/database';
@@ -57,8 +58,14 @@ export const createComponentChecks = (database: Database): ReferenceChecks => {
       id:
         draft.id ===
         ('itemId' in draft
-          ? `${draft.inspectionId}:${draft.itemId}`
+          ? getDraftId(draft.inspectionId, draft.itemId)
           : draft.boatId),
+      inspectionId:
+        !('itemId' in draft) ||
+        isOwned(draft, database.openInspections, draft.inspectionId),
+      textByComponentId: Object.keys(draft.textByComponentId).every(id =>
+        isOwned(draft, components, id),
+      ),
     }),
     tensionReadings: checkAttachment,
     photos: photo => ({

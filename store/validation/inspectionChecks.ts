@@ -1,8 +1,9 @@
 import type {BoatRecord, Id} from '../../domain/records/common';
 import type {Database} from '../../domain/records/database';
-import type {
-  AnswerRatings,
-  DiameterMeasurement,
+import {
+  getDraftId,
+  type AnswerRatings,
+  type DiameterMeasurement,
 } from '../../domain/records/inspection';
 import {isOwned, type ReferenceChecks} from './references';
 
@@ -71,7 +72,7 @@ export const createInspectionChecks = (database: Database): ReferenceChecks => {
         database.openInspections,
         draft.inspectionId,
       ),
-      id: draft.id === `${draft.inspectionId}:${draft.itemId}`,
+      id: draft.id === getDraftId(draft.inspectionId, draft.itemId),
       answer: !draft.answer || isValidAnswer(draft, draft.answer),
       diameters: hasValidDiameters(draft, draft),
     }),
@@ -85,6 +86,10 @@ export const createInspectionChecks = (database: Database): ReferenceChecks => {
           inspection,
           checklistSnapshots,
           checklistSnapshotId,
+        ),
+        readingComparisons: inspection.readingComparisons.every(
+          ({readingId}) =>
+            database.tensionReadings[readingId]?.inspectionId === id,
         ),
         answers:
           answers.length === itemIds.length &&

@@ -86,6 +86,14 @@ test.each([
   });
 });
 
+test.each([
+  ['parts', /^quotes.+lines$/],
+  ['tensionReadings', /^inspections.+readingComparisons$/],
+])('refuses records whose %s are gone', async (tableName, expectedLocation) => {
+  const tables = {...createTables(), [tableName]: []};
+  expect((await findProblem(tables))?.location).toMatch(expectedLocation);
+});
+
 test('refuses a reading on another boat’s component', async () => {
   const tables = createTables();
   tables.tensionReadings[0].componentId = app.otherRig.components[0].id;

@@ -149,9 +149,12 @@ export const validateTables = async (
     }
   }
   const database = createDatabase(name => records[name]);
-  const checks = {
+  const checks: ReferenceChecks = {
     ...createComponentChecks(database),
     ...createInspectionChecks(database),
+    quotes: ({lines}) => ({
+      lines: lines.every(({partId}) => !partId || partId in database.parts),
+    }),
   };
   for (const name of TABLE_NAMES) {
     await checkReferences(database, name, checks, forEach);
