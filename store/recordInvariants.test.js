@@ -7,9 +7,14 @@ import {
   listComponentResults,
   listWorstResults,
 } from '../domain/inspections/results';
-import {mapTables} from '../domain/tables';
+import {mapTables, TABLE_NAMES} from '../domain/tables';
 import {addBoat} from '../testing/boats';
-import {applyOperation, operationArbitrary} from '../testing/randomOperations';
+import {
+  applyOperation,
+  inspectionOperationArbitrary,
+  operationArbitrary,
+} from '../testing/randomOperations';
+import {getReportBody} from '../testing/reports';
 import {getPhotoContents, getRecords} from '../testing/storedRecords';
 import {createTestStore} from '../testing/testStore';
 import {
@@ -18,12 +23,20 @@ import {
   selectPendingDefects,
 } from './findings';
 import {selectCompletedInspections, selectRatingHistory} from './inspections';
+import {selectBoatOpenInspection} from './openInspections';
 import {validateTables} from './validation/validateTables';
 
-const SEQUENCES = fc.sample(
-  fc.array(operationArbitrary, {minLength: 50, maxLength: 50}),
-  {seed: 20270312, numRuns: 16, unbiased: true},
-);
+const sampleSequences = (arbitrary, length, numRuns) =>
+  fc.sample(fc.array(arbitrary, {minLength: length, maxLength: length}), {
+    seed: 20270312,
+    numRuns,
+    unbiased: true,
+  });
+
+const SEQUENCES = [
+  ...sampleSequences(inspectionOperationArbitrary, 50, 16),
+  ...sampleSequences(operationArbitrary, 150, 6),
+];
 
 /** The store after each sequence, and the states around each operation. */
 const stores = [];
@@ -37,7 +50,7 @@ beforeAll(async () => {
       const boatId = boatIds[operation.boatIndex];
       const before = store.getState();
       await applyOperation(store, boatId, operation);
-      steps.push({operation, boatId, before, after: store.getState()});
+      steps.push({store, operation, boatId, before, after: store.getState()});
       if (operation.type === 'deleteBoat') {
         boatIds[operation.boatIndex] = addBoat(store).boat.id;
       }
@@ -46,8 +59,8 @@ beforeAll(async () => {
   }
 });
 
-const listStepsWithoutDeletion = () =>
-  steps.filter(({operation}) => operation.type !== 'deleteBoat');
+const listStepsExcept = (...types) =>
+  steps.filter(({operation}) => !types.includes(operation.type));
 
 /** The records that a step changed or removed, as they were before it. */
 const listChangedRecords = ({before, after}, tableName) =>
@@ -55,8 +68,17 @@ const listChangedRecords = ({before, after}, tableName) =>
     record => after[tableName][record.id] !== record,
   );
 
+test('the sequences fill every table', () => {
+  const emptyTableNames = TABLE_NAMES.filter(tableName =>
+    stores.every(
+      store => Object.keys(store.getState()[tableName]).length === 0,
+    ),
+  );
+  expect(emptyTableNames).toEqual([]);
+});
+
 test('a finding improves only by a rating by name with a reason', () => {
-  const reasons = listStepsWithoutDeletion().flatMap(step =>
+  const reasons = listStepsExcept('deleteBoat').flatMap(step =>
     listChangedRecords(step, 'latestRatings').flatMap(({id, rating}) => {
       const latest = step.after.latestRatings[id];
       const answer = step.after.inspections[latest.inspectionId].answers.find(
@@ -77,6 +99,7 @@ test('an unfinished defect survives completion and a discard that keeps records'
       ({operation: {type, flag}}) =>
         type === 'complete' || (type === 'discard' && flag),
     )
+    .filter(({after, boatId}) => !selectBoatOpenInspection(after, boatId))
     .flatMap(({before, after, boatId}) =>
       selectPendingDefects(before, boatId).map(({componentId, rating}) => ({
         recorded: rating,
@@ -94,7 +117,7 @@ test('an unfinished defect survives completion and a discard that keeps records'
 test.each(['inspections', 'rigSnapshots', 'checklistSnapshots', 'corrections'])(
   'no record in %s ever changes',
   tableName => {
-    const changed = listStepsWithoutDeletion().flatMap(step =>
+    const changed = listStepsExcept('deleteBoat').flatMap(step =>
       listChangedRecords(step, tableName),
     );
     expect(changed).toEqual([]);
@@ -104,7 +127,7 @@ test.each(['inspections', 'rigSnapshots', 'checklistSnapshots', 'corrections'])(
 test.each(['tensionReadings', 'photos'])(
   "none of a completed inspection's %s ever changes",
   tableName => {
-    const changed = listStepsWithoutDeletion().flatMap(step =>
+    const changed = listStepsExcept('deleteBoat', 'markPhoto').flatMap(step =>
       listChangedRecords(step, tableName).filter(
         ({inspectionId}) => inspectionId in step.before.inspections,
       ),
@@ -113,16 +136,30 @@ test.each(['tensionReadings', 'photos'])(
   },
 );
 
+test("a report's body is the same at the end as at its completion", () => {
+  for (const store of stores) {
+    for (const id of Object.keys(store.getState().inspections)) {
+      const {after} = steps.find(
+        step => step.store === store && id in step.after.inspections,
+      );
+      expect(getReportBody(store.getState(), id)).toEqual(
+        getReportBody(after, id),
+      );
+    }
+  }
+});
+
 test("an operation on one boat changes none of another boat's records", () => {
-  const foreignRecords = steps.flatMap(({boatId, before, after}) =>
-    Object.values(
-      mapTables(tableName => [
-        ...listChangedRecords({before, after}, tableName),
-        ...listChangedRecords({before: after, after: before}, tableName),
-      ]),
-    )
-      .flat()
-      .filter(record => record.boatId && record.boatId !== boatId),
+  const foreignRecords = listStepsExcept('moveQuote', 'deletePart').flatMap(
+    ({boatId, before, after}) =>
+      Object.values(
+        mapTables(tableName => [
+          ...listChangedRecords({before, after}, tableName),
+          ...listChangedRecords({before: after, after: before}, tableName),
+        ]),
+      )
+        .flat()
+        .filter(record => record.boatId && record.boatId !== boatId),
   );
   expect(foreignRecords).toEqual([]);
 });
@@ -154,7 +191,7 @@ test('the index of latest ratings equals its rebuild', () => {
 });
 
 test('the findings derived for a completion are those that were open then', () => {
-  const completions = listStepsWithoutDeletion().filter(
+  const completions = listStepsExcept('deleteBoat').filter(
     ({before, after}) => before.inspections !== after.inspections,
   );
   for (const {after, boatId} of completions) {

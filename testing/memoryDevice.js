@@ -3,7 +3,7 @@ import {createMemoryArchive} from './memoryArchive';
 import {createMemoryFiles} from './memoryFiles';
 import {createMemoryStorage} from './memoryStorage';
 
-const DEFAULT_REGION = {
+export const DEFAULT_REGION = {
   localeTag: 'en-GB',
   countryCode: 'GB',
   currency: 'GBP',

@@ -1,4 +1,5 @@
 import {renderHtml} from '../documents/html/renderHtml';
+import {createBodyBlocks} from '../documents/reports/inspectionBody';
 import {createInspectionDocument} from '../documents/reports/inspectionDocument';
 import {createRigSummaryDocument} from '../documents/reports/rigSummaryDocument';
 import {createFormatter} from '../i18n/formatter';
@@ -7,6 +8,7 @@ import {
   selectInspectionReport,
 } from '../store/reports/inspectionReport';
 import {selectRigSummaryReport} from '../store/reports/rigSummary';
+import {DEFAULT_REGION} from './memoryDevice';
 
 export const INSURER_FORM_DRAFT = {
   name: 'Rig Condition Form RC-2',
@@ -44,6 +46,12 @@ export const getInspectionDocument = ({getState, device}, inspectionId) =>
     selectInspectionReport(getState(), inspectionId),
     selectAddendum(getState(), inspectionId),
   );
+
+const BODY_FORMATTER = createFormatter(DEFAULT_REGION);
+
+/** The blocks of a report that must never change. */
+export const getReportBody = (state, inspectionId) =>
+  createBodyBlocks(BODY_FORMATTER, selectInspectionReport(state, inspectionId));
 
 export const getRigSummaryDocument = ({getState, device}, boatId) =>
   createRigSummaryDocument(
