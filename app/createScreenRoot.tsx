@@ -9,6 +9,7 @@ import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {
   initialWindowMetrics,
   SafeAreaProvider,
+  type Metrics,
 } from 'react-native-safe-area-context';
 import {Provider as StoreProvider} from 'react-redux';
 import type {Presentation, ScreenRootProps} from '../device/ports/navigation';
@@ -20,6 +21,12 @@ import {selectSetting} from '../store/settings';
 import type {AppStore} from '../store/store';
 import {createScreenStore} from './createScreenStore';
 import {ScreenErrorBoundary} from './ScreenErrorBoundary';
+
+// Without initial metrics, a screen stays blank until its insets are measured.
+const EMPTY_METRICS: Metrics = {
+  frame: {x: 0, y: 0, width: 0, height: 0},
+  insets: {top: 0, right: 0, bottom: 0, left: 0},
+};
 
 const ColorsProvider: FC<PropsWithChildren> = ({children}) => {
   const preference = useStoreSelector(state => selectSetting(state, 'theme'));
@@ -53,7 +60,8 @@ export const createScreenRoot =
           <ScreenIdContext value={screenId}>
             <ColorsProvider>
               <GestureHandlerRootView>
-                <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+                <SafeAreaProvider
+                  initialMetrics={initialWindowMetrics ?? EMPTY_METRICS}>
                   <ScreenErrorBoundary isSheet={presentation === 'sheet'}>
                     <Content {...params} />
                   </ScreenErrorBoundary>
