@@ -10,7 +10,7 @@ import type {RawTables} from '../persistence/migrations';
 const FORMAT_NAME = 'stayward-records';
 
 /** Characters serialized between file calls, which let the interface run. */
-const CHUNK_LENGTH = 500_000;
+const CHUNK_LENGTH = 200_000;
 
 export interface RecordsFile {
   version: number;
