@@ -21,6 +21,10 @@ describe('isMatchingPart', () => {
     ['5/16"', '7,94', true],
     ['5/16"', '8 mm', false],
     ['18 mm', '8 mm', false],
+    ['1x19 8mm', '8 mm', true],
+    ['8 mm 1×19', '8 mm', true],
+    ['1 x 19 wire, 8 mm', '8 mm', true],
+    ['7x19 4mm', '7 mm', false],
     ['M8', '8 mm', false],
     ['', '8 mm', false],
   ])('size "%s" against %s is %s', (size, specSize, expected) => {

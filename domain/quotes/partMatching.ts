@@ -5,6 +5,9 @@ import type {Part, PartSpec, Quote, QuoteLine} from '../records/quote';
 // 7.94 mm is 5/16 in, but 8 mm is not: their swages are not interchangeable.
 const SIZE_TOLERANCE_MILLIMETERS = 0.01;
 
+// `1x19` and `7x19` count strands, and are not sizes.
+const WIRE_CONSTRUCTION = /\b[17] ?[x×] ?(?:7|19)\b(?: wire)?,?/i;
+
 // The diameter comes first in `8 mm x 12 m` and `8 mm wire, 1/2 in pin`.
 const SIZE_SUFFIX = /\s*(?:[x×(;]|,\s|wire|rod).*$/i;
 
@@ -16,7 +19,10 @@ export const isMatchingPart = (part: Part, spec: PartSpec): boolean => {
   ) {
     return false;
   }
-  const diameter = parseDiameter(part.size.replace(SIZE_SUFFIX, ''), 'metric');
+  const sizeText = part.size
+    .replace(WIRE_CONSTRUCTION, '')
+    .replace(SIZE_SUFFIX, '');
+  const diameter = parseDiameter(sizeText, 'metric');
   return (
     diameter.ok &&
     diameter.value !== undefined &&
