@@ -3,7 +3,6 @@ import {editComponent, replaceComponents} from '../../store/componentEditing';
 import {addCorrection} from '../../store/corrections';
 import {saveCalibration} from '../../store/gaugeCalibrations';
 import {resolveBoatFinding} from '../../store/inspecting/resolveBoatFinding';
-import {saveItemTensions} from '../../store/inspectionTensions';
 import {insurerFormDeleted, saveInsurerForm} from '../../store/insurerForms';
 import {savePhotoCaption} from '../../store/photoEditing';
 import {refreshToday} from '../../store/runtime';
@@ -15,6 +14,7 @@ import {
   createDefectAnswer,
   openInspection,
   rateComponent,
+  recordItemTension,
   runInspection,
   skipRemainingAndComplete,
   unwrapResult,
@@ -61,16 +61,7 @@ const createAnnualFixture = async () => {
       },
     },
   });
-  store.dispatch(
-    saveItemTensions({
-      inspectionId,
-      itemId: 'tensionReadings',
-      unit: 'gauge',
-      gaugeName: '',
-      retuned: false,
-      textByComponentId: {[portId]: '27'},
-    }),
-  );
+  recordItemTension(store, inspectionId, portId, '27');
   const photo = await takePhoto(store, {
     boatId,
     inspectionId,
@@ -163,6 +154,19 @@ test.each(Object.entries(LATER_CHANGES))(
     expect(getBody(store, inspectionId)).toEqual(expectedBody);
   },
 );
+
+test('a new mast does not rename a stay that was measured and then replaced', async () => {
+  const {store, boatId, portId} = await createInspectionFixture();
+  const inspectionId = openInspection(store, {boatId, templateId: 'annual'});
+  recordItemTension(store, inspectionId, portId, '27');
+  store.dispatch(replaceComponents(boatId, {componentIds: [portId], note: ''}));
+  skipRemainingAndComplete(store, inspectionId);
+  const expectedBody = getBody(store, inspectionId);
+
+  store.dispatch(editBoat(boatId, createBoatPlan({rigType: 'ketch'})));
+
+  expect(getBody(store, inspectionId)).toEqual(expectedBody);
+});
 
 test('the body is unchanged after a restart', async () => {
   const {store, inspectionId} = await createAnnualFixture();

@@ -138,8 +138,11 @@ export const selectInspectionReport = createSelector(
       inspection,
       template,
       rig,
-      // `currentRig` names only the components that are in no snapshot.
-      namingRigs: [...snapshotRigs, currentRig],
+      // A stay that was measured and removed before any answer is in no snapshot.
+      namingRigs: [
+        ...snapshotRigs,
+        {...rig, components: currentRig.components},
+      ],
       date,
       results,
       statuses: listComponentStatuses(
