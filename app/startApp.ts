@@ -6,8 +6,8 @@ import type {Services} from '../helpers/services';
 import {resolveColors} from '../helpers/theme';
 import {createToastStore} from '../helpers/toasts';
 import {createFormatter} from '../i18n/formatter';
-import {retrySave} from '../store/retrySave';
 import {
+  retrySave,
   refreshToday,
   selectHasUnsavedChanges,
   selectIsDatabaseLoaded,

@@ -40,7 +40,7 @@ const saveImage =
     buildPhoto: (image: StoredImage, state: RootState) => Photo | undefined,
   ): AppThunk<Promise<Result<Id, SaveImageError>>> =>
   (dispatch, getState, {device, enqueueFileTask}) =>
-    // Queued, so that the sweep for orphans cannot run between the two steps.
+    // Queued, so that `setAsideOrphanFiles` cannot run between the two steps.
     enqueueFileTask(async () => {
       const result = await storeImage(device, source);
       if (!result.ok) {

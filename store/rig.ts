@@ -1,9 +1,9 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {sortComponents} from '../domain/componentOrder';
-import {compareTimestamps} from '../domain/dates';
 import type {Boat} from '../domain/records/boat';
 import type {Id} from '../domain/records/common';
 import type {Rig} from '../domain/records/inspection';
+import {selectBoats} from './boats';
 import {selectSetting} from './settings';
 import type {RootState} from './types';
 
@@ -12,16 +12,9 @@ export const selectBoatIdArgument = (_state: RootState, boatId: Id): Id =>
 
 /** Falls back to the oldest unarchived boat when the chosen one is gone. */
 export const selectCurrentBoat = createSelector(
-  [
-    (state: RootState) => state.boats,
-    (state: RootState) => selectSetting(state, 'currentBoatId'),
-  ],
+  [selectBoats, (state: RootState) => selectSetting(state, 'currentBoatId')],
   (boats, currentBoatId): Boat | undefined => {
-    const candidates = Object.values(boats)
-      .filter(boat => !boat.archived)
-      .sort((left, right) =>
-        compareTimestamps(left.createdAt, right.createdAt),
-      );
+    const candidates = boats.filter(boat => !boat.archived);
     return candidates.find(boat => boat.id === currentBoatId) ?? candidates[0];
   },
 );

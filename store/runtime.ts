@@ -2,6 +2,7 @@ import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {toCalendarDate} from '../domain/dates';
 import type {CalendarDate} from '../domain/records/common';
 import type {Result} from '../domain/result';
+import {ignoreFailure} from './ignoreFailure';
 import type {AppThunk, LoadProblem, RootState, RuntimeState} from './types';
 
 // `createAppStore` sets `today` from the device clock before any selector runs.
@@ -48,6 +49,12 @@ export const retryLoad =
   (): AppThunk<Promise<Result<void, LoadProblem>>> =>
   (_dispatch, _getState, {loadDatabase}) =>
     loadDatabase();
+
+/** Never rejects: a failure shows as `runtime.hasUnsavedChanges`. */
+export const retrySave =
+  (): AppThunk<Promise<void>> =>
+  (_dispatch, _getState, {saveChanges}) =>
+    ignoreFailure(saveChanges());
 
 export const selectToday = (state: RootState): CalendarDate =>
   state.runtime.today;

@@ -8,6 +8,7 @@ import {
   selectInspectionReport,
 } from '../store/reports/inspectionReport';
 import {selectRigSummaryReport} from '../store/reports/rigSummary';
+import {runInspection, skipRemainingAndComplete} from './inspections';
 import {DEFAULT_REGION} from './memoryDevice';
 
 export const INSURER_FORM_DRAFT = {
@@ -89,4 +90,12 @@ export const getReportText = (store, inspectionId) => {
   );
   const [body, addendum] = text.split(' | Addendum | ');
   return {body, addendum};
+};
+
+export const runAndGetBody = ({store, boatId}, options) =>
+  getReportText(store, runInspection(store, {boatId, ...options})).body;
+
+export const completeAndGetBody = (store, inspectionId) => {
+  skipRemainingAndComplete(store, inspectionId);
+  return getReportText(store, inspectionId).body;
 };

@@ -31,7 +31,7 @@ export const ITEM_TARGETS = [
 export type ItemTarget = (typeof ITEM_TARGETS)[number];
 
 export const MEASUREMENT_TYPES = ['tension', 'diameter'] as const;
-export type MeasurementType = (typeof MEASUREMENT_TYPES)[number];
+type MeasurementType = (typeof MEASUREMENT_TYPES)[number];
 
 export interface ChecklistItem {
   id: string;

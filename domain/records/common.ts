@@ -17,7 +17,7 @@ export interface BoatRecord {
   boatId: Id;
 }
 
-export type DimensionUnit = 'mm' | 'in' | 'm' | 'ft';
+type DimensionUnit = 'mm' | 'in' | 'm' | 'ft';
 
 /** A physical size, stored unrounded and displayed as entered. */
 export interface Dimension {

@@ -47,7 +47,6 @@ export const STAY_ROLES = [
   'bobstay',
   'customStay',
 ] as const;
-export type StayRole = (typeof STAY_ROLES)[number];
 
 export const COMPONENT_ROLES = [
   ...STAY_ROLES,

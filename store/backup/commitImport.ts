@@ -43,7 +43,7 @@ const keepCurrentRecords = async (
   );
 };
 
-/** Puts every file in place, then replaces the records in one write. */
+/** Writes every file, then replaces the records in one write. */
 const applyImport =
   (staged: StagedImport, options: TaskOptions): AppThunk<Promise<void>> =>
   async (_dispatch, getState, {device, replaceDatabase}) => {

@@ -49,7 +49,7 @@ export const deleteOrphanPhotos =
   (_dispatch, getState, {device: {files}, saveChanges, enqueueFileTask}) =>
     toBackupResult(
       enqueueFileTask(async () => {
-        // No stored record may still refer to a file that is about to go.
+        // No stored record may still refer to a file that is removed.
         await saveChanges();
         await restoreOrphanFiles(files, getState());
         await files.removePath(getOrphanDirectory(files));

@@ -3,6 +3,7 @@ import {isBlank} from '../../domain/input/text';
 import type {Id} from '../../domain/records/common';
 import {selectDraftAnswers, selectOpenAnswers} from '../draftAnswers';
 import {selectOpenInspection} from '../openInspections';
+import {selectInspectionPhotos} from '../photos';
 import {selectInspectionReadings} from '../tensionReadings';
 import type {RootState} from '../types';
 
@@ -32,9 +33,7 @@ export const selectContentCounts = (
     answers: answers.length,
     defects: countDefects(answers),
     notes: notes.filter(note => !isBlank(note)).length,
-    photos: Object.values(state.photos).filter(
-      photo => photo.inspectionId === inspectionId,
-    ).length,
+    photos: selectInspectionPhotos(state, inspectionId).length,
     readings: selectInspectionReadings(state, inspectionId).length,
     diameters: drafts.flatMap(({diameters}) => diameters ?? []).length,
   };
