@@ -39,7 +39,7 @@ svg {
   text-size-adjust: 100%;
 }
 
-@media (min-width: 901px) {
+@media (min-width: 901px) and (pointer: fine) {
   html {
     display: grid;
     place-items: center;
