@@ -1,4 +1,5 @@
-import {useMemo, useState, type FC} from 'react';
+import {weakMapMemoize} from '@reduxjs/toolkit';
+import {useState, type FC} from 'react';
 import {diagramMessages} from '../../documents/diagram/diagramText';
 import {
   createDiagram,
@@ -27,6 +28,11 @@ const HELP_MESSAGES = {
   astern: messages.asternHelp,
 };
 
+// Unlike `useMemo`, these survive a switch to the list or to another boat.
+const getViewpoints = weakMapMemoize(listViewpoints);
+const getDiagram = weakMapMemoize(createDiagram);
+const getUnpositionedComponents = weakMapMemoize(listUnpositionedComponents);
+
 interface RigDiagramProps extends RigConditions {
   onSelectComponent?: (componentId: Id) => void;
   isLegendHidden?: boolean;
@@ -41,18 +47,15 @@ export const RigDiagram: FC<RigDiagramProps> = ({
   const {formatText} = useFormatter();
   const chooseComponent = useChooseComponent(conditions);
   const [selection, setSelection] = useState<Viewpoint>();
-  const viewpoints = useMemo(() => listViewpoints(rig), [rig]);
+  const viewpoints = getViewpoints(rig);
   // An edit of the boat can remove the selected mast.
   const viewpoint =
     viewpoints.find(
       ({kind, mast}) =>
         kind === selection?.kind && mast?.id === selection.mast?.id,
     ) ?? viewpoints[0];
-  const diagram = useMemo(
-    () => createDiagram(rig, viewpoint),
-    [rig, viewpoint],
-  );
-  const unpositioned = useMemo(() => listUnpositionedComponents(rig), [rig]);
+  const diagram = getDiagram(rig, viewpoint);
+  const unpositioned = getUnpositionedComponents(rig);
   const defectsOutsideView = listOmittedComponents(rig, diagram).filter(
     component =>
       needsAttention(component.id, conditions) &&

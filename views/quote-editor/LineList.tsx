@@ -51,7 +51,7 @@ export const LineList: FC<{quote: Quote; hasToolbar: boolean}> = ({
       {...revealProps}
       data={lines}
       renderItem={renderLine}
-      initialNumToRender={6}
+      initialNumToRender={4}
       // Android takes the focus from a text input whose row is clipped.
       removeClippedSubviews={false}
       ListHeaderComponent={
