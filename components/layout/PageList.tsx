@@ -7,6 +7,13 @@ interface PageListProps<TItem> extends FlatListProps<TItem> {
   listRef?: RefObject<FlatList<TItem> | null>;
 }
 
+/**
+ * A key for a long list whose rows shift. It remounts a row that moves, so that
+ * it is measured again: with stale offsets, FlatList can render every row.
+ */
+export const createRowKey = (id: string, index: number): string =>
+  `${index}/${id}`;
+
 /** A screen's virtualized list. */
 export const PageList = <TItem,>({
   listRef,

@@ -1,7 +1,7 @@
 import {useRef, useState, type FC, type ReactElement} from 'react';
 import {View, type FlatList} from 'react-native';
 import {CheckboxControl} from '../../components/forms/CheckboxControl';
-import {PageList} from '../../components/layout/PageList';
+import {createRowKey, PageList} from '../../components/layout/PageList';
 import {PageSection} from '../../components/layout/PageSection';
 import {Screen} from '../../components/layout/Screen';
 import {Stack} from '../../components/layout/Stack';
@@ -113,6 +113,7 @@ const ComponentPage: FC<{component: Component; rig: Rig}> = ({
       <PageList
         listRef={listRef}
         data={isRoutineHidden ? notableEvents : events}
+        keyExtractor={({key}, index) => createRowKey(key, index)}
         renderItem={renderEvent}
         initialNumToRender={3}
         ListHeaderComponent={header}

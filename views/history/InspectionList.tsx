@@ -1,7 +1,7 @@
 import {useMemo, useState, type FC} from 'react';
 import {RadioControl} from '../../components/forms/RadioControl';
 import {EmptyState} from '../../components/EmptyState';
-import {PageList} from '../../components/layout/PageList';
+import {createRowKey, PageList} from '../../components/layout/PageList';
 import type {Id} from '../../domain/records/common';
 import {useNavigation} from '../../helpers/navigation';
 import {useFormatter} from '../../helpers/services';
@@ -37,7 +37,7 @@ export const InspectionList: FC<{boatId: Id}> = ({boatId}) => {
   return (
     <PageList
       data={matches}
-      keyExtractor={({id}) => id}
+      keyExtractor={({id}, index) => createRowKey(id, index)}
       renderItem={({item, index}) => (
         <InspectionRow inspection={item} previous={matches[index - 1]} />
       )}

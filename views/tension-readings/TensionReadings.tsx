@@ -1,5 +1,5 @@
 import {useMemo, type FC} from 'react';
-import {PageList} from '../../components/layout/PageList';
+import {createRowKey, PageList} from '../../components/layout/PageList';
 import {Screen} from '../../components/layout/Screen';
 import {tensionMessages} from '../../components/tension/messages';
 import {ReadingRow} from '../../components/tension/ReadingRow';
@@ -22,7 +22,7 @@ export const TensionReadings: FC<ScreenParams['TensionReadings']> = ({
     <Screen title={formatText(messages.title)} subtitle={componentName}>
       <PageList
         data={entries}
-        keyExtractor={({readingId}) => readingId}
+        keyExtractor={({readingId}, index) => createRowKey(readingId, index)}
         renderItem={({item}) => <ReadingRow entry={item} />}
         ListEmptyComponent={
           <Typography variant="secondary">
