@@ -25,17 +25,17 @@ interface InspectionRowProps {
 
 export const InspectionRow = memo<InspectionRowProps>(
   ({inspection, previous}) => {
-    const {id: inspectionId, rigSnapshotId} = inspection;
+    const inspectionId = inspection.id;
     const formatter = useFormatter();
     const {openScreen} = useNavigation();
     const template = useStoreSelector(state =>
       selectInspectionTemplate(state, inspectionId),
     );
-    const rig = useStoreSelector(state => state.rigSnapshots[rigSnapshotId]);
+    const rigSnapshots = useStoreSelector(state => state.rigSnapshots);
     const isCorrected = useStoreSelector(
       state => selectCorrections(state, inspectionId).length > 0,
     );
-    if (!template || !rig) {
+    if (!template) {
       return null;
     }
 
@@ -46,7 +46,7 @@ export const InspectionRow = memo<InspectionRowProps>(
       formatter,
       inspection,
       template,
-      rig,
+      rigSnapshots,
     );
     return (
       <>

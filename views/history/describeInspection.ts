@@ -8,6 +8,7 @@ import {
   QUICK_RATE_TEMPLATE_ID,
   type ChecklistTemplate,
 } from '../../domain/records/checklist';
+import type {Table} from '../../domain/records/common';
 import type {Inspection, Rig} from '../../domain/records/inspection';
 import {formatComponentName} from '../../i18n/componentNames';
 import type {Formatter} from '../../i18n/formatter';
@@ -24,7 +25,7 @@ export const describeInspection = (
   formatter: Formatter,
   {answers, completedAt}: Inspection,
   template: ChecklistTemplate,
-  rig: Rig,
+  rigSnapshots: Table<Rig>,
 ): InspectionDescription => {
   const date = formatter.formatDate(completedAt);
   const [answer] = answers;
@@ -35,10 +36,18 @@ export const describeInspection = (
       badges: listDefectCounts(formatter, counts, template),
     };
   }
-  const componentIds = answer.componentRatings.map(named => named.componentId);
-  const componentNames = rig.components
-    .filter(({id}) => componentIds.includes(id))
-    .map(component => formatComponentName(formatter, component, rig, 'short'));
+  // A defect kept from a discarded inspection can be on a part replaced since.
+  const componentNames = answer.componentRatings.map(
+    ({componentId, rigSnapshotId}) => {
+      const rig = rigSnapshots[rigSnapshotId];
+      const component = rig?.components.find(({id}) => id === componentId);
+      return (
+        rig &&
+        component &&
+        formatComponentName(formatter, component, rig, 'short')
+      );
+    },
+  );
   return {
     description: joinDetails([
       date,
