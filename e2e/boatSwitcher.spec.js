@@ -7,7 +7,11 @@ const {
   switchBoat,
   tapInSwitcher,
 } = require('./steps/boats');
-const {findComponentRow, PORT_V1} = require('./steps/components');
+const {
+  findComponentRow,
+  PORT_V1,
+  scrollUntilVisible,
+} = require('./steps/components');
 const {
   fillField,
   getButton,
@@ -74,8 +78,10 @@ test('removing a stay with an open finding records a reason', async ({
   await saveBoat(page);
   await expect(page.getByRole('button', {name: 'D1F'})).toHaveCount(0);
 
-  await tapInSwitcher(page, `Edit ${BOAT_NAME}`);
-  await page.getByRole('button', {name: '20 retired components'}).tap();
+  await page.getByRole('tab', {name: 'List'}).tap();
+  const retiredLink = page.getByRole('button', {name: '20 retired components'});
+  await scrollUntilVisible(page, retiredLink);
+  await retiredLink.tap();
   await page.getByRole('button', {name: PORT_D1F}).first().tap();
   await expect(
     topScreen.getByText('New mast with single lowers'),

@@ -4,7 +4,18 @@ const {
   openComponent,
   PORT_V1,
 } = require('./steps/components');
-const {fillField, tapButton, tapRadio} = require('./steps/controls');
+const {
+  fillField,
+  getRow,
+  tapButton,
+  tapRadio,
+  tapTab,
+} = require('./steps/controls');
+const {
+  jumpToItem,
+  recordDefect,
+  startChecklist,
+} = require('./steps/inspections');
 const {expectAccessible} = require('./support/accessibility');
 const {openApp, restartApp, setFault} = require('./support/preview');
 const {expect, test} = require('./support/test');
@@ -64,4 +75,35 @@ test('a change that failed to save is kept and saved by Retry', async ({
   await expect(topScreen.getByText('Not saved.')).toBeHidden();
   await restartApp(page);
   await expect(topScreen.getByText('Sloop, 50 components')).toBeVisible();
+});
+
+test('an overdue rig that nobody has rated is not called Poor', async ({
+  page,
+  topScreen,
+}) => {
+  await addFirstBoat(page, {installDate: '13 years ago'});
+
+  await expect(topScreen.getByText('Worst: Overdue')).toBeVisible();
+});
+
+test('the list marks a defect in an unfinished inspection', async ({page}) => {
+  await addFirstBoat(page);
+  await startChecklist(page);
+  await jumpToItem(page, 'Shrouds');
+  await recordDefect(page, {component: PORT_V1});
+  await tapButton(page, 'Finish later');
+  await tapTab(page, 'Rig');
+
+  await expect(await findComponentRow(page, PORT_V1)).toContainText(
+    'Defect in an unfinished inspection',
+  );
+});
+
+test('a short phone shows the foot of each stay without scrolling', async ({
+  page,
+}) => {
+  await page.setViewportSize({width: 375, height: 667});
+  await addFirstBoat(page, {installDate: '13 years ago'});
+
+  await expect(getRow(page, 'Backstay, fittings')).toBeInViewport({ratio: 1});
 });

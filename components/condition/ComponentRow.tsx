@@ -1,4 +1,5 @@
 import {memo} from 'react';
+import {diagramMessages} from '../../documents/diagram/diagramText';
 import type {Id} from '../../domain/records/common';
 import type {ComponentStatus} from '../../domain/rigStatus';
 import {useFormatter} from '../../helpers/services';
@@ -11,6 +12,7 @@ import {
   formatLifeWithWarning,
   formatStatusWord,
 } from '../../i18n/statusText';
+import {Badge} from '../Badge';
 import {ListRow} from '../ListRow';
 import {ConditionBadge} from './ConditionBadge';
 import {LifeLabel} from './LifeLabel';
@@ -20,15 +22,18 @@ interface ComponentRowProps {
   rig: NamingContext;
   /** Shows only the label, for a fitting listed under its stay. */
   isNested?: boolean;
+  /** True when an unfinished inspection names it in a defect. */
+  hasPendingDefect?: boolean;
   onSelect: (componentId: Id) => void;
 }
 
 export const ComponentRow = memo(
-  ({status, rig, isNested, onSelect}: ComponentRowProps) => {
+  ({status, rig, isNested, hasPendingDefect, onSelect}: ComponentRowProps) => {
     const formatter = useFormatter();
     const {component, condition, life, latestRating} = status;
     const name = formatComponentName(formatter, component, rig);
     const statusWord = formatStatusWord(formatter, status);
+    const pendingText = formatter.formatText(diagramMessages.pending);
     return (
       <ListRow
         title={isNested ? component.label : name}
@@ -39,10 +44,14 @@ export const ComponentRow = memo(
           name,
           statusWord,
           formatLifeWithWarning(formatter, life),
+          ...(hasPendingDefect ? [pendingText] : []),
         ].join(', ')}
         trailing={<ConditionBadge condition={condition} label={statusWord} />}
         onPress={() => onSelect(component.id)}>
         <LifeLabel life={life} />
+        {hasPendingDefect && (
+          <Badge icon="exclamation-circle" label={pendingText} />
+        )}
       </ListRow>
     );
   },

@@ -16,9 +16,6 @@ export const messages = createMessages('boatSetup', {
   boatName: 'Boat name',
   length: 'Length',
   boatDetailsHelp: 'Make, year, hull number, insurer and age limit',
-  retiredCount:
-    '{count, plural, one {# retired component} other {# retired components}}',
-  retiredHelp: 'No longer on the boat. Their history is kept.',
 
   mastCount: 'Number of masts',
   masts: '{count, plural, one {# mast} other {# masts}}',

@@ -1,19 +1,15 @@
-import type {FC} from 'react';
+import type {FC, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {ConditionBadge} from '../../components/condition/ConditionBadge';
 import {Stack, WrapRow} from '../../components/layout/Stack';
-import {tensionMessages} from '../../components/tension/messages';
-import {Toolbar} from '../../components/Toolbar';
 import {Typography} from '../../components/Typography';
 import type {Rig} from '../../domain/records/inspection';
-import {useNavigation} from '../../helpers/navigation';
 import {useFormatter} from '../../helpers/services';
-import {titleMessages} from '../../i18n/commonMessages';
 import {formatRigAge} from '../../i18n/statusText';
-import {conditionMessages, rigTypeMessages} from '../../i18n/vocabulary';
+import {rigTypeMessages} from '../../i18n/vocabulary';
 import {useStoreSelector} from '../../store/hooks';
-import {selectAgeSummary, selectBoatCondition} from '../../store/rigStatus';
+import {selectAgeSummary} from '../../store/rigStatus';
 import {AgeAlerts} from './AgeAlerts';
+import {BoatConditionBadge} from './BoatConditionBadge';
 import {FindingAlerts} from './FindingAlerts';
 import {messages} from './messages';
 
@@ -25,17 +21,19 @@ const styles = StyleSheet.create({
 interface RigOverviewProps {
   rig: Rig;
   onShowFindings: () => void;
+  /** Content under the alerts. */
+  children?: ReactNode;
 }
 
-export const RigOverview: FC<RigOverviewProps> = ({rig, onShowFindings}) => {
+export const RigOverview: FC<RigOverviewProps> = ({
+  rig,
+  onShowFindings,
+  children,
+}) => {
   const formatter = useFormatter();
   const {formatText} = formatter;
-  const {openScreen} = useNavigation();
   const boatId = rig.boat.id;
   const ages = useStoreSelector(state => selectAgeSummary(state, boatId));
-  const condition = useStoreSelector(state =>
-    selectBoatCondition(state, boatId),
-  );
 
   return (
     <Stack gap="sm">
@@ -51,40 +49,12 @@ export const RigOverview: FC<RigOverviewProps> = ({rig, onShowFindings}) => {
             })}
           </Typography>
         </View>
-        <ConditionBadge
-          condition={condition}
-          label={formatText(messages.worstCondition, {
-            condition: formatText(conditionMessages[condition]),
-          })}
-        />
+        <BoatConditionBadge boatId={boatId} />
       </WrapRow>
       <Stack gap="xs">
         <FindingAlerts boatId={boatId} onShowFindings={onShowFindings} />
         <AgeAlerts boatId={boatId} />
-        <Toolbar
-          actions={[
-            {
-              icon: 'dashboard',
-              label: formatText(tensionMessages.tensionSheet),
-              onPress: () => openScreen('TensionSheet', {boatId}),
-            },
-            {
-              icon: 'calendar',
-              label: formatText(titleMessages.due),
-              onPress: () => openScreen('Due', {boatId}),
-            },
-            {
-              icon: 'sync',
-              label: formatText(titleMessages.rerig),
-              onPress: () => openScreen('Replace', {boatId}),
-            },
-            {
-              icon: 'file-text',
-              label: formatText(titleMessages.rigSummary),
-              onPress: () => openScreen('RigSummary', {boatId}),
-            },
-          ]}
-        />
+        {children}
       </Stack>
     </Stack>
   );

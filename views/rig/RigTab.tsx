@@ -1,17 +1,21 @@
 import {useMemo, useState, type FC, type ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {BackupReminder} from '../../components/backup/BackupReminder';
 import {ComponentRow} from '../../components/condition/ComponentRow';
 import {createOptions} from '../../components/forms/option';
 import {BoatTabScreen} from '../../components/layout/BoatTabScreen';
 import {PageList} from '../../components/layout/PageList';
+import {RetiredComponentsLink} from '../../components/RetiredComponentsLink';
 import {SegmentedTabs} from '../../components/SegmentedTabs';
 import {Typography} from '../../components/Typography';
 import type {Id} from '../../domain/records/common';
 import {useFormatter} from '../../helpers/services';
 import {SPACING} from '../../helpers/theme';
 import {useOpenComponent} from '../../helpers/useOpenComponent';
-import {selectOpenFindings} from '../../store/findings';
+import {
+  selectOpenFindings,
+  selectPendingDefectComponentIds,
+} from '../../store/findings';
 import {useStoreSelector} from '../../store/hooks';
 import {selectRig} from '../../store/rig';
 import {selectComponentStatuses} from '../../store/rigStatus';
@@ -20,13 +24,17 @@ import {FindingRow} from './FindingRow';
 import {createListRows, DIAGRAM_ROWS, type RigRow} from './listRows';
 import {messages} from './messages';
 import {RigOverview} from './RigOverview';
+import {RigToolbar} from './RigToolbar';
 
 const VIEW_MODES = ['diagram', 'list'] as const;
 /** The rows that fit under the overview on a phone. */
 const INITIAL_ROW_COUNT = 5;
+/** In a shorter window, the toolbar would push the hull off the first screen. */
+const MIN_TALL_WINDOW_HEIGHT = 700;
 
 const styles = StyleSheet.create({
   heading: {paddingTop: SPACING.lg},
+  toolbar: {paddingTop: SPACING.md},
   fitting: {paddingLeft: SPACING.xl},
 });
 
@@ -40,6 +48,10 @@ const RigContent: FC<{boatId: Id}> = ({boatId}) => {
   const statuses = useStoreSelector(state =>
     selectComponentStatuses(state, boatId),
   );
+  const pendingDefectIds = useStoreSelector(state =>
+    selectPendingDefectComponentIds(state, boatId),
+  );
+  const isTallWindow = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
   const listRows = useMemo(
     () => createListRows(findings, statuses),
     [findings, statuses],
@@ -68,6 +80,9 @@ const RigContent: FC<{boatId: Id}> = ({boatId}) => {
               status={row.status}
               rig={rig}
               isNested={isNested}
+              hasPendingDefect={pendingDefectIds.includes(
+                row.status.component.id,
+              )}
               onSelect={openComponent}
             />
           </View>
@@ -76,20 +91,39 @@ const RigContent: FC<{boatId: Id}> = ({boatId}) => {
     }
   };
 
+  const isDiagram = viewMode === 'diagram';
+  const shortWindowToolbar = !isTallWindow && (
+    <View style={styles.toolbar}>
+      <RigToolbar boatId={boatId} />
+    </View>
+  );
+
   return (
     <PageList
-      data={viewMode === 'diagram' ? DIAGRAM_ROWS : listRows}
+      data={isDiagram ? DIAGRAM_ROWS : listRows}
       renderItem={renderRow}
       initialNumToRender={INITIAL_ROW_COUNT}
-      ListFooterComponent={BackupReminder}
+      ListFooterComponent={
+        <>
+          {isDiagram ? (
+            shortWindowToolbar
+          ) : (
+            <RetiredComponentsLink boatId={boatId} />
+          )}
+          <BackupReminder />
+        </>
+      }
       ListHeaderComponent={
         <>
-          <RigOverview rig={rig} onShowFindings={() => setViewMode('list')} />
+          <RigOverview rig={rig} onShowFindings={() => setViewMode('list')}>
+            {isTallWindow && <RigToolbar boatId={boatId} />}
+          </RigOverview>
           <SegmentedTabs
             options={createOptions(formatter, VIEW_MODES, messages)}
             value={viewMode}
             onChange={setViewMode}
           />
+          {!isDiagram && shortWindowToolbar}
         </>
       }
     />

@@ -1,3 +1,4 @@
+import type {Condition} from '../../domain/condition';
 import {createMessages} from '../../i18n/createMessages';
 
 export const messages = createMessages('rig', {
@@ -6,7 +7,6 @@ export const messages = createMessages('rig', {
   rigAge: 'Rig age: {age}',
   description:
     '{rigType}, {count, plural, one {# component} other {# components}}',
-  worstCondition: 'Worst: {condition}',
   findingCount: '{count, plural, one {# open finding} other {# open findings}}',
   overdue: 'Overdue: {components}',
   dueSoon: 'Due soon: {components}',
@@ -15,3 +15,14 @@ export const messages = createMessages('rig', {
   findingAge:
     '{days, plural, =0 {Found today} one {Open for # day} other {Open for # days}}',
 });
+
+export const boatConditionMessages = createMessages<Condition | 'overdue'>(
+  'rig.condition',
+  {
+    poor: 'Worst: Poor',
+    overdue: 'Worst: Overdue',
+    fair: 'Worst: Fair',
+    unrated: '{unratedCount, number} not rated',
+    good: 'All rated Good',
+  },
+);

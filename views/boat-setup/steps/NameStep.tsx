@@ -4,12 +4,12 @@ import {TextField} from '../../../components/forms/TextField';
 import {PageScroll} from '../../../components/layout/PageScroll';
 import {ListRow} from '../../../components/ListRow';
 import {Typography} from '../../../components/Typography';
+import {RetiredComponentsLink} from '../../../components/RetiredComponentsLink';
 import {useNavigation} from '../../../helpers/navigation';
 import {useFormatter} from '../../../helpers/services';
 import {titleMessages} from '../../../i18n/commonMessages';
 import {messages, stepMessages} from '../messages';
 import type {StepProps} from '../useDraft';
-import {RetiredComponentsLink} from './RetiredComponentsLink';
 
 export const NameStep: FC<StepProps> = ({draft: {savedRig}}) => {
   const {formatText} = useFormatter();

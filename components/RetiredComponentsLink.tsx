@@ -1,11 +1,17 @@
 import type {FC} from 'react';
-import {ListRow} from '../../../components/ListRow';
-import type {Id} from '../../../domain/records/common';
-import {useNavigation} from '../../../helpers/navigation';
-import {useFormatter} from '../../../helpers/services';
-import {selectRetiredComponents} from '../../../store/boatEditing';
-import {useStoreSelector} from '../../../store/hooks';
-import {messages} from '../messages';
+import type {Id} from '../domain/records/common';
+import {useNavigation} from '../helpers/navigation';
+import {useFormatter} from '../helpers/services';
+import {createMessages} from '../i18n/createMessages';
+import {selectRetiredComponents} from '../store/boatEditing';
+import {useStoreSelector} from '../store/hooks';
+import {ListRow} from './ListRow';
+
+const messages = createMessages('retiredComponentsLink', {
+  retiredCount:
+    '{count, plural, one {# retired component} other {# retired components}}',
+  retiredHelp: 'No longer on the boat. Their history is kept.',
+});
 
 /** Renders nothing while the boat has no retired component. */
 export const RetiredComponentsLink: FC<{boatId: Id}> = ({boatId}) => {
