@@ -19,6 +19,7 @@ import {useStoreDispatch, useStoreSelector} from '../../store/hooks';
 import {goToItem} from '../../store/inspecting/editInspection';
 import {selectOpenInspection} from '../../store/openInspections';
 import {messages} from './messages';
+import {useInitialScroll} from './useInitialScroll';
 
 const styles = StyleSheet.create({laterSection: {marginTop: SPACING.xl}});
 
@@ -36,9 +37,13 @@ export const RunnerItems: FC<ScreenParams['RunnerItems']> = ({
     selectOpenAnswers(state, inspectionId),
   );
   const currentItemIndex = useStoreSelector(
-    state => selectOpenInspection(state, inspectionId)?.currentItemIndex,
+    state => selectOpenInspection(state, inspectionId)?.currentItemIndex ?? 0,
   );
   const items = template?.items ?? [];
+  const isOnSummary = currentItemIndex === items.length;
+  const scrollProps = useInitialScroll<ChecklistItem>(
+    isOnSummary ? 0 : currentItemIndex,
+  );
 
   const showPage = async (itemIndex: number): Promise<void> => {
     dispatch(goToItem(inspectionId, itemIndex));
@@ -94,7 +99,7 @@ export const RunnerItems: FC<ScreenParams['RunnerItems']> = ({
           onPress={() => showPage(items.length)}
         />
       }>
-      <PageList data={items} renderItem={renderItem} initialNumToRender={15} />
+      <PageList {...scrollProps} data={items} renderItem={renderItem} />
     </Screen>
   );
 };

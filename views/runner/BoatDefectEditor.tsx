@@ -17,8 +17,9 @@ export interface BoatDefectEditorProps extends DefectEditorProps {
   knownDefect: string;
 }
 
-/** "Somewhere else": a defect that becomes a finding on the boat. */
-export const BoatDefectEditor: FC<BoatDefectEditorProps> = ({
+/** A defect on no component, which becomes a finding on the boat. */
+export const BoatDefectEditor: FC<BoatDefectEditorProps & {label: string}> = ({
+  label,
   run,
   answer,
   onChange,
@@ -26,7 +27,6 @@ export const BoatDefectEditor: FC<BoatDefectEditorProps> = ({
 }) => {
   const {formatText} = useFormatter();
   const {boatDefect} = answer;
-  const label = formatText(messages.somewhereElse);
   return (
     <>
       <CheckboxControl

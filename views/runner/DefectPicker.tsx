@@ -49,16 +49,32 @@ export const DefectPicker: FC<DefectPickerProps> = ({
       (isNamed(component) || (isShowingAll && component.status === 'active')),
   );
   const isAssigned = findUnassignedDefect(answer) === undefined;
+  const hasComponents = components.length > 0;
+  // Without components it starts checked, so it must stay above a long list.
+  const boatDefectEditor = (
+    <BoatDefectEditor
+      label={formatText(
+        hasComponents ? messages.somewhereElse : messages.onTheBoat,
+      )}
+      knownDefect={knownDefect}
+      {...editorProps}
+    />
+  );
 
   return (
-    <PageSection title={formatText(messages.whichComponent)} gap="xs">
-      {components.length > 0 && (
+    <PageSection
+      title={formatText(
+        hasComponents ? messages.whichComponent : messages.whereIsDefect,
+      )}
+      gap="xs">
+      {hasComponents && (
         <Typography variant="secondary">
           {formatText(messages.pickHint, {
             rating: formatRating(formatter, answer.rating, run.template),
           })}
         </Typography>
       )}
+      {!hasComponents && boatDefectEditor}
       {pairBySide([...components, ...otherComponents], everyComponent).map(
         pair => (
           <ComponentPair
@@ -69,7 +85,7 @@ export const DefectPicker: FC<DefectPickerProps> = ({
           />
         ),
       )}
-      <BoatDefectEditor knownDefect={knownDefect} {...editorProps} />
+      {hasComponents && boatDefectEditor}
       {isAssigned && !components.every(isNamed) && (
         <CheckboxControl
           label={formatText(messages.othersGood)}

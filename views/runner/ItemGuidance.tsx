@@ -12,8 +12,6 @@ import {useFormatter} from '../../helpers/services';
 import {useColors} from '../../helpers/theme';
 import {messages} from './messages';
 
-const GUIDANCE_FIELDS = ['lookFor', 'howTo', 'failure'] as const;
-
 const styles = StyleSheet.create({
   line: {flexDirection: 'row'},
   icon: {paddingTop: 2},
@@ -40,7 +38,32 @@ const FailureLines: FC<{text: string}> = ({text}) => {
   });
 };
 
-/** An owner's insurer form has no guidance, so empty fields are left out. */
+interface GuidanceSectionProps {
+  item: ChecklistItem;
+  field: 'lookFor' | 'howTo' | 'failure';
+}
+
+/** An owner's insurer form has no guidance, so an empty field is left out. */
+export const GuidanceSection: FC<GuidanceSectionProps> = ({item, field}) => {
+  const {formatText} = useFormatter();
+  if (item[field] === '') {
+    return null;
+  }
+  return (
+    <Stack gap="xs">
+      <Typography variant="strong" role="heading">
+        {formatText(messages[field])}
+      </Typography>
+      {field === 'failure' ? (
+        <FailureLines text={item.failure} />
+      ) : (
+        <Typography>{item[field]}</Typography>
+      )}
+    </Stack>
+  );
+};
+
+/** A measuring item's `howTo` is shown by `ItemMeasurements`, above its fields. */
 export const ItemGuidance: FC<{item: ChecklistItem}> = ({item}) => {
   const {formatText} = useFormatter();
   const {openScreen} = useNavigation();
@@ -48,18 +71,9 @@ export const ItemGuidance: FC<{item: ChecklistItem}> = ({item}) => {
   const article = item.articleId ? findArticle(item.articleId) : undefined;
   return (
     <>
-      {GUIDANCE_FIELDS.filter(field => item[field] !== '').map(field => (
-        <Stack key={field} gap="xs">
-          <Typography variant="strong" role="heading">
-            {formatText(messages[field])}
-          </Typography>
-          {field === 'failure' ? (
-            <FailureLines text={item.failure} />
-          ) : (
-            <Typography>{item[field]}</Typography>
-          )}
-        </Stack>
-      ))}
+      <GuidanceSection item={item} field="lookFor" />
+      {!item.measurement && <GuidanceSection item={item} field="howTo" />}
+      <GuidanceSection item={item} field="failure" />
       {article && (
         <ListRow
           leading={<Icon name="read" color={colors.action} />}

@@ -4,6 +4,7 @@ import {TensionRows} from '../../components/tension/TensionRows';
 import {isStay} from '../../domain/componentKinds';
 import type {Component} from '../../domain/records/component';
 import type {ItemProps} from './inspectionRun';
+import {GuidanceSection} from './ItemGuidance';
 
 const ROWS_BY_MEASUREMENT = {tension: TensionRows, diameter: DiameterRows};
 
@@ -18,15 +19,20 @@ export const ItemMeasurements: FC<ItemMeasurementsProps> = ({
   components,
 }) => {
   const stays = useMemo(() => components.filter(isStay), [components]);
-  if (!item.measurement || stays.length === 0) {
+  if (!item.measurement) {
     return null;
   }
   const Rows = ROWS_BY_MEASUREMENT[item.measurement];
   return (
-    <Rows
-      inspectionId={run.inspection.id}
-      itemId={item.id}
-      components={stays}
-    />
+    <>
+      <GuidanceSection item={item} field="howTo" />
+      {stays.length > 0 && (
+        <Rows
+          inspectionId={run.inspection.id}
+          itemId={item.id}
+          components={stays}
+        />
+      )}
+    </>
   );
 };

@@ -44,6 +44,7 @@ export const ItemPage: FC<ItemProps> = ({run, item}) => {
     knownDefect,
   );
   const hasDefect = isDefectAnswer(answer);
+  const hasInputsFirst = hasDefect || item.measurement !== undefined;
 
   // Focus stays on the rating button, so a screen reader would miss the new page.
   useEffect(() => {
@@ -105,10 +106,10 @@ export const ItemPage: FC<ItemProps> = ({run, item}) => {
         {findings.map(finding => (
           <CarriedFinding key={finding.id} finding={finding} rig={rig} />
         ))}
-        {!hasDefect && <ItemGuidance item={item} />}
+        {!hasInputsFirst && <ItemGuidance item={item} />}
         <ItemMeasurements run={run} item={item} components={components} />
         <ItemNotes run={run} item={item} hasDefect={hasDefect} />
-        {hasDefect && <ItemGuidance item={item} />}
+        {hasInputsFirst && <ItemGuidance item={item} />}
       </PageScroll>
     </RunnerFrame>
   );

@@ -25,9 +25,11 @@ export const messages = createMessages('runner', {
   rerateNamed: 'Re-rate {name}',
 
   whichComponent: 'Which component?',
+  whereIsDefect: 'Where is the defect?',
   pickHint:
     'Tick each one with a defect. With none ticked, {rating} is kept as a finding on the boat.',
   showAllComponents: 'Show every component',
+  onTheBoat: 'On the boat',
   somewhereElse: 'Somewhere else',
   somewhereElseHint: 'A spar, a spreader or anything else not listed',
   boatDefectDescription: 'What and where',
