@@ -7,6 +7,7 @@ import {
   SPACING,
   useColors,
 } from '../helpers/theme';
+import {useIsCompactLayout} from '../helpers/useIsCompactLayout';
 import {Icon} from './icons/Icon';
 import {Touchable} from './Touchable';
 import {Typography} from './Typography';
@@ -37,7 +38,7 @@ interface ListRowProps {
   /** Replaces the accessible name, which is otherwise all the row's text. */
   accessibilityLabel?: string;
   leading?: ReactNode;
-  /** Content inside the tap target, such as a badge. */
+  /** Content inside the tap target, such as a badge. Large text moves it under the description. */
   trailing?: ReactNode;
   /** Buttons beside the tap target. They replace the chevron. */
   actions?: ReactNode;
@@ -57,6 +58,7 @@ export const ListRow: FC<ListRowProps> = ({
 }) => {
   const styles = useThemedStyles();
   const colors = useColors();
+  const isCompact = useIsCompactLayout();
   const content = (
     <>
       {leading}
@@ -65,9 +67,12 @@ export const ListRow: FC<ListRowProps> = ({
         {description ? (
           <Typography variant="secondary">{description}</Typography>
         ) : null}
+        {isCompact && trailing}
         {children}
       </View>
-      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+      {trailing && !isCompact ? (
+        <View style={styles.trailing}>{trailing}</View>
+      ) : null}
     </>
   );
 

@@ -1,5 +1,4 @@
 import type {ComponentProps, FC} from 'react';
-import {useIsCompactLayout} from '../../helpers/useIsCompactLayout';
 import {ListRow} from '../ListRow';
 import {Typography} from '../Typography';
 
@@ -8,17 +7,9 @@ interface PricedRowProps extends ComponentProps<typeof ListRow> {
 }
 
 /** The price is beside the title, or under it in a compact layout. */
-export const PricedRow: FC<PricedRowProps> = ({
-  price,
-  children,
-  ...rowProps
-}) => {
-  const isCompact = useIsCompactLayout();
-  const priceText = price !== undefined && <Typography>{price}</Typography>;
-  return (
-    <ListRow trailing={!isCompact && priceText} {...rowProps}>
-      {isCompact && priceText}
-      {children}
-    </ListRow>
-  );
-};
+export const PricedRow: FC<PricedRowProps> = ({price, ...rowProps}) => (
+  <ListRow
+    trailing={price !== undefined && <Typography>{price}</Typography>}
+    {...rowProps}
+  />
+);

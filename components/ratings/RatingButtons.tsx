@@ -6,6 +6,7 @@ import type {ChecklistTemplate} from '../../domain/records/checklist';
 import type {ItemRating, Rating} from '../../domain/records/inspection';
 import {useFormatter} from '../../helpers/services';
 import {CORNER_RADIUS, SPACING, useColors} from '../../helpers/theme';
+import {useIsCompactLayout} from '../../helpers/useIsCompactLayout';
 import {formatRating, inspectionMessages} from '../../i18n/inspectionText';
 import {CONDITION_ICONS} from '../condition/ConditionBadge';
 import {Icon} from '../icons/Icon';
@@ -51,11 +52,14 @@ export const RatingButtons: FC<RatingButtonsProps> = ({
   const formatter = useFormatter();
   const colors = useColors();
   const ratings = Object.values(RATINGS_BY_SCHEME[template.ratingScheme]);
-  const isStacked = ratings.some(
-    rating =>
-      formatRating(formatter, rating, template).length >
-      MAX_INLINE_LABEL_LENGTH,
-  );
+  const isCompact = useIsCompactLayout();
+  const isStacked =
+    isCompact ||
+    ratings.some(
+      rating =>
+        formatRating(formatter, rating, template).length >
+        MAX_INLINE_LABEL_LENGTH,
+    );
   return (
     <WrapRow
       role="radiogroup"
