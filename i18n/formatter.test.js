@@ -1,3 +1,4 @@
+import {parseInstallDate} from '../domain/input/date';
 import {createFormatter} from './formatter';
 
 const createRegionFormatter = localeTag =>
@@ -24,3 +25,14 @@ test('numbers use the separators of the region', () => {
     '1.234,5',
   );
 });
+
+test.each(['GB', 'US', 'SE'])(
+  'a date formatted for %s parses back',
+  countryCode => {
+    const installDate = {date: '2015-04-03', precision: 'day'};
+    const {formatInstallDate} = createFormatter({localeTag: 'en', countryCode});
+    expect(
+      parseInstallDate(formatInstallDate(installDate), '2026-01-01').value,
+    ).toEqual(installDate);
+  },
+);

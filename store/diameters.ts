@@ -1,5 +1,5 @@
 import {createSelector} from '@reduxjs/toolkit';
-import {parseDiameter} from '../domain/input/dimension';
+import {localizeDimension, parseDiameter} from '../domain/input/dimension';
 import type {Dimension, Id, Timestamp} from '../domain/records/common';
 import type {UnitSystem} from '../domain/records/settings';
 import {saveItemDiameter} from './inspecting/editInspection';
@@ -46,8 +46,11 @@ export const saveDiameterText =
     text,
     unitSystem,
   }: DiameterTextInput): AppThunk =>
-  (dispatch, getState) => {
-    const parsed = parseDiameter(text, unitSystem);
+  (dispatch, getState, {device}) => {
+    const parsed = localizeDimension(
+      parseDiameter(text, unitSystem),
+      device.region.decimalSeparator,
+    );
     const diameter = parsed.ok ? parsed.value : undefined;
     const result = dispatch(
       saveItemDiameter({inspectionId, itemId, componentId, diameter}),

@@ -9,7 +9,9 @@ import type {TextFieldProps} from './TextField';
 export const InstallDateField: FC<TextFieldProps> = props => (
   <ParsedDateField
     format={useInstallDateFormat()}
-    hint={useFormatter().formatText(inputMessages.installDateHelp)}
+    hint={useFormatter().formatText(inputMessages.installDateHelp, {
+      isRequired: props.required === true,
+    })}
     {...props}
   />
 );

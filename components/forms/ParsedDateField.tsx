@@ -1,6 +1,6 @@
 import {useField} from 'formik';
 import type {FC} from 'react';
-import {listDateCandidates, toInstallDateText} from '../../domain/input/date';
+import {listDateCandidates} from '../../domain/input/date';
 import {useFormatter} from '../../helpers/services';
 import {useStoreSelector} from '../../store/hooks';
 import {selectToday} from '../../store/runtime';
@@ -38,7 +38,7 @@ export const ParsedDateField: FC<ParsedFieldProps> = ({
               key={candidate.date}
               variant="secondary"
               label={formatInstallDate(candidate)}
-              onPress={() => replaceText(toInstallDateText(candidate))}
+              onPress={() => replaceText(formatInstallDate(candidate))}
             />
           ))}
         </WrapRow>

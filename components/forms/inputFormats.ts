@@ -4,13 +4,12 @@ import {
   MIN_YEAR,
   parseCalendarDate,
   parseInstallDate,
-  toCalendarDateText,
-  toInstallDateText,
   type DateError,
 } from '../../domain/input/date';
 import {
   DIAMETER_RANGE_MILLIMETERS,
   LENGTH_RANGE_MILLIMETERS,
+  localizeDimension,
   MILLIMETERS_PER_UNIT,
   parseDiameter,
   parseLength,
@@ -78,7 +77,7 @@ export const useInstallDateFormat = (): InputFormat<
     () =>
       createInputFormat(formatter, {
         parse: (text: string) => parseInstallDate(text, today),
-        toText: toInstallDateText,
+        toText: formatter.formatInstallDate,
         describeValue: installDate =>
           installDate
             ? formatter.formatInstallDate(installDate)
@@ -96,7 +95,7 @@ export const useCalendarDateFormat = (): InputFormat<CalendarDate> => {
     () =>
       createInputFormat(formatter, {
         parse: (text: string) => parseCalendarDate(text, today),
-        toText: toCalendarDateText,
+        toText: formatter.formatDate,
         describeValue: formatter.formatDate,
         describeError: error => formatDateError(formatter, error),
       }),
@@ -120,7 +119,11 @@ const useDimensionFormat = (
           .toNumber(),
       );
     return createInputFormat(formatter, {
-      parse: (text: string) => parse(text, unitSystem),
+      parse: (text: string) =>
+        localizeDimension(
+          parse(text, unitSystem),
+          formatter.region.decimalSeparator,
+        ),
       toText: toDimensionText,
       describeValue: dimension =>
         dimension && dimension.unit !== echoUnit
@@ -186,7 +189,8 @@ export const createTensionFormat = (
 ): InputFormat<Tension | undefined> =>
   createInputFormat(formatter, {
     parse: (text: string) => parseTension(text, unit),
-    toText: tension => toTensionText(tension, unit),
+    toText: tension =>
+      toTensionText(tension, unit, formatter.region.decimalSeparator),
     describeValue: tension =>
       tension ? formatTension(formatter, tension) : '',
     describeError: error =>

@@ -8,7 +8,8 @@ import {createMessages} from '../../i18n/createMessages';
 export const inputMessages = createMessages('input', {
   echo: 'Read as {value}',
   conversion: '{text} ({value} {unit})',
-  installDateHelp: 'Such as 2015, Jun 2015 or 10 years ago. Blank if unknown.',
+  installDateHelp:
+    'Such as 2015, Jun 2015 or 10 years ago.{isRequired, select, true {} other { Blank if unknown.}}',
   dateHelp: 'Such as today, yesterday or 14 Jun 2015.',
   unknownDate: 'unknown',
   diameterHelp: 'Such as 8 mm or 5/16 in.',

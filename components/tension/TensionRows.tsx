@@ -32,6 +32,7 @@ const restoreValues = (
   readings: readonly TensionReading[],
   draft: MeasurementDraft | undefined,
   defaultUnit: TensionUnit,
+  decimalSeparator: string,
 ): TensionGridValues => {
   const [first] = readings;
   const unit = draft?.unit ?? first?.unit ?? defaultUnit;
@@ -43,7 +44,7 @@ const restoreValues = (
       ...Object.fromEntries(
         readings.map(reading => [
           reading.componentId,
-          toTensionText(reading, unit),
+          toTensionText(reading, unit, decimalSeparator),
         ]),
       ),
       ...draft?.textByComponentId,
@@ -73,7 +74,12 @@ export const TensionRows: FC<MeasuringPageProps> = ({
   );
   const gaugeNameSchema = createTextSchema(formatter, 'name');
   const form = useFormik({
-    initialValues: restoreValues(readings, draft, defaultUnit),
+    initialValues: restoreValues(
+      readings,
+      draft,
+      defaultUnit,
+      formatter.region.decimalSeparator,
+    ),
     validationSchema: object({gaugeName: gaugeNameSchema}),
     onSubmit: () => {},
   });

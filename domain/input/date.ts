@@ -1,9 +1,9 @@
 import {isExists} from 'date-fns/isExists';
-import {toCalendarDate, toLocalDate} from '../dates';
+import {toCalendarDate} from '../dates';
 import type {CalendarDate} from '../records/common';
 import type {InstallDate} from '../records/component';
 import {createFailure, createSuccess, type Result} from '../result';
-import {listDateParts, MONTH_NAMES, type DateParts} from './dateSpellings';
+import {listDateParts, type DateParts} from './dateSpellings';
 import {MAX_INPUT_LENGTH, normalizeInput} from './text';
 
 export type DateError =
@@ -100,21 +100,3 @@ export const parseCalendarDate = (
     ? createSuccess(result.value.date)
     : createFailure('dayRequired');
 };
-
-/** Text that parses back to `installDate`: `2015`, `Jun 2015`, `14 Jun 2015`. */
-export const toInstallDateText = (
-  installDate: InstallDate | undefined,
-): string => {
-  if (!installDate) {
-    return '';
-  }
-  const date = toLocalDate(installDate.date);
-  const year = String(date.getFullYear());
-  const month = `${MONTH_NAMES[date.getMonth()]?.slice(0, 3)} ${year}`;
-  return {year, month, day: `${date.getDate()} ${month}`}[
-    installDate.precision
-  ];
-};
-
-export const toCalendarDateText = (date: CalendarDate): string =>
-  toInstallDateText({date, precision: 'day'});

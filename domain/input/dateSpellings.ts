@@ -10,7 +10,7 @@ export interface DateParts {
   day?: number;
 }
 
-export const MONTH_NAMES = [
+const MONTH_NAMES = [
   'January',
   'February',
   'March',

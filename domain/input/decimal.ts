@@ -37,6 +37,12 @@ export const parseDecimal = (
   return createFailure(RANGE.test(input) ? 'range' : 'notANumber');
 };
 
+/** `text` has at most one decimal point, and no thousands separator. */
+export const applyDecimalSeparator = (
+  text: string,
+  decimalSeparator: string,
+): string => (decimalSeparator === ',' ? text.replace('.', ',') : text);
+
 /** Text that `parseDecimal` reads back as `value`: 1.125 becomes `1.1250`. */
 export const toDecimalText = (value: number): string => {
   const text = new Big(value).toFixed();

@@ -2,7 +2,7 @@ import Big from 'big.js';
 import type {Dimension} from '../records/common';
 import type {UnitSystem} from '../records/settings';
 import {createFailure, createSuccess, type Result} from '../result';
-import {parseDecimal} from './decimal';
+import {applyDecimalSeparator, parseDecimal} from './decimal';
 import {MAX_INPUT_LENGTH, normalizeInput} from './text';
 
 export type DimensionError = 'notADimension' | 'outOfRange';
@@ -175,6 +175,18 @@ export const parseLength = (
   parseDimension(text, LENGTH_RANGE_MILLIMETERS, input =>
     listLengths(input, unitSystem),
   );
+
+/** A dimension is displayed by its text, so that takes the region's separator. */
+export const localizeDimension = (
+  result: DimensionResult,
+  decimalSeparator: string,
+): DimensionResult =>
+  result.ok && result.value
+    ? createSuccess({
+        ...result.value,
+        text: applyDecimalSeparator(result.value.text, decimalSeparator),
+      })
+    : result;
 
 /** Text that parses back to `dimension` in either unit system. */
 export const toDimensionText = (dimension: Dimension | undefined): string =>

@@ -1,9 +1,13 @@
 import fc from 'fast-check';
-import {parseInstallDate, toInstallDateText} from './date';
+import {createFormatter} from '../../i18n/formatter';
+import {createMemoryDevice} from '../../testing/memoryDevice';
+import {parseInstallDate} from './date';
 import {parseDiameter, parseLength, toDimensionText} from './dimension';
 import {parseInteger} from './integer';
 import {parsePrice, toPriceText} from './price';
 import {parseTension, toTensionText} from './tension';
+
+const {formatInstallDate} = createFormatter(createMemoryDevice().region);
 
 const INSERTIONS = [
   '',
@@ -19,7 +23,7 @@ const PARSERS = [
   {
     name: 'parseInstallDate',
     parse: text => parseInstallDate(text, '2027-05-03'),
-    toText: toInstallDateText,
+    toText: date => (date ? formatInstallDate(date) : ''),
     samples: [
       'c. 2015',
       '14 june 2015',
@@ -31,7 +35,7 @@ const PARSERS = [
   {
     name: 'parseTension',
     parse: text => parseTension(text, 'kg'),
-    toText: tension => toTensionText(tension, 'kg'),
+    toText: tension => toTensionText(tension, 'kg', ','),
     samples: ['25,5 gauge', '1,200', '1 200.5 lbf'],
   },
   {

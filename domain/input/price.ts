@@ -1,6 +1,10 @@
 import type {DecimalString} from '../records/quote';
 import {createFailure, createSuccess, type Result} from '../result';
-import {parseDecimal, type DecimalError} from './decimal';
+import {
+  applyDecimalSeparator,
+  parseDecimal,
+  type DecimalError,
+} from './decimal';
 import {MAX_INPUT_LENGTH, normalizeInput} from './text';
 
 export type PriceError =
@@ -108,5 +112,4 @@ export const parsePrice = (
 export const toPriceText = (
   price: DecimalString | undefined,
   decimalSeparator: string,
-): string =>
-  (decimalSeparator === ',' ? price?.replace('.', ',') : price) ?? '';
+): string => applyDecimalSeparator(price ?? '', decimalSeparator);

@@ -73,7 +73,7 @@ test.each([
   {value: 1.125, unit: 'kg'},
   {value: 1200, unit: 'lbf'},
 ])('toTensionText round-trips %j', tension => {
-  expect(parseTension(toTensionText(tension, 'kg'), 'kg').value).toEqual(
+  expect(parseTension(toTensionText(tension, 'kg', '.'), 'kg').value).toEqual(
     tension,
   );
 });

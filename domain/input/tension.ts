@@ -1,6 +1,11 @@
 import type {Tension, TensionUnit} from '../records/tension';
 import {createFailure, createSuccess, type Result} from '../result';
-import {parseDecimal, toDecimalText, type DecimalError} from './decimal';
+import {
+  applyDecimalSeparator,
+  parseDecimal,
+  toDecimalText,
+  type DecimalError,
+} from './decimal';
 import {normalizeInput} from './text';
 
 export type TensionError =
@@ -63,11 +68,15 @@ export const parseTension = (
 export const toTensionText = (
   tension: Tension | undefined,
   defaultUnit: TensionUnit,
+  decimalSeparator: string,
 ): string => {
   if (!tension) {
     return '';
   }
-  const valueText = toDecimalText(tension.value);
+  const valueText = applyDecimalSeparator(
+    toDecimalText(tension.value),
+    decimalSeparator,
+  );
   return tension.unit === defaultUnit
     ? valueText
     : `${valueText} ${tension.unit}`;

@@ -55,7 +55,13 @@ export const TensionForm: FC<ScreenParams['TensionForm']> = ({
     selectSetting(state, 'tensionUnit'),
   );
   const [initialValues] = useState<TensionFormValues>(() => ({
-    readingText: original ? toTensionText(original, original.unit) : '',
+    readingText: original
+      ? toTensionText(
+          original,
+          original.unit,
+          formatter.region.decimalSeparator,
+        )
+      : '',
     unit: original?.unit ?? defaultUnit,
     dateText: dateFormat.toText(
       original ? getCalendarDate(original.takenAt) : today,
