@@ -113,11 +113,11 @@ test.describe('in the wizard', () => {
   }) => {
     await fillSetup(page);
     await tapButton(page, 'Add component');
-    await fillField(page, 'Name', 'Gooseneck');
+    await fillField(page, 'Label', 'Gooseneck');
     await expectAccessible(page);
     await tapButton(page, 'Done');
     await tapButton(page, 'Forestay, Not rated');
-    await fillField(page, 'Name', 'Headstay');
+    await fillField(page, 'Label', 'Headstay');
     await tapButton(page, 'Done');
     await scrollUntilVisible(page, getButton(page, 'Remove Backstay'));
     await tapButton(page, 'Remove Backstay');

@@ -126,7 +126,6 @@ export const tensionUnitMessages = createMessages<TensionUnit>('tensionUnit', {
 
 export const componentFieldMessages = createMessages('componentField', {
   label: 'Label',
-  name: 'Name',
   type: 'Type',
   material: 'Material',
   installDate: 'Install date',

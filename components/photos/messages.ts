@@ -22,10 +22,10 @@ export const photoMessages = createMessages('photos', {
   cameraDeniedTitle: 'Stayward cannot use the camera',
   libraryDeniedTitle: 'Stayward cannot open your photos',
   deniedText:
-    "To add a photo, allow access in your phone's Settings. Photos stay on this phone. Ratings, notes and readings work without them.",
+    'To add a photo, allow access in your phone’s Settings. Photos stay on this phone. Ratings, notes and readings work without them.',
   openSettings: 'Open Settings',
   notNow: 'Not now',
-  settingsUnavailable: "Open your phone's Settings and choose Stayward.",
+  settingsUnavailable: 'Open your phone’s Settings and choose Stayward.',
 });
 
 export const photoErrorMessages = createMessages('photoError', {

@@ -47,7 +47,7 @@ export const CustomComponentForm: FC<ScreenParams['CustomComponentForm']> = ({
         required
         autoFocus
         name="label"
-        label={formatText(componentFieldMessages.name)}
+        label={formatText(componentFieldMessages.label)}
       />
       <PositionFields rig={rig} stays={stays} />
     </FormScreen>

@@ -9,7 +9,7 @@ export const messages = createMessages('insurerFormItem', {
   position: 'Position in the list',
   targets: 'What it covers',
   targetsHint:
-    'Passing this item rates every component of these kinds, so choose only what it has you look at. With none chosen, a defect is recorded against the boat.',
+    'Passing this item rates every component of these types, so choose only what it has you look at. With none chosen, a defect is recorded against the boat.',
   convertToHeading: 'Make this a section heading',
   joinToPrevious: 'Join to the item above',
   remove: 'Remove item',

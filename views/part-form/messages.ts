@@ -5,8 +5,8 @@ export const messages = createMessages('partForm', {
   name: 'Part name',
   size: 'Size',
   sizeHint:
-    'Start with the wire diameter, such as 8 mm or 5/16 in. Quotes suggest parts by kind, material and size.',
-  kind: 'Kind',
+    'Start with the wire diameter, such as 8 mm or 5/16 in. Quotes suggest parts by type, material and size.',
+  kind: 'Type',
   supplier: 'Supplier',
   added: 'Added to the catalog.',
   delete: 'Delete part',

@@ -60,7 +60,7 @@ export const PlannedComponentForm: FC<ScreenParams['PlannedComponentForm']> = ({
       <TextField
         required
         name="label"
-        label={formatText(componentFieldMessages.name)}
+        label={formatText(componentFieldMessages.label)}
         hint={isNew ? undefined : formatText(messages.savedComponentHelp)}
       />
       {isNew && <SpecFields isForStay={isStay(component)} />}

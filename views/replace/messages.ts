@@ -10,7 +10,7 @@ export const messages = createMessages('replace', {
     'Who did the work, or the invoice number. An invoice is the proof of a wire’s age.',
   confirmTitle: 'Replace {components}?',
   confirmText:
-    'The new parts start not rated, with a new tension series. The old ones keep their history. This cannot be undone.',
+    'New parts start with no rating and no readings. The old ones keep their history. This cannot be undone.',
   confirm: 'Replace',
   replaced: 'Replaced {components}.',
 });
