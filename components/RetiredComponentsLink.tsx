@@ -3,7 +3,7 @@ import type {Id} from '../domain/records/common';
 import {useNavigation} from '../helpers/navigation';
 import {useFormatter} from '../helpers/services';
 import {createMessages} from '../i18n/createMessages';
-import {selectRetiredComponents} from '../store/boatEditing';
+import {selectRetiredComponents} from '../store/rig/boatEditing';
 import {useStoreSelector} from '../store/hooks';
 import {ListRow} from './ListRow';
 

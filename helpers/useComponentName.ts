@@ -1,8 +1,8 @@
 import type {Id} from '../domain/records/common';
 import {formatComponentName} from '../i18n/componentNames';
-import {selectComponent} from '../store/components';
+import {selectComponent} from '../store/rig/components';
 import {useStoreSelector} from '../store/hooks';
-import {selectRigWithHistory} from '../store/rig';
+import {selectRigWithHistory} from '../store/rig/rig';
 import {useFormatter} from './services';
 
 /** Undefined when the component has been deleted. */

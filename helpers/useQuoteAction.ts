@@ -2,7 +2,7 @@ import type {Id} from '../domain/records/common';
 import type {Result} from '../domain/result';
 import {formatQuoteError} from '../i18n/quoteText';
 import {useStoreDispatch} from '../store/hooks';
-import type {QuoteError} from '../store/quotes';
+import type {QuoteError} from '../store/quotes/quotes';
 import type {AppThunk} from '../store/types';
 import {useFormatter, useShowToast} from './services';
 

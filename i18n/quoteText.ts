@@ -7,7 +7,7 @@ import {
   type LineDraft,
   type Quote,
 } from '../domain/records/quote';
-import type {QuoteError} from '../store/quotes';
+import type {QuoteError} from '../store/quotes/quotes';
 import {createMessages} from './createMessages';
 import type {Formatter} from './formatter';
 

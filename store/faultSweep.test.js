@@ -21,9 +21,9 @@ import {
 import {createTestStore} from '../testing/testStore';
 import {exportBackup} from './backup/exportBackup';
 import {repairFiles, saveSnapshot} from './backup/maintenance';
-import {deleteBoat} from './boatDeletion';
-import {replaceComponents} from './componentEditing';
-import {deletePhotoImage} from './photoDeletion';
+import {deleteBoat} from './rig/boatDeletion';
+import {replaceComponents} from './rig/componentEditing';
+import {deletePhotoImage} from './photos/photoDeletion';
 
 const FAULT_MODES = ['error', 'kill'];
 

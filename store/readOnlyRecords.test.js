@@ -7,8 +7,8 @@ import {
 import {markPhoto, takePhoto} from '../testing/photos';
 import {getRecords} from '../testing/storedRecords';
 import {transactionCommitted} from './databaseActions';
-import {photosDeleted, photosSaved} from './photos';
-import {readingsDeleted, readingsSaved} from './tensionReadings';
+import {photosDeleted, photosSaved} from './photos/photos';
+import {readingsDeleted, readingsSaved} from './tension/tensionReadings';
 
 const createCompletedAnnual = async () => {
   const {store, boatId, portId} = await createInspectionFixture();

@@ -2,8 +2,8 @@ import type {UnknownAction} from '@reduxjs/toolkit';
 import type {Id} from '../domain/records/common';
 import type {Database} from '../domain/records/database';
 import type {Photo} from '../domain/records/photo';
-import {photosDeleted, photosSaved} from './photos';
-import {readingsDeleted, readingsSaved} from './tensionReadings';
+import {photosDeleted, photosSaved} from './photos/photos';
+import {readingsDeleted, readingsSaved} from './tension/tensionReadings';
 
 /** Omits later markup, which is all that can change after completion. */
 const serializeAtCompletion = (photo: Photo | undefined): string | undefined =>

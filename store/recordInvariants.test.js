@@ -21,9 +21,12 @@ import {
   selectFindingsAtCompletion,
   selectOpenFindings,
   selectPendingDefects,
-} from './findings';
-import {selectCompletedInspections, selectRatingHistory} from './inspections';
-import {selectBoatOpenInspection} from './openInspections';
+} from './inspections/findings';
+import {
+  selectCompletedInspections,
+  selectRatingHistory,
+} from './inspections/inspections';
+import {selectBoatOpenInspection} from './inspections/openInspections';
 import {validateTables} from './validation/validateTables';
 
 const sampleSequences = (arbitrary, length, numRuns) =>

@@ -3,8 +3,8 @@ import {buildRig} from '../domain/rig/buildRig';
 import {listMastPositions, MAST_COUNT_RANGES} from '../domain/rig/layout';
 import {listPlannedSlots, NO_RIG_EDITS} from '../domain/rig/plan';
 import {listVariations} from '../domain/rig/variations';
-import {createBoat, saveBoatDetails} from '../store/boats';
-import {selectRig} from '../store/rig';
+import {createBoat, saveBoatDetails} from '../store/rig/boats';
+import {selectRig} from '../store/rig/rig';
 
 /**
  * Defaults to a two-spreader sloop in 1x19 wire of unknown age. A spreader count

@@ -1,4 +1,4 @@
-import {selectConditionsById} from '../store/rigStatus';
+import {selectConditionsById} from '../store/rig/rigStatus';
 import {addBoat, findComponent} from './boats';
 import {createTestStore} from './testStore';
 

@@ -1,11 +1,11 @@
 import {RATINGS_BY_SCHEME} from '../domain/inspections/ratings';
-import {selectInspectionTemplate} from '../store/checklistSnapshots';
-import {completeInspection} from '../store/inspecting/completeInspection';
-import {answerItem, saveItemNote} from '../store/inspecting/editInspection';
-import {saveQuickRating} from '../store/inspecting/quickRate';
-import {startInspection} from '../store/inspecting/startInspection';
-import {saveItemTensions} from '../store/inspectionTensions';
-import {selectInspectionReadings} from '../store/tensionReadings';
+import {selectInspectionTemplate} from '../store/inspections/checklistSnapshots';
+import {completeInspection} from '../store/inspections/completeInspection';
+import {answerItem, saveItemNote} from '../store/inspections/editInspection';
+import {saveQuickRating} from '../store/inspections/quickRate';
+import {startInspection} from '../store/inspections/startInspection';
+import {saveItemTensions} from '../store/tension/inspectionTensions';
+import {selectInspectionReadings} from '../store/tension/tensionReadings';
 
 export const unwrapResult = result => {
   if (!result.ok) {

@@ -1,4 +1,4 @@
-import {addMarkedCopy, addPhoto} from '../store/photoEditing';
+import {addMarkedCopy, addPhoto} from '../store/photos/photoEditing';
 import {unwrapResult} from './inspections';
 
 /** Adds a camera photo to `target`, and resolves to its record. */

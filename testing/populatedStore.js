@@ -1,17 +1,17 @@
 import {listApplicableComponents} from '../domain/componentKinds';
-import {selectInspectionTemplate} from '../store/checklistSnapshots';
-import {replaceComponents} from '../store/componentEditing';
-import {addCorrection} from '../store/corrections';
-import {saveCalibration} from '../store/gaugeCalibrations';
-import {saveItemDiameter} from '../store/inspecting/editInspection';
-import {resolveBoatFinding} from '../store/inspecting/resolveBoatFinding';
-import {saveItemTensions} from '../store/inspectionTensions';
-import {saveInsurerForm} from '../store/insurerForms';
-import {addPart} from '../store/partEditing';
-import {createQuote} from '../store/quoteEditing';
-import {addLine, addPartLine} from '../store/quoteLines';
-import {sheetDraftChanged} from '../store/tensionDrafts';
-import {addReading} from '../store/tensionEditing';
+import {selectInspectionTemplate} from '../store/inspections/checklistSnapshots';
+import {replaceComponents} from '../store/rig/componentEditing';
+import {addCorrection} from '../store/inspections/corrections';
+import {saveCalibration} from '../store/tension/gaugeCalibrations';
+import {saveItemDiameter} from '../store/inspections/editInspection';
+import {resolveBoatFinding} from '../store/inspections/resolveBoatFinding';
+import {saveItemTensions} from '../store/tension/inspectionTensions';
+import {saveInsurerForm} from '../store/inspections/insurerForms';
+import {addPart} from '../store/quotes/partEditing';
+import {createQuote} from '../store/quotes/quoteEditing';
+import {addLine, addPartLine} from '../store/quotes/quoteLines';
+import {sheetDraftChanged} from '../store/tension/tensionDrafts';
+import {addReading} from '../store/tension/tensionEditing';
 import {addBoat, findComponent, setBoatDetails} from './boats';
 import {
   createDefectAnswer,

@@ -1,5 +1,5 @@
 import {parseDiameter, parseLength} from '../domain/input/dimension';
-import {createQuote} from '../store/quoteEditing';
+import {createQuote} from '../store/quotes/quoteEditing';
 import {addBoat} from './boats';
 import {unwrapResult} from './inspections';
 import {createTestStore} from './testStore';

@@ -1,6 +1,6 @@
 import {buildSeries} from '../domain/tension/series';
-import {addReading} from '../store/tensionEditing';
-import {selectSeries} from '../store/tensionSeries';
+import {addReading} from '../store/tension/tensionEditing';
+import {selectSeries} from '../store/tension/tensionSeries';
 import {addBoat, findComponent} from './boats';
 import {restartStore} from './storedRecords';
 import {createTestStore} from './testStore';

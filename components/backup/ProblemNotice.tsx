@@ -1,7 +1,7 @@
 import type {FC} from 'react';
 import {useFormatter} from '../../helpers/services';
 import {IMPORT_LIMITS} from '../../store/backup/archiveContents';
-import type {BackupProblem} from '../../store/backupError';
+import type {BackupProblem} from '../../store/backup/backupError';
 import {Notice} from '../Notice';
 import {Typography} from '../Typography';
 import {formatByteCount} from './backupText';

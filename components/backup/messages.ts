@@ -1,7 +1,7 @@
 import type {SummaryTableName} from '../../domain/databaseComparison';
 import {createMessages} from '../../i18n/createMessages';
 import type {LocalCopyKind} from '../../store/backup/localCopies';
-import type {BackupProblemCode} from '../../store/backupError';
+import type {BackupProblemCode} from '../../store/backup/backupError';
 
 export const backupMessages = createMessages('backup', {
   sectionTitle: 'Backup and data',

@@ -1,8 +1,8 @@
 import {useCallback, useEffect, useRef, useState} from 'react';
 import {createFailure} from '../../domain/result';
-import type {BackupProblem, BackupResult} from '../../store/backupError';
+import type {BackupProblem, BackupResult} from '../../store/backup/backupError';
 import {useStoreDispatch} from '../../store/hooks';
-import type {TaskOptions} from '../../store/timeSlices';
+import type {TaskOptions} from '../../store/backup/timeSlices';
 import type {AppThunk} from '../../store/types';
 
 interface TaskState {

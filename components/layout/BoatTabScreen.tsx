@@ -2,7 +2,7 @@ import type {ComponentType, FC} from 'react';
 import type {TabName} from '../../device/ports/screens';
 import type {Id} from '../../domain/records/common';
 import {useStoreSelector} from '../../store/hooks';
-import {selectCurrentBoat} from '../../store/rig';
+import {selectCurrentBoat} from '../../store/rig/rig';
 import {NoBoatPrompt} from './NoBoatPrompt';
 import {TabScreen} from './TabScreen';
 

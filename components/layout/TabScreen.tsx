@@ -3,7 +3,7 @@ import type {TabName} from '../../device/ports/screens';
 import {useFormatter} from '../../helpers/services';
 import {tabMessages} from '../../i18n/commonMessages';
 import {useStoreSelector} from '../../store/hooks';
-import {selectCurrentBoat} from '../../store/rig';
+import {selectCurrentBoat} from '../../store/rig/rig';
 import {Screen, type ScreenProps} from './Screen';
 
 interface TabScreenProps extends Pick<ScreenProps, 'footer' | 'children'> {

@@ -1,7 +1,7 @@
 import type {FC} from 'react';
 import {StyleSheet} from 'react-native';
 import type {OpenFinding} from '../../domain/inspections/findings';
-import {selectFindingPhoto} from '../../store/componentPhotos';
+import {selectFindingPhoto} from '../../store/photos/componentPhotos';
 import {useStoreSelector} from '../../store/hooks';
 import {PhotoTile} from './PhotoTile';
 

@@ -6,7 +6,7 @@ import {useDevice, useFormatter, useShowToast} from '../../helpers/services';
 import {useAskChoice} from '../../helpers/useAskChoice';
 import {useConfirm} from '../../helpers/useConfirm';
 import {useStoreDispatch} from '../../store/hooks';
-import {addPhoto} from '../../store/photoEditing';
+import {addPhoto} from '../../store/photos/photoEditing';
 import {photoErrorMessages, photoMessages} from './messages';
 
 interface AddPhotoRequest extends PhotoTarget {

@@ -1,7 +1,7 @@
 import {shallowEqual} from 'react-redux';
 import type {Id} from '../../domain/records/common';
 import type {Photo} from '../../domain/records/photo';
-import {selectComponentPhotos} from '../../store/componentPhotos';
+import {selectComponentPhotos} from '../../store/photos/componentPhotos';
 import {useStoreSelector} from '../../store/hooks';
 
 /** Oldest first. */

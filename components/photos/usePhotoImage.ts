@@ -1,6 +1,6 @@
 import type {Id} from '../../domain/records/common';
 import {useStoreSelector} from '../../store/hooks';
-import {selectPhoto} from '../../store/photos';
+import {selectPhoto} from '../../store/photos/photos';
 import type {PhotoImage} from './photoImages';
 
 /** Falls back to the original. Undefined once the photo has been deleted. */

@@ -3,7 +3,7 @@ import type {Dimension} from '../../domain/records/common';
 import type {Component} from '../../domain/records/component';
 import {useFormatter} from '../../helpers/services';
 import {formatDiameterChange} from '../../i18n/diameterText';
-import {selectLastDiameters} from '../../store/diameters';
+import {selectLastDiameters} from '../../store/tension/diameters';
 import {useStoreSelector} from '../../store/hooks';
 import {Typography} from '../Typography';
 import {tensionMessages} from './messages';

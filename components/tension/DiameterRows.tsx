@@ -1,10 +1,10 @@
 import {useCallback, useState, type FC} from 'react';
 import type {Id} from '../../domain/records/common';
 import {useUnitSystem} from '../../helpers/useUnitSystem';
-import {saveDiameterText} from '../../store/diameters';
-import {selectDraftAnswer} from '../../store/draftAnswers';
+import {saveDiameterText} from '../../store/tension/diameters';
+import {selectDraftAnswer} from '../../store/inspections/draftAnswers';
 import {useStoreDispatch, useStoreSelector} from '../../store/hooks';
-import {selectMeasurementDraft} from '../../store/tensionDrafts';
+import {selectMeasurementDraft} from '../../store/tension/tensionDrafts';
 import {useDiameterFormat} from '../forms/inputFormats';
 import {MIXED_KEYBOARD_TYPE} from '../forms/ParsedField';
 import {DiameterChange} from './DiameterChange';

@@ -5,7 +5,7 @@ import {useFormatter} from '../../helpers/services';
 import {joinDetails} from '../../i18n/joinText';
 import {formatTensionWithLoad} from '../../i18n/tensionText';
 import {useStoreSelector} from '../../store/hooks';
-import {selectOpenInspection} from '../../store/openInspections';
+import {selectOpenInspection} from '../../store/inspections/openInspections';
 import {ListRow} from '../ListRow';
 import {EntryChanges} from './EntryChanges';
 import {tensionMessages} from './messages';

@@ -10,7 +10,7 @@ import {SPACING} from '../../helpers/theme';
 import {formatComponentName} from '../../i18n/componentNames';
 import {formatLastReading} from '../../i18n/tensionText';
 import {useStoreSelector} from '../../store/hooks';
-import {listComponentSeries} from '../../store/tensionSeries';
+import {listComponentSeries} from '../../store/tension/tensionSeries';
 import {PageSection} from '../layout/PageSection';
 import {ListRow} from '../ListRow';
 import {EntryChanges} from './EntryChanges';

@@ -13,9 +13,9 @@ import {useStoreDispatch, useStoreSelector} from '../../store/hooks';
 import {
   listItemReadings,
   saveItemTensions,
-} from '../../store/inspectionTensions';
+} from '../../store/tension/inspectionTensions';
 import {selectSetting} from '../../store/settings';
-import {selectMeasurementDraft} from '../../store/tensionDrafts';
+import {selectMeasurementDraft} from '../../store/tension/tensionDrafts';
 import {useReportInvalidField} from '../forms/invalidFields';
 import {createTextSchema} from '../forms/schemas';
 import {Stack} from '../layout/Stack';

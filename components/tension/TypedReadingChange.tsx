@@ -9,7 +9,10 @@ import {useFormatter} from '../../helpers/services';
 import {formatLastReading} from '../../i18n/tensionText';
 import {useStoreSelector} from '../../store/hooks';
 import {selectToday} from '../../store/runtime';
-import {selectSeries, selectSeriesContext} from '../../store/tensionSeries';
+import {
+  selectSeries,
+  selectSeriesContext,
+} from '../../store/tension/tensionSeries';
 import {Stack} from '../layout/Stack';
 import {Typography} from '../Typography';
 import {tensionMessages} from './messages';

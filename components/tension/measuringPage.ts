@@ -2,8 +2,8 @@ import type {Id} from '../../domain/records/common';
 import type {Component} from '../../domain/records/component';
 import type {Rig} from '../../domain/records/inspection';
 import {useStoreSelector} from '../../store/hooks';
-import {selectOpenInspection} from '../../store/openInspections';
-import {selectRig} from '../../store/rig';
+import {selectOpenInspection} from '../../store/inspections/openInspections';
+import {selectRig} from '../../store/rig/rig';
 
 /** The rows keep typed text in state, so each item needs its own React `key`. */
 export interface MeasuringPageProps {

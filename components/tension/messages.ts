@@ -1,5 +1,5 @@
 import {createMessages} from '../../i18n/createMessages';
-import type {ReadingError} from '../../store/tensionEditing';
+import type {ReadingError} from '../../store/tension/tensionEditing';
 
 export const tensionMessages = createMessages('tension', {
   tension: 'Tension',

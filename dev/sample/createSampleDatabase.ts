@@ -5,11 +5,11 @@ import type {BundledTemplateId} from '../../domain/records/checklist';
 import type {Id} from '../../domain/records/common';
 import type {Database} from '../../domain/records/database';
 import {createDatabase, listRecords} from '../../domain/tables';
-import {createBoat, saveBoatDetails} from '../../store/boats';
-import {replaceComponents} from '../../store/componentEditing';
-import {selectOpenFindings} from '../../store/findings';
-import {saveQuickRating} from '../../store/inspecting/quickRate';
-import {saveTensionSheet} from '../../store/tensionEditing';
+import {createBoat, saveBoatDetails} from '../../store/rig/boats';
+import {replaceComponents} from '../../store/rig/componentEditing';
+import {selectOpenFindings} from '../../store/inspections/findings';
+import {saveQuickRating} from '../../store/inspections/quickRate';
+import {saveTensionSheet} from '../../store/tension/tensionEditing';
 import {createHistory, moveRecordsToHistory, type History} from './history';
 import {listSampleBoats} from './sampleBoats';
 import {

@@ -4,14 +4,14 @@ import {RATINGS_BY_SCHEME} from '../../domain/inspections/ratings';
 import type {BundledTemplateId} from '../../domain/records/checklist';
 import type {Id} from '../../domain/records/common';
 import type {ComponentKind} from '../../domain/records/component';
-import {completeInspection} from '../../store/inspecting/completeInspection';
+import {completeInspection} from '../../store/inspections/completeInspection';
 import {
   answerItem,
   saveInspectionDetails,
   saveItemNote,
-} from '../../store/inspecting/editInspection';
-import {startInspection} from '../../store/inspecting/startInspection';
-import {saveItemTensions} from '../../store/inspectionTensions';
+} from '../../store/inspections/editInspection';
+import {startInspection} from '../../store/inspections/startInspection';
+import {saveItemTensions} from '../../store/tension/inspectionTensions';
 import {addSamplePhoto} from './samplePhotos';
 import {measureShrouds, SAMPLE_GAUGE} from './sampleTensions';
 import {requireSuccess, type Simulation} from './simulation';

@@ -4,7 +4,7 @@ import {
   type PhotoTarget,
   type StoredImage,
 } from '../../domain/records/photo';
-import {photosSaved} from '../../store/photos';
+import {photosSaved} from '../../store/photos/photos';
 import type {Simulation} from './simulation';
 
 export const SAMPLE_PHOTO_SIZE = {width: 1200, height: 900};

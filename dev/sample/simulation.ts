@@ -4,7 +4,7 @@ import type {Device} from '../../device/ports/device';
 import type {Id} from '../../domain/records/common';
 import type {Component} from '../../domain/records/component';
 import type {Result} from '../../domain/result';
-import {selectRig} from '../../store/rig';
+import {selectRig} from '../../store/rig/rig';
 import {rootReducer} from '../../store/rootReducer';
 import type {AppDispatch, RootState} from '../../store/types';
 

@@ -12,7 +12,7 @@ import {
   materialMessages,
   ratingMessages,
 } from '../../i18n/vocabulary';
-import {selectRigWithHistory} from '../../store/rig';
+import {selectRigWithHistory} from '../../store/rig/rig';
 import {selectToday} from '../../store/runtime';
 import {selectSetting} from '../../store/settings';
 import type {RootState} from '../../store/types';

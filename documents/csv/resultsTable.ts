@@ -7,7 +7,7 @@ import {
   ratingMessages,
   reasonMessages,
 } from '../../i18n/vocabulary';
-import {selectCorrections} from '../../store/corrections';
+import {selectCorrections} from '../../store/inspections/corrections';
 import type {RootState} from '../../store/types';
 import {createComponentNameCache} from './componentNames';
 import type {CsvRow, CsvTable} from './writeCsv';

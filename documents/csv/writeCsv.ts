@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 import type {FilesPort} from '../../device/ports/files';
 import type {Formatter} from '../../i18n/formatter';
-import {throwIfAborted, type TaskOptions} from '../../store/timeSlices';
+import {throwIfAborted, type TaskOptions} from '../../store/backup/timeSlices';
 import {columnMessages} from './messages';
 
 /** Without it, Excel reads UTF-8 in the system's legacy encoding. */

@@ -1,5 +1,5 @@
 import type {Device} from '../../device/ports/device';
-import {readReducedImage} from '../../store/photoFiles';
+import {readReducedImage} from '../../store/photos/photoFiles';
 import type {PrintableDocument} from '../model';
 
 /** For all photos together. It keeps a PDF under a 10 MB attachment limit. */

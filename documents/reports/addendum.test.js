@@ -1,6 +1,6 @@
-import {replaceComponents} from '../../store/componentEditing';
-import {addCorrection} from '../../store/corrections';
-import {resolveBoatFinding} from '../../store/inspecting/resolveBoatFinding';
+import {replaceComponents} from '../../store/rig/componentEditing';
+import {addCorrection} from '../../store/inspections/corrections';
+import {resolveBoatFinding} from '../../store/inspections/resolveBoatFinding';
 import {refreshToday} from '../../store/runtime';
 import {addBoat, findComponent, setBoatDetails} from '../../testing/boats';
 import {createInspectionFixture} from '../../testing/inspectionFixture';

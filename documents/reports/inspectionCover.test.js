@@ -1,5 +1,5 @@
-import {setInstallDates} from '../../store/componentEditing';
-import {saveInspectionDetails} from '../../store/inspecting/editInspection';
+import {setInstallDates} from '../../store/rig/componentEditing';
+import {saveInspectionDetails} from '../../store/inspections/editInspection';
 import {setBoatDetails} from '../../testing/boats';
 import {createInspectionFixture} from '../../testing/inspectionFixture';
 import {openInspection, rateComponent} from '../../testing/inspections';

@@ -1,4 +1,4 @@
-import {saveItemDiameter} from '../../store/inspecting/editInspection';
+import {saveItemDiameter} from '../../store/inspections/editInspection';
 import {findComponent} from '../../testing/boats';
 import {createInspectionFixture} from '../../testing/inspectionFixture';
 import {

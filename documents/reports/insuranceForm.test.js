@@ -1,4 +1,4 @@
-import {saveInsurerForm} from '../../store/insurerForms';
+import {saveInsurerForm} from '../../store/inspections/insurerForms';
 import {setBoatDetails} from '../../testing/boats';
 import {createInspectionFixture} from '../../testing/inspectionFixture';
 import {

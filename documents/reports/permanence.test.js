@@ -1,13 +1,19 @@
-import {editBoat} from '../../store/boatEditing';
-import {editComponent, replaceComponents} from '../../store/componentEditing';
-import {addCorrection} from '../../store/corrections';
-import {saveCalibration} from '../../store/gaugeCalibrations';
-import {resolveBoatFinding} from '../../store/inspecting/resolveBoatFinding';
-import {insurerFormDeleted, saveInsurerForm} from '../../store/insurerForms';
-import {savePhotoCaption} from '../../store/photoEditing';
+import {editBoat} from '../../store/rig/boatEditing';
+import {
+  editComponent,
+  replaceComponents,
+} from '../../store/rig/componentEditing';
+import {addCorrection} from '../../store/inspections/corrections';
+import {saveCalibration} from '../../store/tension/gaugeCalibrations';
+import {resolveBoatFinding} from '../../store/inspections/resolveBoatFinding';
+import {
+  insurerFormDeleted,
+  saveInsurerForm,
+} from '../../store/inspections/insurerForms';
+import {savePhotoCaption} from '../../store/photos/photoEditing';
 import {refreshToday} from '../../store/runtime';
 import {settingsChanged} from '../../store/settings';
-import {addReading, deleteReading} from '../../store/tensionEditing';
+import {addReading, deleteReading} from '../../store/tension/tensionEditing';
 import {createBoatPlan, setBoatDetails} from '../../testing/boats';
 import {createInspectionFixture} from '../../testing/inspectionFixture';
 import {

@@ -1,8 +1,8 @@
-import {replaceComponents} from '../../store/componentEditing';
-import {addCorrection} from '../../store/corrections';
+import {replaceComponents} from '../../store/rig/componentEditing';
+import {addCorrection} from '../../store/inspections/corrections';
 import {selectRigSummaryReport} from '../../store/reports/rigSummary';
 import {refreshToday} from '../../store/runtime';
-import {addReading} from '../../store/tensionEditing';
+import {addReading} from '../../store/tension/tensionEditing';
 import {setBoatDetails} from '../../testing/boats';
 import {createInspectionFixture} from '../../testing/inspectionFixture';
 import {

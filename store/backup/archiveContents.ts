@@ -1,6 +1,6 @@
 import type {ArchiveEntry} from '../../device/ports/archive';
 import type {FilesPort} from '../../device/ports/files';
-import {BackupError} from '../backupError';
+import {BackupError} from './backupError';
 import {sumByteCounts, type FileSizes} from './photoDirectories';
 
 export const RECORDS_FILE_NAME = 'records.json';

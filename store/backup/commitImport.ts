@@ -1,11 +1,11 @@
 import type {Device} from '../../device/ports/device';
 import {toTimestamp} from '../../domain/dates';
 import {EMPTY_DATABASE, hasOwnerRecords} from '../../domain/tables';
-import {BackupError, toBackupResult, type BackupResult} from '../backupError';
+import {BackupError, toBackupResult, type BackupResult} from './backupError';
 import {getPhotoPath} from '../directories';
 import {ignoreFailure} from '../ignoreFailure';
 import {selectIsDatabaseLoaded} from '../runtime';
-import {throwIfAborted, type TaskOptions} from '../timeSlices';
+import {throwIfAborted, type TaskOptions} from './timeSlices';
 import type {AppThunk, RootState} from '../types';
 import {extractPhotos, planPhotoImport, renamePhotoFiles} from './importPhotos';
 import {

@@ -2,7 +2,7 @@ import {listPhotoFileNames} from '../../domain/records/photo';
 import {readZip, saveExport} from '../../testing/backups';
 import {rateComponent} from '../../testing/inspections';
 import {createPopulatedStore} from '../../testing/populatedStore';
-import {deleteBoat} from '../boatDeletion';
+import {deleteBoat} from '../rig/boatDeletion';
 import {getPhotoPath} from '../directories';
 import {selectSetting} from '../settings';
 import {exportBackup, exportRecords} from './exportBackup';

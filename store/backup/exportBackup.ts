@@ -1,5 +1,5 @@
 import {toTimestamp} from '../../domain/dates';
-import {BackupError} from '../backupError';
+import {BackupError} from './backupError';
 import {getPhotoDirectory} from '../directories';
 import {selectIsDatabaseLoaded} from '../runtime';
 import {settingsChanged, settingsSlice} from '../settings';

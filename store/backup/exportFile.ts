@@ -1,8 +1,8 @@
 import type {Device} from '../../device/ports/device';
 import type {OutgoingFile} from '../../device/ports/share';
 import {toCalendarDate} from '../../domain/dates';
-import {BackupError, toBackupResult, type BackupResult} from '../backupError';
-import {throwIfAborted, type TaskOptions} from '../timeSlices';
+import {BackupError, toBackupResult, type BackupResult} from './backupError';
+import {throwIfAborted, type TaskOptions} from './timeSlices';
 import type {AppThunk} from '../types';
 import {requireFreeSpace, withStagingDirectory} from './staging';
 

@@ -4,9 +4,9 @@ import {importContent, saveExport} from '../../testing/backups';
 import {createPopulatedStore} from '../../testing/populatedStore';
 import {getRecords, restartStore} from '../../testing/storedRecords';
 import {createTestStore} from '../../testing/testStore';
-import {selectOpenFindings} from '../findings';
-import {selectBoatCondition} from '../rigStatus';
-import {selectTimeline} from '../timeline';
+import {selectOpenFindings} from '../inspections/findings';
+import {selectBoatCondition} from '../rig/rigStatus';
+import {selectTimeline} from '../rig/timeline';
 import {exportRecords} from './exportBackup';
 
 const MUTATION_COUNT = 2000;

@@ -1,6 +1,6 @@
 import type {FilesPort} from '../../device/ports/files';
 import {getThumbnailFileName} from '../../domain/records/photo';
-import {toBackupResult, type BackupResult} from '../backupError';
+import {toBackupResult, type BackupResult} from './backupError';
 import {getOrphanDirectory} from '../directories';
 import type {AppThunk} from '../types';
 import {exportFile, type ExportOptions, type ExportThunk} from './exportFile';

@@ -2,7 +2,7 @@ import type {Device} from '../../device/ports/device';
 import type {StoragePort} from '../../device/ports/storage';
 import {toTimestamp} from '../../domain/dates';
 import {mapTables, type AnyRecord} from '../../domain/tables';
-import {BackupError} from '../backupError';
+import {BackupError} from './backupError';
 import {FORMAT_VERSION} from '../persistence/formatVersion';
 import {isJsonObject, isVersionNumber, parseJson} from '../persistence/json';
 import {isRecordList, STORAGE_KEYS} from '../persistence/readRows';

@@ -1,6 +1,6 @@
 import type {Device} from '../../device/ports/device';
 import type {FilesPort} from '../../device/ports/files';
-import {BackupError} from '../backupError';
+import {BackupError} from './backupError';
 import {getStagingDirectory} from '../directories';
 import {ignoreFailure} from '../ignoreFailure';
 

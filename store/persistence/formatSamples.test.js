@@ -6,8 +6,8 @@ import {
 } from '../../testing/formatSamples';
 import {getPhotoContents, getRecords} from '../../testing/storedRecords';
 import {createTestStore} from '../../testing/testStore';
-import {selectOpenFindings} from '../findings';
-import {selectCurrentBoat} from '../rig';
+import {selectOpenFindings} from '../inspections/findings';
+import {selectCurrentBoat} from '../rig/rig';
 import {FORMAT_VERSION} from './formatVersion';
 
 const VERSIONS = Array.from({length: FORMAT_VERSION}, (_, index) => index + 1);

@@ -5,7 +5,7 @@ import {
 } from '../../testing/formatSamples';
 import {restartStore} from '../../testing/storedRecords';
 import {createTestStore} from '../../testing/testStore';
-import {selectCurrentBoat} from '../rig';
+import {selectCurrentBoat} from '../rig/rig';
 import {createAppStore} from '../store';
 
 // Simulates the next format version.

@@ -22,16 +22,20 @@ import type {
   ReportReading,
 } from '../../domain/reports/types';
 import {listComponentStatuses} from '../../domain/rigStatus';
-import {selectInspectionTemplate} from '../checklistSnapshots';
-import {selectCorrections} from '../corrections';
-import {selectFindingsAtCompletion} from '../findings';
+import {selectInspectionTemplate} from '../inspections/checklistSnapshots';
+import {selectCorrections} from '../inspections/corrections';
+import {selectFindingsAtCompletion} from '../inspections/findings';
 import {
   selectCompletedInspections,
   selectInspection,
   selectSnapshots,
-} from '../inspections';
-import {selectAllPhotos, selectInspectionPhotos, sortPhotos} from '../photos';
-import {selectRigWithHistory} from '../rig';
+} from '../inspections/inspections';
+import {
+  selectAllPhotos,
+  selectInspectionPhotos,
+  sortPhotos,
+} from '../photos/photos';
+import {selectRigWithHistory} from '../rig/rig';
 import {selectToday} from '../runtime';
 import type {RootState} from '../types';
 import {selectUnfinishedFindings} from './unfinishedFindings';

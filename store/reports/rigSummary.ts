@@ -16,13 +16,13 @@ import {
   findLatestEntry,
   type ComponentSeries,
 } from '../../domain/tension/series';
-import {selectOpenFindings} from '../findings';
-import {selectFindingPhoto} from '../componentPhotos';
-import {selectLastCompletions} from '../inspections';
-import {selectRig} from '../rig';
-import {selectComponentStatuses} from '../rigStatus';
+import {selectOpenFindings} from '../inspections/findings';
+import {selectFindingPhoto} from '../photos/componentPhotos';
+import {selectLastCompletions} from '../inspections/inspections';
+import {selectRig} from '../rig/rig';
+import {selectComponentStatuses} from '../rig/rigStatus';
 import {selectToday} from '../runtime';
-import {listComponentSeries} from '../tensionSeries';
+import {listComponentSeries} from '../tension/tensionSeries';
 import type {RootState} from '../types';
 import {selectUnfinishedFindings} from './unfinishedFindings';
 

@@ -1,11 +1,11 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {listAnswerFindings} from '../../domain/reports/reportFindings';
 import type {ListedFinding} from '../../domain/reports/types';
-import {selectInspectionTemplate} from '../checklistSnapshots';
-import {selectOpenAnswers} from '../draftAnswers';
-import {selectPendingDefectComponentIds} from '../findings';
-import {selectBoatOpenInspection} from '../openInspections';
-import {selectBoatIdArgument} from '../rig';
+import {selectInspectionTemplate} from '../inspections/checklistSnapshots';
+import {selectOpenAnswers} from '../inspections/draftAnswers';
+import {selectPendingDefectComponentIds} from '../inspections/findings';
+import {selectBoatOpenInspection} from '../inspections/openInspections';
+import {selectBoatIdArgument} from '../rig/rig';
 import type {RootState} from '../types';
 
 /**

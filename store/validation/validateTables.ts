@@ -10,9 +10,9 @@ import {
   TABLE_NAMES,
   type AnyRecord,
 } from '../../domain/tables';
-import {BackupError} from '../backupError';
+import {BackupError} from '../backup/backupError';
 import type {RawTables} from '../persistence/migrations';
-import {createSlicedForEach, type ForEachInSlices} from '../timeSlices';
+import {createSlicedForEach, type ForEachInSlices} from '../backup/timeSlices';
 import {checklistSnapshotSchema, insurerFormSchema} from './checklistSchemas';
 import type {Schema} from './commonSchemas';
 import {createComponentChecks} from './componentChecks';

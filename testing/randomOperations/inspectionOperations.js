@@ -1,16 +1,19 @@
-import {deleteBoat} from '../../store/boatDeletion';
-import {editBoat} from '../../store/boatEditing';
-import {resolveBoatFinding} from '../../store/inspecting/resolveBoatFinding';
-import {editComponent, replaceComponents} from '../../store/componentEditing';
-import {addCorrection} from '../../store/corrections';
-import {completeInspection} from '../../store/inspecting/completeInspection';
-import {discardInspection} from '../../store/inspecting/discardInspection';
-import {answerItem} from '../../store/inspecting/editInspection';
-import {saveQuickRating} from '../../store/inspecting/quickRate';
-import {saveItemTensions} from '../../store/inspectionTensions';
-import {deletePhotoImage} from '../../store/photoDeletion';
-import {addPhoto} from '../../store/photoEditing';
-import {addReading, deleteReading} from '../../store/tensionEditing';
+import {deleteBoat} from '../../store/rig/boatDeletion';
+import {editBoat} from '../../store/rig/boatEditing';
+import {resolveBoatFinding} from '../../store/inspections/resolveBoatFinding';
+import {
+  editComponent,
+  replaceComponents,
+} from '../../store/rig/componentEditing';
+import {addCorrection} from '../../store/inspections/corrections';
+import {completeInspection} from '../../store/inspections/completeInspection';
+import {discardInspection} from '../../store/inspections/discardInspection';
+import {answerItem} from '../../store/inspections/editInspection';
+import {saveQuickRating} from '../../store/inspections/quickRate';
+import {saveItemTensions} from '../../store/tension/inspectionTensions';
+import {deletePhotoImage} from '../../store/photos/photoDeletion';
+import {addPhoto} from '../../store/photos/photoEditing';
+import {addReading, deleteReading} from '../../store/tension/tensionEditing';
 import {createBoatPlan} from '../boats';
 import {
   ensureOpenInspection,

@@ -1,17 +1,17 @@
 import {CURRENCY_CHANGE_MODES} from '../../domain/quotes/linePricing';
-import {addPart, deletePart} from '../../store/partEditing';
+import {addPart, deletePart} from '../../store/quotes/partEditing';
 import {
   createQuote,
   deleteQuote,
   moveQuote,
   setQuoteCurrency,
-} from '../../store/quoteEditing';
+} from '../../store/quotes/quoteEditing';
 import {
   addLine,
   addPartLine,
   editLine,
   removeLine,
-} from '../../store/quoteLines';
+} from '../../store/quotes/quoteLines';
 import {createLine, createPartDraft, toLength} from '../quotes';
 import {pickItem, pickRecord} from './targets';
 

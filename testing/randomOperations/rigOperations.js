@@ -1,16 +1,22 @@
-import {editBoat} from '../../store/boatEditing';
-import {setBoatArchived} from '../../store/boats';
-import {replaceComponents, setInstallDates} from '../../store/componentEditing';
-import {addCorrection} from '../../store/corrections';
-import {saveDiameterText} from '../../store/diameters';
-import {saveCalibration} from '../../store/gaugeCalibrations';
-import {startInspection} from '../../store/inspecting/startInspection';
-import {insurerFormDeleted, saveInsurerForm} from '../../store/insurerForms';
-import {addPhoto} from '../../store/photoEditing';
-import {selectRig} from '../../store/rig';
+import {editBoat} from '../../store/rig/boatEditing';
+import {setBoatArchived} from '../../store/rig/boats';
+import {
+  replaceComponents,
+  setInstallDates,
+} from '../../store/rig/componentEditing';
+import {addCorrection} from '../../store/inspections/corrections';
+import {saveDiameterText} from '../../store/tension/diameters';
+import {saveCalibration} from '../../store/tension/gaugeCalibrations';
+import {startInspection} from '../../store/inspections/startInspection';
+import {
+  insurerFormDeleted,
+  saveInsurerForm,
+} from '../../store/inspections/insurerForms';
+import {addPhoto} from '../../store/photos/photoEditing';
+import {selectRig} from '../../store/rig/rig';
 import {settingsChanged} from '../../store/settings';
-import {sheetDraftChanged} from '../../store/tensionDrafts';
-import {saveTensionSheet} from '../../store/tensionEditing';
+import {sheetDraftChanged} from '../../store/tension/tensionDrafts';
+import {saveTensionSheet} from '../../store/tension/tensionEditing';
 import {createBoatPlan} from '../boats';
 import {markPhoto} from '../photos';
 import {INSURER_FORM_DRAFT} from '../reports';

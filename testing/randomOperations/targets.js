@@ -1,7 +1,7 @@
 import {RATINGS_BY_SCHEME} from '../../domain/inspections/ratings';
-import {selectInspectionTemplate} from '../../store/checklistSnapshots';
-import {selectBoatOpenInspection} from '../../store/openInspections';
-import {selectRig} from '../../store/rig';
+import {selectInspectionTemplate} from '../../store/inspections/checklistSnapshots';
+import {selectBoatOpenInspection} from '../../store/inspections/openInspections';
+import {selectRig} from '../../store/rig/rig';
 import {openInspection} from '../inspections';
 
 // Few items and components, so that random operations often meet on one.

@@ -7,11 +7,11 @@ import type {Id} from '../../domain/records/common';
 import {useNavigation} from '../../helpers/navigation';
 import {useFormatter} from '../../helpers/services';
 import {useColors} from '../../helpers/theme';
-import {selectInspectionTemplate} from '../../store/checklistSnapshots';
+import {selectInspectionTemplate} from '../../store/inspections/checklistSnapshots';
 import {useStoreDispatch, useStoreSelector} from '../../store/hooks';
-import {goToItem} from '../../store/inspecting/editInspection';
-import {selectBoatOpenInspection} from '../../store/openInspections';
-import {selectCurrentBoat} from '../../store/rig';
+import {goToItem} from '../../store/inspections/editInspection';
+import {selectBoatOpenInspection} from '../../store/inspections/openInspections';
+import {selectCurrentBoat} from '../../store/rig/rig';
 import type {RootState} from '../../store/types';
 import {messages} from './messages';
 

@@ -16,8 +16,8 @@ import type {Boat} from '../../domain/records/boat';
 import {useNavigation} from '../../helpers/navigation';
 import {useFormatter, useShowToast} from '../../helpers/services';
 import {commonMessages} from '../../i18n/commonMessages';
-import {deleteBoat, selectBoatRecordCounts} from '../../store/boatDeletion';
-import {selectBoat} from '../../store/boats';
+import {deleteBoat, selectBoatRecordCounts} from '../../store/rig/boatDeletion';
+import {selectBoat} from '../../store/rig/boats';
 import {useStoreDispatch, useStoreSelector} from '../../store/hooks';
 import {messages} from './messages';
 

@@ -14,9 +14,9 @@ import {BOAT_DETAIL_FIELDS, type Boat} from '../../domain/records/boat';
 import type {Id} from '../../domain/records/common';
 import {useFormatter} from '../../helpers/services';
 import {titleMessages} from '../../i18n/commonMessages';
-import {selectBoat} from '../../store/boats';
+import {selectBoat} from '../../store/rig/boats';
 import {useStoreSelector} from '../../store/hooks';
-import {selectInspection} from '../../store/inspections';
+import {selectInspection} from '../../store/inspections/inspections';
 import {messages} from './messages';
 import {useBoatDetailsForm} from './useBoatDetailsForm';
 

@@ -8,9 +8,9 @@ import {getBoatFindingNote} from '../../domain/inspections/findings';
 import type {BoatFinding} from '../../domain/records/inspection';
 import {useNavigation} from '../../helpers/navigation';
 import {useFormatter} from '../../helpers/services';
-import {selectDefectRecords} from '../../store/boatFindings';
+import {selectDefectRecords} from '../../store/inspections/boatFindings';
 import {useStoreSelector} from '../../store/hooks';
-import {selectItemPhotos} from '../../store/photos';
+import {selectItemPhotos} from '../../store/photos/photos';
 
 /** One inspection's record of the defect. The row opens that report. */
 const DefectRecord: FC<{record: BoatFinding}> = ({record}) => {

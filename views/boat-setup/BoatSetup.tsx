@@ -12,7 +12,7 @@ import type {Rig} from '../../domain/records/inspection';
 import {useFormatter} from '../../helpers/services';
 import {commonMessages, titleMessages} from '../../i18n/commonMessages';
 import {useStoreSelector} from '../../store/hooks';
-import {selectRig} from '../../store/rig';
+import {selectRig} from '../../store/rig/rig';
 import {messages} from './messages';
 import {ReviewStep} from './review/ReviewStep';
 import {DetailsStep} from './steps/DetailsStep';

@@ -7,7 +7,7 @@ import type {BoatPlan} from '../../domain/rig/plan';
 import {previewRig} from '../../domain/rig/preview';
 import {compareComponents, type RigChanges} from '../../domain/rig/rigChanges';
 import {useStoreSelector} from '../../store/hooks';
-import {selectOutstandingDefect} from '../../store/inspecting/quickRate';
+import {selectOutstandingDefect} from '../../store/inspections/quickRate';
 import {usePlan, type SetupValues} from './setupValues';
 
 /** What saving the form as it stands would do. */

@@ -21,10 +21,10 @@ import {commonMessages} from '../../i18n/commonMessages';
 import type {Message} from '../../i18n/createMessages';
 import {joinDetails} from '../../i18n/joinText';
 import {rigTypeMessages} from '../../i18n/vocabulary';
-import {setBoatArchived} from '../../store/boats';
+import {setBoatArchived} from '../../store/rig/boats';
 import {useStoreDispatch, useStoreSelector} from '../../store/hooks';
-import {selectCurrentBoat, selectRig} from '../../store/rig';
-import {selectBoatCondition} from '../../store/rigStatus';
+import {selectCurrentBoat, selectRig} from '../../store/rig/rig';
+import {selectBoatCondition} from '../../store/rig/rigStatus';
 import {settingsChanged} from '../../store/settings';
 import {messages} from './messages';
 

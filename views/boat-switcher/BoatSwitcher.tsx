@@ -6,7 +6,7 @@ import {Typography} from '../../components/Typography';
 import {useNavigation} from '../../helpers/navigation';
 import {useFormatter} from '../../helpers/services';
 import {titleMessages} from '../../i18n/commonMessages';
-import {selectBoats} from '../../store/boats';
+import {selectBoats} from '../../store/rig/boats';
 import {useStoreSelector} from '../../store/hooks';
 import {BoatRow} from './BoatRow';
 import {messages} from './messages';

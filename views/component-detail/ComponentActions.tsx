@@ -8,7 +8,7 @@ import {useNavigation} from '../../helpers/navigation';
 import {useFormatter} from '../../helpers/services';
 import {commonMessages, titleMessages} from '../../i18n/commonMessages';
 import {useStoreSelector} from '../../store/hooks';
-import {selectOutstandingDefect} from '../../store/inspecting/quickRate';
+import {selectOutstandingDefect} from '../../store/inspections/quickRate';
 
 export const ComponentActions: FC<{component: Component}> = ({component}) => {
   const {formatText} = useFormatter();

@@ -17,11 +17,14 @@ import {isRoutineEvent, type TimelineEvent} from '../../domain/timeline';
 import {useFormatter} from '../../helpers/services';
 import {useIsInitialRender} from '../../helpers/useIsInitialRender';
 import {formatComponentName} from '../../i18n/componentNames';
-import {selectComponent, selectLatestSuccessor} from '../../store/components';
+import {
+  selectComponent,
+  selectLatestSuccessor,
+} from '../../store/rig/components';
 import {useStoreSelector} from '../../store/hooks';
-import {selectRig, selectRigWithHistory} from '../../store/rig';
-import {selectStatusesById} from '../../store/rigStatus';
-import {selectTimeline} from '../../store/timeline';
+import {selectRig, selectRigWithHistory} from '../../store/rig/rig';
+import {selectStatusesById} from '../../store/rig/rigStatus';
+import {selectTimeline} from '../../store/rig/timeline';
 import {ComponentActions} from './ComponentActions';
 import {ComponentFacts} from './ComponentFacts';
 import {ConditionSummary} from './ConditionSummary';

@@ -12,7 +12,7 @@ import {useFormatter} from '../../helpers/services';
 import {CORNER_RADIUS, SPACING, useColors} from '../../helpers/theme';
 import {formatLatestRating, formatStatusWord} from '../../i18n/statusText';
 import {locationMessages, ratingMessages} from '../../i18n/vocabulary';
-import {selectPendingDefect} from '../../store/findings';
+import {selectPendingDefect} from '../../store/inspections/findings';
 import {useStoreSelector} from '../../store/hooks';
 import {messages} from './messages';
 

@@ -6,7 +6,7 @@ import {useFormatter} from '../../helpers/services';
 import {useColors} from '../../helpers/theme';
 import {useOpenComponent} from '../../helpers/useOpenComponent';
 import type {Message} from '../../i18n/createMessages';
-import {selectComponent} from '../../store/components';
+import {selectComponent} from '../../store/rig/components';
 import {useStoreSelector} from '../../store/hooks';
 import {messages} from './messages';
 

@@ -6,7 +6,7 @@ import type {Rig} from '../../domain/records/inspection';
 import {useFormatter} from '../../helpers/services';
 import {useOpenComponent} from '../../helpers/useOpenComponent';
 import {useStoreSelector} from '../../store/hooks';
-import {selectComponentStatuses} from '../../store/rigStatus';
+import {selectComponentStatuses} from '../../store/rig/rigStatus';
 import {messages} from './messages';
 
 /** A stay's fittings, or a fitting's stay. */

@@ -26,10 +26,10 @@ import {useNavigation} from '../../helpers/navigation';
 import {useFormatter} from '../../helpers/services';
 import {formatComponentName} from '../../i18n/componentNames';
 import {componentFieldMessages, materialMessages} from '../../i18n/vocabulary';
-import {editComponent} from '../../store/componentEditing';
-import {selectComponent} from '../../store/components';
+import {editComponent} from '../../store/rig/componentEditing';
+import {selectComponent} from '../../store/rig/components';
 import {useStoreDispatch, useStoreSelector} from '../../store/hooks';
-import {selectRig} from '../../store/rig';
+import {selectRig} from '../../store/rig/rig';
 import {messages} from './messages';
 
 const LifespanField: FC = () => {

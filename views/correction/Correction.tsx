@@ -11,7 +11,7 @@ import {useNavigation} from '../../helpers/navigation';
 import {useFormatter, useShowToast} from '../../helpers/services';
 import {titleMessages} from '../../i18n/commonMessages';
 import {formatRating} from '../../i18n/inspectionText';
-import {addCorrection} from '../../store/corrections';
+import {addCorrection} from '../../store/inspections/corrections';
 import {useStoreDispatch, useStoreSelector} from '../../store/hooks';
 import {selectInspectionReport} from '../../store/reports/inspectionReport';
 import {

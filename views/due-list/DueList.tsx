@@ -10,10 +10,10 @@ import {useNavigation} from '../../helpers/navigation';
 import {useFormatter} from '../../helpers/services';
 import {useOpenComponent} from '../../helpers/useOpenComponent';
 import {formatLatestRating} from '../../i18n/statusText';
-import {selectOpenFindings} from '../../store/findings';
+import {selectOpenFindings} from '../../store/inspections/findings';
 import {useStoreSelector} from '../../store/hooks';
-import {selectRig} from '../../store/rig';
-import {selectStatusesById} from '../../store/rigStatus';
+import {selectRig} from '../../store/rig/rig';
+import {selectStatusesById} from '../../store/rig/rigStatus';
 import {messages} from './messages';
 
 export const DueList: FC<ScreenParams['DueList']> = ({

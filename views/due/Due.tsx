@@ -9,7 +9,7 @@ import {useFormatter} from '../../helpers/services';
 import {titleMessages} from '../../i18n/commonMessages';
 import {quoteMessages} from '../../i18n/quoteText';
 import {useStoreSelector} from '../../store/hooks';
-import {selectRig} from '../../store/rig';
+import {selectRig} from '../../store/rig/rig';
 import {DueNow} from './DueNow';
 import {NextInspections} from './NextInspections';
 import {YearsAhead} from './YearsAhead';

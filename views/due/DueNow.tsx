@@ -17,9 +17,9 @@ import {ratingMessages} from '../../i18n/vocabulary';
 import {
   selectOpenFindings,
   selectPendingDefectCount,
-} from '../../store/findings';
+} from '../../store/inspections/findings';
 import {useStoreSelector} from '../../store/hooks';
-import {selectAgeSummary} from '../../store/rigStatus';
+import {selectAgeSummary} from '../../store/rig/rigStatus';
 import {messages} from './messages';
 
 export const DueNow: FC<{boatId: Id}> = ({boatId}) => {

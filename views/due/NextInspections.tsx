@@ -18,7 +18,7 @@ import {useStoreSelector} from '../../store/hooks';
 import {
   selectCompletedInspections,
   selectLastCompletions,
-} from '../../store/inspections';
+} from '../../store/inspections/inspections';
 import {selectToday} from '../../store/runtime';
 import {messages} from './messages';
 

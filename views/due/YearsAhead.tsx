@@ -6,7 +6,7 @@ import {createYearAxis, listForecastGroups} from '../../domain/forecast';
 import type {Rig} from '../../domain/records/inspection';
 import {useFormatter} from '../../helpers/services';
 import {useStoreSelector} from '../../store/hooks';
-import {selectComponentStatuses} from '../../store/rigStatus';
+import {selectComponentStatuses} from '../../store/rig/rigStatus';
 import {selectToday} from '../../store/runtime';
 import {AgeLimitRow} from './AgeLimitRow';
 import {ForecastRow} from './ForecastRow';

@@ -4,9 +4,9 @@ import type {ScreenParams} from '../../device/ports/screens';
 import {createEstimateDocument} from '../../documents/quotes/estimateDocument';
 import {useFormatter} from '../../helpers/services';
 import {quoteMessages} from '../../i18n/quoteText';
-import {selectBoat} from '../../store/boats';
+import {selectBoat} from '../../store/rig/boats';
 import {useStoreSelector} from '../../store/hooks';
-import {selectQuote} from '../../store/quotes';
+import {selectQuote} from '../../store/quotes/quotes';
 import {selectToday} from '../../store/runtime';
 
 export const Estimate: FC<ScreenParams['Estimate']> = ({quoteId}) => {

@@ -19,9 +19,9 @@ import {
   calibrationDeleted,
   saveCalibration,
   selectCalibrations,
-} from '../../store/gaugeCalibrations';
+} from '../../store/tension/gaugeCalibrations';
 import {useStoreDispatch, useStoreSelector} from '../../store/hooks';
-import {selectLatestGaugeName} from '../../store/tensionReadings';
+import {selectLatestGaugeName} from '../../store/tension/tensionReadings';
 import {
   createBlankValues,
   createGaugePointsSchema,

@@ -9,7 +9,7 @@ import type {Id} from '../../domain/records/common';
 import {useFormatter} from '../../helpers/services';
 import {formatComponentName} from '../../i18n/componentNames';
 import {useStoreSelector} from '../../store/hooks';
-import {selectRig} from '../../store/rig';
+import {selectRig} from '../../store/rig/rig';
 import {messages} from './messages';
 
 /** Chooses which of the boat's stays with no diameter take the form's. */

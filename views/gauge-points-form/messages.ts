@@ -1,5 +1,5 @@
 import {createMessages} from '../../i18n/createMessages';
-import type {CalibrationError} from '../../store/gaugeCalibrations';
+import type {CalibrationError} from '../../store/tension/gaugeCalibrations';
 
 export const messages = createMessages('gaugePointsForm', {
   editTitle: 'Edit gauge points',

@@ -12,9 +12,9 @@ import {isSameWireSize} from '../../domain/tension/calibration';
 import {useNavigation} from '../../helpers/navigation';
 import {useFormatter} from '../../helpers/services';
 import {titleMessages} from '../../i18n/commonMessages';
-import {selectCalibrations} from '../../store/gaugeCalibrations';
+import {selectCalibrations} from '../../store/tension/gaugeCalibrations';
 import {useStoreSelector} from '../../store/hooks';
-import {selectRig} from '../../store/rig';
+import {selectRig} from '../../store/rig/rig';
 import {messages} from './messages';
 
 export const GaugePoints: FC<ScreenParams['GaugePoints']> = ({boatId}) => {

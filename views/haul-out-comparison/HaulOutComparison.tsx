@@ -8,8 +8,8 @@ import {listHaulOuts} from '../../domain/tension/haulOuts';
 import {useNavigation} from '../../helpers/navigation';
 import {useFormatter} from '../../helpers/services';
 import {useStoreSelector} from '../../store/hooks';
-import {selectRigWithHistory} from '../../store/rig';
-import {listComponentSeries} from '../../store/tensionSeries';
+import {selectRigWithHistory} from '../../store/rig/rig';
+import {listComponentSeries} from '../../store/tension/tensionSeries';
 import {ComparisonTable} from './ComparisonTable';
 import {messages} from './messages';
 

@@ -6,7 +6,7 @@ import type {Id} from '../../domain/records/common';
 import {useNavigation} from '../../helpers/navigation';
 import {useFormatter} from '../../helpers/services';
 import {useStoreSelector} from '../../store/hooks';
-import {selectCompletedInspections} from '../../store/inspections';
+import {selectCompletedInspections} from '../../store/inspections/inspections';
 import {ALL_TEMPLATES, listFilterOptions} from './filterOptions';
 import {InspectionRow} from './InspectionRow';
 import {messages} from './messages';

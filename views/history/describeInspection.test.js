@@ -1,7 +1,7 @@
 import {QUICK_RATE_TEMPLATE} from '../../domain/inspections/quickRating';
 import {createFormatter} from '../../i18n/formatter';
-import {replaceComponents} from '../../store/componentEditing';
-import {discardInspection} from '../../store/inspecting/discardInspection';
+import {replaceComponents} from '../../store/rig/componentEditing';
+import {discardInspection} from '../../store/inspections/discardInspection';
 import {createInspectionFixture} from '../../testing/inspectionFixture';
 import {createDefectAnswer, openInspection} from '../../testing/inspections';
 import {describeInspection} from './describeInspection';

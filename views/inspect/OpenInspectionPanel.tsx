@@ -9,10 +9,10 @@ import {useFormatter} from '../../helpers/services';
 import {CORNER_RADIUS, createThemedStyles, SPACING} from '../../helpers/theme';
 import {commonMessages} from '../../i18n/commonMessages';
 import {inspectionMessages} from '../../i18n/inspectionText';
-import {selectInspectionTemplate} from '../../store/checklistSnapshots';
-import {selectOpenItemCounts} from '../../store/draftAnswers';
+import {selectInspectionTemplate} from '../../store/inspections/checklistSnapshots';
+import {selectOpenItemCounts} from '../../store/inspections/draftAnswers';
 import {useStoreSelector} from '../../store/hooks';
-import {selectOpenInspection} from '../../store/openInspections';
+import {selectOpenInspection} from '../../store/inspections/openInspections';
 import {messages} from './messages';
 import {useDiscardInspection} from './useDiscardInspection';
 

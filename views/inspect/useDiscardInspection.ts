@@ -5,14 +5,14 @@ import {useFormatter} from '../../helpers/services';
 import {useAskChoice} from '../../helpers/useAskChoice';
 import {commonMessages} from '../../i18n/commonMessages';
 import type {Formatter} from '../../i18n/formatter';
-import {selectInspectionTemplate} from '../../store/checklistSnapshots';
+import {selectInspectionTemplate} from '../../store/inspections/checklistSnapshots';
 import {useStoreDispatch} from '../../store/hooks';
 import {
   CONTENT_TYPES,
   selectContentCounts,
   type ContentCounts,
-} from '../../store/inspecting/contentCounts';
-import {discardInspection} from '../../store/inspecting/discardInspection';
+} from '../../store/inspections/contentCounts';
+import {discardInspection} from '../../store/inspections/discardInspection';
 import type {RootState} from '../../store/types';
 import {contentMessages, messages} from './messages';
 

@@ -5,7 +5,7 @@ import {useNavigation} from '../../helpers/navigation';
 import {useFormatter} from '../../helpers/services';
 import {useConfirm} from '../../helpers/useConfirm';
 import {useStoreDispatch} from '../../store/hooks';
-import {startInspection} from '../../store/inspecting/startInspection';
+import {startInspection} from '../../store/inspections/startInspection';
 import {selectSetting, settingsChanged} from '../../store/settings';
 import type {RootState} from '../../store/types';
 import {messages} from './messages';

@@ -20,9 +20,9 @@ import {useFormatter, useShowToast} from '../../helpers/services';
 import {formatComponentCounts} from '../../i18n/componentCounts';
 import {formatComponentName} from '../../i18n/componentNames';
 import {componentFieldMessages} from '../../i18n/vocabulary';
-import {setInstallDates} from '../../store/componentEditing';
+import {setInstallDates} from '../../store/rig/componentEditing';
 import {useStoreDispatch, useStoreSelector} from '../../store/hooks';
-import {selectRig} from '../../store/rig';
+import {selectRig} from '../../store/rig/rig';
 import {messages} from './messages';
 
 const UndatedList: FC<{rig: Rig; undated: Component[]}> = ({rig, undated}) => {

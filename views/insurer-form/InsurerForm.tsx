@@ -2,7 +2,7 @@ import type {FC} from 'react';
 import {DetailsForm} from '../../components/insurer-form/DetailsForm';
 import type {ScreenParams} from '../../device/ports/screens';
 import {useStoreSelector} from '../../store/hooks';
-import {selectInsurerForm} from '../../store/insurerForms';
+import {selectInsurerForm} from '../../store/inspections/insurerForms';
 import {FormReview} from './FormReview';
 import {useFormEditor} from './useFormEditor';
 

@@ -14,7 +14,7 @@ import {useDiscardGuard} from '../../helpers/useDiscardGuard';
 import {useExclusiveCallback} from '../../helpers/useExclusiveCallback';
 import {commonMessages} from '../../i18n/commonMessages';
 import {useStoreDispatch} from '../../store/hooks';
-import {saveInsurerForm} from '../../store/insurerForms';
+import {saveInsurerForm} from '../../store/inspections/insurerForms';
 import {saveErrorMessages} from './messages';
 import type {FormEditor} from './useFormEditor';
 

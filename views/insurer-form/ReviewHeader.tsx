@@ -11,7 +11,7 @@ import {useColors} from '../../helpers/theme';
 import {useConfirmDeletion} from '../../helpers/useConfirm';
 import {titleMessages} from '../../i18n/commonMessages';
 import {useStoreDispatch} from '../../store/hooks';
-import {insurerFormDeleted} from '../../store/insurerForms';
+import {insurerFormDeleted} from '../../store/inspections/insurerForms';
 import {messages} from './messages';
 import type {FormEditor} from './useFormEditor';
 

@@ -8,7 +8,7 @@ import {useNavigation} from '../../helpers/navigation';
 import {useFormatter, useShowToast} from '../../helpers/services';
 import {quoteMessages} from '../../i18n/quoteText';
 import {useStoreDispatch} from '../../store/hooks';
-import {deletePart} from '../../store/partEditing';
+import {deletePart} from '../../store/quotes/partEditing';
 import {messages} from './messages';
 
 export const PartActions: FC<{part: Part}> = ({part: {id, name}}) => {

@@ -7,8 +7,12 @@ import {useFormatter, useShowToast} from '../../helpers/services';
 import {useQuoteAction} from '../../helpers/useQuoteAction';
 import {quoteMessages} from '../../i18n/quoteText';
 import {useStoreSelector} from '../../store/hooks';
-import {addPart, editPart, selectPartDefaults} from '../../store/partEditing';
-import {selectPart} from '../../store/parts';
+import {
+  addPart,
+  editPart,
+  selectPartDefaults,
+} from '../../store/quotes/partEditing';
+import {selectPart} from '../../store/quotes/parts';
 import {messages} from './messages';
 import {PartActions} from './PartActions';
 import {PartFields} from './PartFields';

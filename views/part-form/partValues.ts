@@ -9,7 +9,7 @@ import {
   toCurrencyCode,
 } from '../../components/quotes/CurrencyField';
 import type {Formatter} from '../../i18n/formatter';
-import type {PartDraft} from '../../store/partEditing';
+import type {PartDraft} from '../../store/quotes/partEditing';
 
 /** `unitPrice` and `currency` hold the text as typed. */
 export type PartValues = Required<PartDraft>;

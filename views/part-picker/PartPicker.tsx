@@ -16,9 +16,9 @@ import {useExclusiveCallback} from '../../helpers/useExclusiveCallback';
 import {useQuoteAction} from '../../helpers/useQuoteAction';
 import {quoteMessages} from '../../i18n/quoteText';
 import {useStoreSelector} from '../../store/hooks';
-import {selectParts} from '../../store/parts';
-import {addPartLine, priceLinesFromParts} from '../../store/quoteLines';
-import {selectQuote} from '../../store/quotes';
+import {selectParts} from '../../store/quotes/parts';
+import {addPartLine, priceLinesFromParts} from '../../store/quotes/quoteLines';
+import {selectQuote} from '../../store/quotes/quotes';
 import {messages} from './messages';
 
 export const PartPicker: FC<ScreenParams['PartPicker']> = ({

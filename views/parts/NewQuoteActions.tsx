@@ -6,7 +6,7 @@ import {useFormatter} from '../../helpers/services';
 import {useExclusiveCallback} from '../../helpers/useExclusiveCallback';
 import {useQuoteAction} from '../../helpers/useQuoteAction';
 import {quoteMessages} from '../../i18n/quoteText';
-import {createQuote} from '../../store/quoteEditing';
+import {createQuote} from '../../store/quotes/quoteEditing';
 import {messages} from './messages';
 
 export const NewQuoteActions: FC<{boatId: Id}> = ({boatId}) => {

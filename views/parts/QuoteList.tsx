@@ -7,9 +7,9 @@ import {useNavigation} from '../../helpers/navigation';
 import {useFormatter} from '../../helpers/services';
 import {SPACING} from '../../helpers/theme';
 import {titleMessages} from '../../i18n/commonMessages';
-import {selectBoats} from '../../store/boats';
+import {selectBoats} from '../../store/rig/boats';
 import {useStoreSelector} from '../../store/hooks';
-import {selectListedQuotes} from '../../store/quotes';
+import {selectListedQuotes} from '../../store/quotes/quotes';
 import {messages} from './messages';
 import {QuoteRow} from './QuoteRow';
 

@@ -8,8 +8,8 @@ import type {ScreenParams} from '../../device/ports/screens';
 import {useNavigation} from '../../helpers/navigation';
 import {useFormatter} from '../../helpers/services';
 import {useStoreDispatch, useStoreSelector} from '../../store/hooks';
-import {savePhotoCaption} from '../../store/photoEditing';
-import {selectPhoto} from '../../store/photos';
+import {savePhotoCaption} from '../../store/photos/photoEditing';
+import {selectPhoto} from '../../store/photos/photos';
 
 export const PhotoCaption: FC<ScreenParams['PhotoCaption']> = ({photoId}) => {
   const dispatch = useStoreDispatch();

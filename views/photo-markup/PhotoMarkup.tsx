@@ -17,8 +17,8 @@ import {
 import {useNavigation} from '../../helpers/navigation';
 import {useFormatter, useShowToast} from '../../helpers/services';
 import {useStoreDispatch, useStoreSelector} from '../../store/hooks';
-import {addMarkedCopy, savePhotoCaption} from '../../store/photoEditing';
-import {selectIsPhotoPermanent} from '../../store/photos';
+import {addMarkedCopy, savePhotoCaption} from '../../store/photos/photoEditing';
+import {selectIsPhotoPermanent} from '../../store/photos/photos';
 import {CaptureSurface} from './CaptureSurface';
 import {MarkupEditor} from './MarkupEditor';
 import {messages} from './messages';

@@ -18,8 +18,8 @@ import {useStoreDispatch, useStoreSelector} from '../../store/hooks';
 import {
   deletePhotoImage,
   selectCanDeleteImage,
-} from '../../store/photoDeletion';
-import {selectIsPhotoPermanent} from '../../store/photos';
+} from '../../store/photos/photoDeletion';
+import {selectIsPhotoPermanent} from '../../store/photos/photos';
 import {messages} from './messages';
 
 const styles = StyleSheet.create({button: {flexGrow: 1}});

@@ -7,9 +7,9 @@ import {useFormatter} from '../../helpers/services';
 import {formatComponentName} from '../../i18n/componentNames';
 import {formatRating} from '../../i18n/inspectionText';
 import {formatLatestRating} from '../../i18n/statusText';
-import {selectPendingDefect} from '../../store/findings';
+import {selectPendingDefect} from '../../store/inspections/findings';
 import {useStoreSelector} from '../../store/hooks';
-import {selectLatestRating} from '../../store/latestRatings';
+import {selectLatestRating} from '../../store/inspections/latestRatings';
 import {messages} from './messages';
 
 interface CurrentRatingProps {

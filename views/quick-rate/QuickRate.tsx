@@ -10,13 +10,13 @@ import type {ScreenParams} from '../../device/ports/screens';
 import {useNavigation} from '../../helpers/navigation';
 import {useFormatter, useShowToast} from '../../helpers/services';
 import {titleMessages} from '../../i18n/commonMessages';
-import {selectComponent} from '../../store/components';
+import {selectComponent} from '../../store/rig/components';
 import {useStoreDispatch, useStoreSelector} from '../../store/hooks';
 import {
   saveQuickRating,
   selectOutstandingDefect,
-} from '../../store/inspecting/quickRate';
-import {selectRig} from '../../store/rig';
+} from '../../store/inspections/quickRate';
+import {selectRig} from '../../store/rig/rig';
 import {CurrentRating} from './CurrentRating';
 import {messages} from './messages';
 import {needsReason, RatingFields, type QuickRateValues} from './RatingFields';

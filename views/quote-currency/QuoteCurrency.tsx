@@ -20,8 +20,8 @@ import {useNavigation} from '../../helpers/navigation';
 import {useFormatter} from '../../helpers/services';
 import {formatQuoteTitle, quoteMessages} from '../../i18n/quoteText';
 import {useStoreDispatch, useStoreSelector} from '../../store/hooks';
-import {setQuoteCurrency} from '../../store/quoteEditing';
-import {selectQuote} from '../../store/quotes';
+import {setQuoteCurrency} from '../../store/quotes/quoteEditing';
+import {selectQuote} from '../../store/quotes/quotes';
 import {messages} from './messages';
 
 const ModeField: FC<{quote: Quote}> = ({quote: {lines, currency}}) => {

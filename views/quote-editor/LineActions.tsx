@@ -5,8 +5,8 @@ import type {QuoteLine} from '../../domain/records/quote';
 import {useNavigation} from '../../helpers/navigation';
 import {useFormatter} from '../../helpers/services';
 import {useStoreDispatch, useStoreSelector} from '../../store/hooks';
-import {removeLine, restoreLine} from '../../store/quoteLines';
-import {selectQuote} from '../../store/quotes';
+import {removeLine, restoreLine} from '../../store/quotes/quoteLines';
+import {selectQuote} from '../../store/quotes/quotes';
 import {messages} from './messages';
 import {useOfferUndo} from './useOfferUndo';
 

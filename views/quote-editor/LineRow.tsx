@@ -11,7 +11,7 @@ import {useFormatter} from '../../helpers/services';
 import {createThemedStyles, SPACING} from '../../helpers/theme';
 import {formatPrice} from '../../i18n/quoteText';
 import {useStoreDispatch} from '../../store/hooks';
-import {editLine} from '../../store/quoteLines';
+import {editLine} from '../../store/quotes/quoteLines';
 import {LineActions} from './LineActions';
 import {LineDetails} from './LineDetails';
 import {LineFigures} from './LineFigures';

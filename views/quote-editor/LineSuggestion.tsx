@@ -8,7 +8,7 @@ import {useColors} from '../../helpers/theme';
 import {joinDetails} from '../../i18n/joinText';
 import {formatPrice} from '../../i18n/quoteText';
 import {useStoreDispatch} from '../../store/hooks';
-import {priceLinesFromParts} from '../../store/quoteLines';
+import {priceLinesFromParts} from '../../store/quotes/quoteLines';
 import {messages} from './messages';
 
 interface LineSuggestionProps extends LineReference {

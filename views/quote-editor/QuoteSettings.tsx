@@ -3,9 +3,9 @@ import {ActionBar} from '../../components/layout/ActionBar';
 import type {Id} from '../../domain/records/common';
 import {useNavigation} from '../../helpers/navigation';
 import {useFormatter} from '../../helpers/services';
-import {selectBoats} from '../../store/boats';
+import {selectBoats} from '../../store/rig/boats';
 import {useStoreDispatch, useStoreSelector} from '../../store/hooks';
-import {moveQuote} from '../../store/quoteEditing';
+import {moveQuote} from '../../store/quotes/quoteEditing';
 import {messages} from './messages';
 
 interface QuoteSettingsProps {

@@ -6,7 +6,7 @@ import type {Quote} from '../../domain/records/quote';
 import {useFormatter} from '../../helpers/services';
 import {useColors} from '../../helpers/theme';
 import {useStoreDispatch} from '../../store/hooks';
-import {updateQuote} from '../../store/quoteEditing';
+import {updateQuote} from '../../store/quotes/quoteEditing';
 import {GuardedText} from './GuardedText';
 import {messages} from './messages';
 import {useQuoteCommands} from './useQuoteCommands';

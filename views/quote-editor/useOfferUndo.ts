@@ -2,7 +2,7 @@ import {useFormatter, useShowToast} from '../../helpers/services';
 import {useQuoteAction} from '../../helpers/useQuoteAction';
 import {commonMessages} from '../../i18n/commonMessages';
 import type {Message} from '../../i18n/createMessages';
-import type {QuoteResult} from '../../store/quoteEditing';
+import type {QuoteResult} from '../../store/quotes/quoteEditing';
 import type {AppThunk} from '../../store/types';
 
 type OfferUndo = (message: Message, undoThunk: AppThunk<QuoteResult>) => void;

@@ -6,7 +6,11 @@ import {useExclusiveCallback} from '../../helpers/useExclusiveCallback';
 import {useQuoteAction} from '../../helpers/useQuoteAction';
 import {formatQuoteTitle} from '../../i18n/quoteText';
 import {useStoreDispatch} from '../../store/hooks';
-import {createQuote, deleteQuote, saveQuote} from '../../store/quoteEditing';
+import {
+  createQuote,
+  deleteQuote,
+  saveQuote,
+} from '../../store/quotes/quoteEditing';
 import {messages} from './messages';
 import {useOfferUndo} from './useOfferUndo';
 

@@ -19,8 +19,8 @@ import {useQuoteAction} from '../../helpers/useQuoteAction';
 import {useUnitSystem} from '../../helpers/useUnitSystem';
 import {formatQuoteTitle, quoteMessages} from '../../i18n/quoteText';
 import {useStoreSelector} from '../../store/hooks';
-import {addLine} from '../../store/quoteLines';
-import {selectQuote} from '../../store/quotes';
+import {addLine} from '../../store/quotes/quoteLines';
+import {selectQuote} from '../../store/quotes/quotes';
 import {CutFields, type CutValues} from './CutFields';
 import {messages} from './messages';
 

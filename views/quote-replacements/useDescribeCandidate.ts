@@ -5,9 +5,9 @@ import type {Rig} from '../../domain/records/inspection';
 import {useFormatter} from '../../helpers/services';
 import {joinDetails} from '../../i18n/joinText';
 import {formatLifeWithWarning, formatStatusWord} from '../../i18n/statusText';
-import {selectPendingDefectComponentIds} from '../../store/findings';
+import {selectPendingDefectComponentIds} from '../../store/inspections/findings';
 import {useStoreSelector} from '../../store/hooks';
-import {selectStatusesById} from '../../store/rigStatus';
+import {selectStatusesById} from '../../store/rig/rigStatus';
 import {messages} from './messages';
 
 /** Gives the reasons to quote a component, or undefined when there are none. */

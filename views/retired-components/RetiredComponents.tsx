@@ -7,8 +7,8 @@ import {useFormatter} from '../../helpers/services';
 import {useOpenComponent} from '../../helpers/useOpenComponent';
 import {formatComponentName} from '../../i18n/componentNames';
 import {useStoreSelector} from '../../store/hooks';
-import {selectRetiredComponents} from '../../store/boatEditing';
-import {selectRigWithHistory} from '../../store/rig';
+import {selectRetiredComponents} from '../../store/rig/boatEditing';
+import {selectRigWithHistory} from '../../store/rig/rig';
 import {messages} from './messages';
 
 export const RetiredComponents: FC<ScreenParams['RetiredComponents']> = ({

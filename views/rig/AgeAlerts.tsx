@@ -9,7 +9,7 @@ import {useColors} from '../../helpers/theme';
 import {formatComponentCounts} from '../../i18n/componentCounts';
 import type {Message} from '../../i18n/createMessages';
 import {useStoreSelector} from '../../store/hooks';
-import {selectAgeSummary} from '../../store/rigStatus';
+import {selectAgeSummary} from '../../store/rig/rigStatus';
 import {messages} from './messages';
 
 export const AgeAlerts: FC<{boatId: Id}> = ({boatId}) => {

@@ -3,12 +3,12 @@ import {ConditionBadge} from '../../components/condition/ConditionBadge';
 import {getRatingCondition} from '../../domain/condition';
 import type {Id} from '../../domain/records/common';
 import {useFormatter} from '../../helpers/services';
-import {selectOpenFindings} from '../../store/findings';
+import {selectOpenFindings} from '../../store/inspections/findings';
 import {useStoreSelector} from '../../store/hooks';
 import {
   selectBoatCondition,
   selectComponentStatuses,
-} from '../../store/rigStatus';
+} from '../../store/rig/rigStatus';
 import {boatConditionMessages} from './messages';
 
 export const BoatConditionBadge: FC<{boatId: Id}> = ({boatId}) => {

@@ -2,9 +2,9 @@ import {memo} from 'react';
 import {RigDiagram} from '../../components/rig-diagram/RigDiagram';
 import type {Rig} from '../../domain/records/inspection';
 import {useOpenComponent} from '../../helpers/useOpenComponent';
-import {selectPendingDefectComponentIds} from '../../store/findings';
+import {selectPendingDefectComponentIds} from '../../store/inspections/findings';
 import {useStoreSelector} from '../../store/hooks';
-import {selectConditionsById} from '../../store/rigStatus';
+import {selectConditionsById} from '../../store/rig/rigStatus';
 
 export const BoatDiagram = memo(({rig}: {rig: Rig}) => {
   const openComponent = useOpenComponent();

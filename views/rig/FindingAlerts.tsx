@@ -9,7 +9,7 @@ import {useColors} from '../../helpers/theme';
 import {
   selectOpenFindings,
   selectPendingDefectCount,
-} from '../../store/findings';
+} from '../../store/inspections/findings';
 import {useStoreSelector} from '../../store/hooks';
 import {messages} from './messages';
 

@@ -7,7 +7,7 @@ import {useFormatter} from '../../helpers/services';
 import {formatRigAge} from '../../i18n/statusText';
 import {rigTypeMessages} from '../../i18n/vocabulary';
 import {useStoreSelector} from '../../store/hooks';
-import {selectAgeSummary} from '../../store/rigStatus';
+import {selectAgeSummary} from '../../store/rig/rigStatus';
 import {AgeAlerts} from './AgeAlerts';
 import {BoatConditionBadge} from './BoatConditionBadge';
 import {FindingAlerts} from './FindingAlerts';

@@ -15,10 +15,10 @@ import {useOpenComponent} from '../../helpers/useOpenComponent';
 import {
   selectOpenFindings,
   selectPendingDefectComponentIds,
-} from '../../store/findings';
+} from '../../store/inspections/findings';
 import {useStoreSelector} from '../../store/hooks';
-import {selectRig} from '../../store/rig';
-import {selectComponentStatuses} from '../../store/rigStatus';
+import {selectRig} from '../../store/rig/rig';
+import {selectComponentStatuses} from '../../store/rig/rigStatus';
 import {BoatDiagram} from './BoatDiagram';
 import {FindingRow} from './FindingRow';
 import {createListRows, DIAGRAM_ROWS, type RigRow} from './listRows';

@@ -13,11 +13,11 @@ import {useFormatter} from '../../helpers/services';
 import {SPACING} from '../../helpers/theme';
 import {titleMessages} from '../../i18n/commonMessages';
 import {formatItemTitle} from '../../i18n/inspectionText';
-import {selectInspectionTemplate} from '../../store/checklistSnapshots';
-import {selectOpenAnswers} from '../../store/draftAnswers';
+import {selectInspectionTemplate} from '../../store/inspections/checklistSnapshots';
+import {selectOpenAnswers} from '../../store/inspections/draftAnswers';
 import {useStoreDispatch, useStoreSelector} from '../../store/hooks';
-import {goToItem} from '../../store/inspecting/editInspection';
-import {selectOpenInspection} from '../../store/openInspections';
+import {goToItem} from '../../store/inspections/editInspection';
+import {selectOpenInspection} from '../../store/inspections/openInspections';
 import {messages} from './messages';
 import {useInitialScroll} from './useInitialScroll';
 

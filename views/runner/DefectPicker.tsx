@@ -13,7 +13,7 @@ import type {Component} from '../../domain/records/component';
 import {useFormatter} from '../../helpers/services';
 import {formatRating} from '../../i18n/inspectionText';
 import {useStoreSelector} from '../../store/hooks';
-import {selectRigWithHistory} from '../../store/rig';
+import {selectRigWithHistory} from '../../store/rig/rig';
 import {BoatDefectEditor, type BoatDefectEditorProps} from './BoatDefectEditor';
 import {ComponentPair} from './ComponentPair';
 import {messages} from './messages';

@@ -5,10 +5,10 @@ import {useAddPhoto} from '../../components/photos/useAddPhoto';
 import {TEXT_LIMITS} from '../../domain/records/common';
 import {useFormatter} from '../../helpers/services';
 import {inspectionMessages} from '../../i18n/inspectionText';
-import {selectDraftAnswer} from '../../store/draftAnswers';
+import {selectDraftAnswer} from '../../store/inspections/draftAnswers';
 import {useStoreDispatch, useStoreSelector} from '../../store/hooks';
-import {saveItemNote} from '../../store/inspecting/editInspection';
-import {selectItemPhotos} from '../../store/photos';
+import {saveItemNote} from '../../store/inspections/editInspection';
+import {selectItemPhotos} from '../../store/photos/photos';
 import type {ItemProps} from './inspectionRun';
 
 interface ItemNotesProps extends ItemProps {

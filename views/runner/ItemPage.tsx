@@ -9,7 +9,7 @@ import {listItemFindings} from '../../domain/inspections/findings';
 import {useFormatter} from '../../helpers/services';
 import {commonMessages} from '../../i18n/commonMessages';
 import {ratingMessages} from '../../i18n/vocabulary';
-import {selectOpenFindings} from '../../store/findings';
+import {selectOpenFindings} from '../../store/inspections/findings';
 import {useStoreSelector} from '../../store/hooks';
 import {CarriedFinding} from './CarriedFinding';
 import {DefectPicker} from './DefectPicker';

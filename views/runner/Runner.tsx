@@ -5,10 +5,10 @@ import {
 } from '../../components/forms/invalidFields';
 import {Screen} from '../../components/layout/Screen';
 import type {ScreenParams} from '../../device/ports/screens';
-import {selectInspectionTemplate} from '../../store/checklistSnapshots';
+import {selectInspectionTemplate} from '../../store/inspections/checklistSnapshots';
 import {useStoreSelector} from '../../store/hooks';
-import {selectOpenInspection} from '../../store/openInspections';
-import {selectRig} from '../../store/rig';
+import {selectOpenInspection} from '../../store/inspections/openInspections';
+import {selectRig} from '../../store/rig/rig';
 import {ItemPage} from './ItemPage';
 import {SummaryPage} from './SummaryPage';
 

@@ -14,7 +14,7 @@ import {SPACING} from '../../helpers/theme';
 import {useKeyboard} from '../../helpers/useKeyboard';
 import {commonMessages, titleMessages} from '../../i18n/commonMessages';
 import {inspectionMessages} from '../../i18n/inspectionText';
-import {selectOpenItemCounts} from '../../store/draftAnswers';
+import {selectOpenItemCounts} from '../../store/inspections/draftAnswers';
 import {useStoreSelector} from '../../store/hooks';
 import type {InspectionRun} from './inspectionRun';
 import {messages} from './messages';

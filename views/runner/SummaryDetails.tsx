@@ -11,7 +11,7 @@ import {
 import {useFormatter} from '../../helpers/services';
 import {methodMessages} from '../../i18n/vocabulary';
 import {useStoreDispatch} from '../../store/hooks';
-import {saveInspectionDetails} from '../../store/inspecting/editInspection';
+import {saveInspectionDetails} from '../../store/inspections/editInspection';
 import {messages} from './messages';
 
 export const SummaryDetails: FC<{inspection: OpenInspection}> = ({

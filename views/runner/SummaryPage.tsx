@@ -10,11 +10,11 @@ import {inspectionMessages} from '../../i18n/inspectionText';
 import {
   selectOpenAnswers,
   selectOpenItemCounts,
-} from '../../store/draftAnswers';
-import {selectOpenFindings} from '../../store/findings';
+} from '../../store/inspections/draftAnswers';
+import {selectOpenFindings} from '../../store/inspections/findings';
 import {useStoreDispatch, useStoreSelector} from '../../store/hooks';
-import {completeInspection} from '../../store/inspecting/completeInspection';
-import {selectInvalidMeasurementItemIds} from '../../store/tensionDrafts';
+import {completeInspection} from '../../store/inspections/completeInspection';
+import {selectInvalidMeasurementItemIds} from '../../store/tension/tensionDrafts';
 import {CarriedFinding} from './CarriedFinding';
 import type {InspectionRun} from './inspectionRun';
 import {messages} from './messages';

@@ -3,7 +3,7 @@ import {Keyboard} from 'react-native';
 import {InvalidFieldsContext} from '../../components/forms/invalidFields';
 import {useFormatter, useShowToast} from '../../helpers/services';
 import {useStoreDispatch} from '../../store/hooks';
-import {goToItem} from '../../store/inspecting/editInspection';
+import {goToItem} from '../../store/inspections/editInspection';
 import type {InspectionRun} from './inspectionRun';
 import {messages} from './messages';
 

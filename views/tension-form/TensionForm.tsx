@@ -19,7 +19,7 @@ import {useFormatter, useShowToast} from '../../helpers/services';
 import {useComponentName} from '../../helpers/useComponentName';
 import {titleMessages} from '../../i18n/commonMessages';
 import {formatTension} from '../../i18n/tensionText';
-import {selectComponent} from '../../store/components';
+import {selectComponent} from '../../store/rig/components';
 import {useStoreDispatch, useStoreSelector} from '../../store/hooks';
 import {selectToday} from '../../store/runtime';
 import {selectSetting} from '../../store/settings';
@@ -28,8 +28,8 @@ import {
   deleteReading,
   editReading,
   type ReadingError,
-} from '../../store/tensionEditing';
-import {selectReading} from '../../store/tensionReadings';
+} from '../../store/tension/tensionEditing';
+import {selectReading} from '../../store/tension/tensionReadings';
 import {messages} from './messages';
 import {TensionFormFields, type TensionFormValues} from './TensionFormFields';
 

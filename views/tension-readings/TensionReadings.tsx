@@ -8,7 +8,7 @@ import type {ScreenParams} from '../../device/ports/screens';
 import {useFormatter} from '../../helpers/services';
 import {useComponentName} from '../../helpers/useComponentName';
 import {useStoreSelector} from '../../store/hooks';
-import {selectSeries} from '../../store/tensionSeries';
+import {selectSeries} from '../../store/tension/tensionSeries';
 import {messages} from './messages';
 
 export const TensionReadings: FC<ScreenParams['TensionReadings']> = ({

@@ -20,7 +20,7 @@ import {isStay} from '../../domain/componentKinds';
 import type {Rig} from '../../domain/records/inspection';
 import {useFormatter} from '../../helpers/services';
 import {useStoreSelector} from '../../store/hooks';
-import {selectSheetDraft} from '../../store/tensionDrafts';
+import {selectSheetDraft} from '../../store/tension/tensionDrafts';
 import {messages} from './messages';
 import {useLeaveSheet} from './useLeaveSheet';
 import {useSheetForm} from './useSheetForm';

@@ -6,7 +6,7 @@ import type {ScreenParams} from '../../device/ports/screens';
 import {isStay} from '../../domain/componentKinds';
 import {useFormatter} from '../../helpers/services';
 import {useStoreSelector} from '../../store/hooks';
-import {selectRig} from '../../store/rig';
+import {selectRig} from '../../store/rig/rig';
 import {SheetForm} from './SheetForm';
 
 export const TensionSheet: FC<ScreenParams['TensionSheet']> = ({boatId}) => {

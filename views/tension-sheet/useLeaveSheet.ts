@@ -4,7 +4,7 @@ import {useFormatter, useShowToast} from '../../helpers/services';
 import {useAskChoice} from '../../helpers/useAskChoice';
 import {commonMessages} from '../../i18n/commonMessages';
 import {useStoreDispatch} from '../../store/hooks';
-import {sheetDraftCleared} from '../../store/tensionDrafts';
+import {sheetDraftCleared} from '../../store/tension/tensionDrafts';
 import {messages} from './messages';
 
 /** Back keeps the draft. Returns the handler for Cancel, which can discard it. */

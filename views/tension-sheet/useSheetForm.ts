@@ -19,8 +19,11 @@ import {formatComponentName} from '../../i18n/componentNames';
 import {useStoreDispatch, useStoreSelector} from '../../store/hooks';
 import {selectToday} from '../../store/runtime';
 import {selectSetting} from '../../store/settings';
-import {sheetDraftChanged, sheetDraftCleared} from '../../store/tensionDrafts';
-import {saveTensionSheet} from '../../store/tensionEditing';
+import {
+  sheetDraftChanged,
+  sheetDraftCleared,
+} from '../../store/tension/tensionDrafts';
+import {saveTensionSheet} from '../../store/tension/tensionEditing';
 import {messages} from './messages';
 
 interface SheetValues extends TensionGridValues {

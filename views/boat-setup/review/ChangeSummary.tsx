@@ -11,7 +11,7 @@ import type {Rig} from '../../../domain/records/inspection';
 import {useFormatter} from '../../../helpers/services';
 import {formatComponentName} from '../../../i18n/componentNames';
 import type {Message} from '../../../i18n/createMessages';
-import {selectComponentIdsWithHistory} from '../../../store/componentReferences';
+import {selectComponentIdsWithHistory} from '../../../store/rig/componentReferences';
 import {useStoreSelector} from '../../../store/hooks';
 import {messages} from '../messages';
 import type {StepProps} from '../useDraft';

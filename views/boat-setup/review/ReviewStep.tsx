@@ -8,7 +8,7 @@ import type {Id} from '../../../domain/records/common';
 import {useFormatter} from '../../../helpers/services';
 import {titleMessages} from '../../../i18n/commonMessages';
 import {useStoreSelector} from '../../../store/hooks';
-import {selectConditionsById} from '../../../store/rigStatus';
+import {selectConditionsById} from '../../../store/rig/rigStatus';
 import {messages, stepMessages} from '../messages';
 import type {StepProps} from '../useDraft';
 import {usePlanEditor} from '../usePlanEditor';
