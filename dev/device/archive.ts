@@ -65,16 +65,22 @@ export const createArchive = (fileSystem: FileSystem): ArchivePort => {
             (entryPaths?.some(path => containsPath(path, name)) ?? true),
         }),
       );
-      for (const [index, [entryPath, bytes]] of entries.entries()) {
-        signal?.throwIfAborted();
+      for (const [entryPath] of entries) {
         if (entryPath.split('/').includes('..')) {
           throw new Error(`Entry escapes the target directory: ${entryPath}`);
         }
-        const targetPath = `${targetDirectory}/${entryPath}`;
-        await fileSystem.createDirectory(getParentPath(targetPath));
-        await writeBytes(targetPath, bytes);
-        onProgress?.((index + 1) / entries.length);
+        await fileSystem.createDirectory(
+          getParentPath(`${targetDirectory}/${entryPath}`),
+        );
       }
+      signal?.throwIfAborted();
+      // Writes made together share one IndexedDB transaction.
+      await Promise.all(
+        entries.map(([entryPath, bytes]) =>
+          writeBytes(`${targetDirectory}/${entryPath}`, bytes),
+        ),
+      );
+      onProgress?.(1);
     },
   };
 };
