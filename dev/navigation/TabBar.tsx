@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {Image, Pressable, StyleSheet, Text, View} from 'react-native';
 import historyIcon from '../../assets/icons/history.png';
 import inspectIcon from '../../assets/icons/inspect.png';
@@ -19,44 +19,51 @@ const TAB_ICONS: Record<TabName, number> = {
   Parts: partsIcon,
 };
 
-interface TabBarProps {
-  /** Undefined hides the bar. It stays mounted, so its icons load only once. */
-  selectedTab?: TabName;
+interface TabProps {
+  name: TabName;
+  isSelected: boolean;
   labels: NavigationLabels;
   appearance: NavigationAppearance;
   onSelect: (name: TabName) => void;
 }
 
-export const TabBar = ({
-  selectedTab,
-  labels,
-  appearance,
-  onSelect,
-}: TabBarProps): ReactNode => (
+const Tab = memo(
+  ({name, isSelected, labels, appearance, onSelect}: TabProps) => {
+    const color = isSelected ? appearance.selectedTabText : appearance.tabText;
+    return (
+      <Pressable
+        role="tab"
+        aria-selected={isSelected}
+        style={styles.tab}
+        onPress={() => onSelect(name)}>
+        <Image source={TAB_ICONS[name]} tintColor={color} />
+        <Text style={[styles.label, {color}]}>{labels.tabs[name]}</Text>
+      </Pressable>
+    );
+  },
+);
+
+interface TabBarProps extends Omit<TabProps, 'name' | 'isSelected'> {
+  /** Undefined hides the bar. It stays mounted, so its icons load only once. */
+  selectedTab?: TabName;
+}
+
+export const TabBar = ({selectedTab, ...tabProps}: TabBarProps): ReactNode => (
   <View
     role="tablist"
     style={[
       styles.bar,
-      {backgroundColor: appearance.tabBarBackground},
+      {backgroundColor: tabProps.appearance.tabBarBackground},
       !selectedTab && styles.hidden,
     ]}>
-    {TAB_NAMES.map(name => {
-      const isSelected = name === selectedTab;
-      const color = isSelected
-        ? appearance.selectedTabText
-        : appearance.tabText;
-      return (
-        <Pressable
-          key={name}
-          role="tab"
-          aria-selected={isSelected}
-          style={styles.tab}
-          onPress={() => onSelect(name)}>
-          <Image source={TAB_ICONS[name]} tintColor={color} />
-          <Text style={[styles.label, {color}]}>{labels.tabs[name]}</Text>
-        </Pressable>
-      );
-    })}
+    {TAB_NAMES.map(name => (
+      <Tab
+        key={name}
+        name={name}
+        isSelected={name === selectedTab}
+        {...tabProps}
+      />
+    ))}
   </View>
 );
 

@@ -1,5 +1,5 @@
 import IconOutline from '@ant-design/icons-react-native/lib/outline';
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {Image, Pressable, StyleSheet, Text, View} from 'react-native';
 import settingsIcon from '../../assets/icons/settings.png';
 import switchBoatIcon from '../../assets/icons/switch-boat.png';
@@ -17,6 +17,26 @@ interface TopBarProps extends ScreenTitle {
   onTabButton?: (buttonId: TabButtonId) => void;
 }
 
+interface TabButtonProps extends Pick<TopBarProps, 'labels' | 'onTabButton'> {
+  buttonId: TabButtonId;
+  color: string;
+}
+
+const BUTTON_ICONS = {settings: settingsIcon, switchBoat: switchBoatIcon};
+
+// A hidden button stays mounted, so its icon loads only once.
+const TabButton = memo(
+  ({buttonId, labels, color, onTabButton}: TabButtonProps) => (
+    <Pressable
+      role="button"
+      aria-label={labels[buttonId]}
+      style={onTabButton ? styles.button : styles.hidden}
+      onPress={() => onTabButton?.(buttonId)}>
+      <Image source={BUTTON_ICONS[buttonId]} tintColor={color} />
+    </Pressable>
+  ),
+);
+
 export const TopBar = ({
   title,
   subtitle,
@@ -26,17 +46,6 @@ export const TopBar = ({
   onTabButton,
 }: TopBarProps): ReactNode => {
   const color = appearance.topBarText;
-
-  // A hidden button stays mounted, so its icon loads only once.
-  const renderTabButton = (buttonId: TabButtonId, icon: number): ReactNode => (
-    <Pressable
-      role="button"
-      aria-label={labels[buttonId]}
-      style={onTabButton ? styles.button : styles.hidden}
-      onPress={() => onTabButton?.(buttonId)}>
-      <Image source={icon} tintColor={color} />
-    </Pressable>
-  );
 
   return (
     <View
@@ -51,7 +60,7 @@ export const TopBar = ({
           <IconOutline name="arrow-left" size={22} color={color} />
         </Pressable>
       )}
-      {renderTabButton('switchBoat', switchBoatIcon)}
+      <TabButton buttonId="switchBoat" {...{labels, color, onTabButton}} />
       <View style={styles.titles}>
         {!!title && (
           <Text
@@ -67,7 +76,7 @@ export const TopBar = ({
           </Text>
         )}
       </View>
-      {renderTabButton('settings', settingsIcon)}
+      <TabButton buttonId="settings" {...{labels, color, onTabButton}} />
     </View>
   );
 };
