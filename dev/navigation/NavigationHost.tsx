@@ -1,4 +1,10 @@
-import {memo, useEffect, useSyncExternalStore, type ReactNode} from 'react';
+import {
+  memo,
+  useEffect,
+  useSyncExternalStore,
+  type ReactNode,
+  type TouchEvent,
+} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {BrowserNavigation} from './createNavigation';
 import {getCurrentStack, type ScreenInstance} from './navigationState';
@@ -22,6 +28,13 @@ const useEscapeKey = (onEscape: () => void): void =>
     window.addEventListener('keydown', handleKeyDown, true);
     return () => window.removeEventListener('keydown', handleKeyDown, true);
   }, [onEscape]);
+
+/** A gesture can open a screen before the browser turns its touch into a click. */
+const preventClickOnNewScreen = (event: TouchEvent<HTMLElement>): void => {
+  if (event.target instanceof Element && event.target.closest('[inert]')) {
+    event.preventDefault();
+  }
+};
 
 export const NavigationHost = ({
   navigation,
@@ -48,7 +61,11 @@ export const NavigationHost = ({
 
   return (
     <>
-      <div className="layer" inert={!!topSheet} aria-hidden={!!topSheet}>
+      <div
+        className="layer"
+        inert={!!topSheet}
+        aria-hidden={!!topSheet}
+        onTouchEndCapture={preventClickOnNewScreen}>
         <TopBar
           {...(titlesByScreenId[topPage.screenId] ?? defaultTitle)}
           labels={labels}
