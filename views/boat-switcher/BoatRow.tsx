@@ -17,6 +17,7 @@ import {
   SPACING,
   useColors,
 } from '../../helpers/theme';
+import {useIsInitialRender} from '../../helpers/useIsInitialRender';
 import {commonMessages} from '../../i18n/commonMessages';
 import type {Message} from '../../i18n/createMessages';
 import {joinDetails} from '../../i18n/joinText';
@@ -44,6 +45,7 @@ export const BoatRow: FC<{boat: Boat}> = ({boat}) => {
   const colors = useColors();
   const {formatText} = useFormatter();
   const dispatch = useStoreDispatch();
+  const isInitialRender = useIsInitialRender();
   const {openScreen, closeScreen} = useNavigation();
   const rig = useStoreSelector(state => selectRig(state, boatId));
   const condition = useStoreSelector(state =>
@@ -78,7 +80,9 @@ export const BoatRow: FC<{boat: Boat}> = ({boat}) => {
   const summary = (
     <>
       <View style={styles.sketch}>
-        {rig && <RigSketch rig={rig} height={SKETCH_SIZE} />}
+        {rig && !isInitialRender && (
+          <RigSketch rig={rig} height={SKETCH_SIZE} />
+        )}
       </View>
       <View style={styles.text}>
         <Typography variant="strong">{name}</Typography>
