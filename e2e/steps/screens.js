@@ -1,4 +1,3 @@
-const {openApp} = require('../support/preview');
 const {fillSetup, tapInSwitcher} = require('./boats');
 const {getRow, tapButton} = require('./controls');
 const {
@@ -108,6 +107,14 @@ const openSetupReview = async page => {
   await fillSetup(page);
 };
 
+/** Resumes the inspection that an earlier step left open, or starts one. */
+const openRunner = async page => {
+  await openTab(page, 'Inspect');
+  await getRow(page, /^Resume|^Pre-Sail/)
+    .first()
+    .tap();
+};
+
 // The params of these screens hold a callback, or a record that the sample lacks.
 const STEPS_BY_SCREEN_NAME = {
   BoatFinding: async page => {
@@ -127,7 +134,7 @@ const STEPS_BY_SCREEN_NAME = {
     await openSetupReview(page);
     await tapButton(page, 'Add component');
   },
-  InsurerForm: pasteForm,
+  InsurerForm: page => pasteForm(page),
   InsurerFormDetails: async page => {
     await pasteForm(page);
     await getRow(page, 'Edit details').tap();
@@ -144,20 +151,20 @@ const STEPS_BY_SCREEN_NAME = {
     await openSetupReview(page);
     await tapButton(page, 'Edit Port V1 (cap shroud)');
   },
-  Recovery: page => openApp(page, {sample: 'usual', fault: 'readError'}),
   Runner: async page => {
-    await startChecklist(page);
+    await openRunner(page);
     await rateItem(page, 'Poor');
   },
   RunnerItems: async page => {
-    await startChecklist(page);
+    await openRunner(page);
     await getRow(page, 'all items').tap();
   },
 };
 
-/** Starts on a tab of the `usual` sample. `name` is a key in app/screens. */
+/** Starts anywhere in the `usual` sample. `name` is a key in app/screens. */
 const showScreen = async (page, name, sampleIds) => {
   const params = listScreenParams(sampleIds)[name];
+  await openTab(page, 'Rig');
   if (TAB_NAMES.includes(name)) {
     await openTab(page, name);
   } else if (params) {
@@ -171,11 +178,4 @@ const showScreen = async (page, name, sampleIds) => {
   }
 };
 
-module.exports = {
-  listScreenParams,
-  openScreen,
-  openTab,
-  readSampleIds,
-  readTable,
-  showScreen,
-};
+module.exports = {readSampleIds, showScreen};
