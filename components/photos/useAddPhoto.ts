@@ -1,3 +1,4 @@
+import {AccessibilityInfo} from 'react-native';
 import type {PhotoSource} from '../../device/ports/photos';
 import type {Id} from '../../domain/records/common';
 import type {PhotoTarget} from '../../domain/records/photo';
@@ -70,16 +71,13 @@ export const useAddPhoto = (): AddPhoto => {
       return undefined;
     }
     const photoId = result.value;
-    const openMarkup = (): Promise<void> =>
-      openScreen('PhotoMarkup', {photoId});
-    // A routine photo must not interrupt a checklist.
+    // A routine photo must not interrupt a checklist. Its tile confirms it.
     if (target.inspectionId && !isDefect) {
-      showToast({
-        text: formatText(photoMessages.added),
-        action: {label: formatText(photoMessages.markUp), onPress: openMarkup},
-      });
+      AccessibilityInfo.announceForAccessibility(
+        formatText(photoMessages.added),
+      );
     } else {
-      await openMarkup();
+      await openScreen('PhotoMarkup', {photoId});
     }
     return photoId;
   };

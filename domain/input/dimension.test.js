@@ -1,4 +1,4 @@
-import {parseDiameter, parseLength} from './dimension';
+import {localizeDimension, parseDiameter, parseLength} from './dimension';
 
 describe.each(['metric', 'imperial'])('parseDiameter (%s)', unitSystem => {
   test.each([
@@ -86,4 +86,15 @@ describe('parseLength', () => {
 
 test.each([parseDiameter, parseLength])('%p reads blank as no value', parse => {
   expect(parse('', 'metric')).toStrictEqual({ok: true, value: undefined});
+});
+
+test.each([
+  ['11.125 m', '11,125 m'],
+  ['1250.5 mm', '1250,5 mm'],
+  ['36 ft 6.5 in', '36 ft 6,5 in'],
+])('%s is localized as %s, which is the same length', (text, expectedText) => {
+  const {millimeters} = parseLength(expectedText, 'metric').value;
+  expect(
+    localizeDimension(parseLength(text, 'metric'), ',').value,
+  ).toMatchObject({text: expectedText, millimeters});
 });

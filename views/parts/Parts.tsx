@@ -8,6 +8,7 @@ import {PartList} from '../../components/quotes/PartList';
 import {SegmentedTabs} from '../../components/SegmentedTabs';
 import {useNavigation} from '../../helpers/navigation';
 import {useFormatter} from '../../helpers/services';
+import {useKeyboard} from '../../helpers/useKeyboard';
 import {quoteMessages} from '../../i18n/quoteText';
 import {useStoreSelector} from '../../store/hooks';
 import {selectParts} from '../../store/quotes/parts';
@@ -25,6 +26,9 @@ export const Parts: FC = () => {
   const parts = useStoreSelector(selectParts);
   const boatId = useStoreSelector(state => selectCurrentBoat(state)?.id);
 
+  // With the keyboard open, the footer would cover the search results.
+  const {isKeyboardVisible} = useKeyboard();
+
   const footer =
     section === 'catalog' ? (
       <ActionBar
@@ -41,7 +45,7 @@ export const Parts: FC = () => {
     );
 
   return (
-    <TabScreen tab="Parts" footer={footer}>
+    <TabScreen tab="Parts" footer={!isKeyboardVisible && footer}>
       <View style={contentStyles.column}>
         <SegmentedTabs
           options={createOptions(formatter, SECTIONS, messages)}

@@ -21,6 +21,9 @@ import {selectOpenInspection} from '../../store/inspections/openInspections';
 import {messages} from './messages';
 import {useInitialScroll} from './useInitialScroll';
 
+/** The rows that show above the current item when the list opens. */
+const PRECEDING_ROW_COUNT = 2;
+
 const styles = StyleSheet.create({laterSection: {marginTop: SPACING.xl}});
 
 /** The runner's jump list. */
@@ -42,7 +45,7 @@ export const RunnerItems: FC<ScreenParams['RunnerItems']> = ({
   const items = template?.items ?? [];
   const isOnSummary = currentItemIndex === items.length;
   const scrollProps = useInitialScroll<ChecklistItem>(
-    isOnSummary ? 0 : currentItemIndex,
+    isOnSummary ? 0 : Math.max(0, currentItemIndex - PRECEDING_ROW_COUNT),
   );
 
   const showPage = async (itemIndex: number): Promise<void> => {

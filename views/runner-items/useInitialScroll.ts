@@ -8,7 +8,7 @@ interface InitialScrollProps<TItem> extends Partial<FlatListProps<TItem>> {
 }
 
 /**
- * Opens a list with the row at `index` centered. `initialScrollIndex` needs
+ * Opens a list with the row at `index` on top. `initialScrollIndex` needs
  * fixed row heights, so the rows up to `index` are rendered and measured.
  */
 export const useInitialScroll = <TItem>(
@@ -17,7 +17,7 @@ export const useInitialScroll = <TItem>(
   const listRef = useRef<FlatList<TItem>>(null);
   const hasScrolledRef = useRef(false);
   const scrollToRow = (): void =>
-    listRef.current?.scrollToIndex({index, viewPosition: 0.5, animated: false});
+    listRef.current?.scrollToIndex({index, animated: false});
 
   return {
     listRef,
