@@ -158,7 +158,7 @@ test.describe('with boat details', () => {
     await tapButton(page, 'Rig summary');
     await page.getByRole('button', {name: 'Add boat details'}).tap();
     await fillField(page, 'Hull number', 'ABC123');
-    await fillField(page, 'Insurer’s age limit', '10');
+    await fillField(page, 'Insurer’s age limit in years', '10');
     await fillField(page, 'Inspector name', 'A. Owner');
     await tapButton(page, 'Save');
     await page.getByRole('button', {name: 'Edit boat details'}).waitFor();

@@ -2,6 +2,7 @@ import type {FC} from 'react';
 import {createTypicalRig} from '../../domain/rig/preview';
 import {useNavigation} from '../../helpers/navigation';
 import {useFormatter} from '../../helpers/services';
+import {useIsCompactLayout} from '../../helpers/useIsCompactLayout';
 import {useStoreSelector} from '../../store/hooks';
 import {EmptyState} from '../EmptyState';
 import {RigSketch} from '../rig-diagram/RigSketch';
@@ -11,6 +12,8 @@ import {PageScroll} from './PageScroll';
 export const NoBoatPrompt: FC = () => {
   const {formatText} = useFormatter();
   const {openScreen} = useNavigation();
+  // With large text, the sketch would push the button off the screen.
+  const isCompact = useIsCompactLayout();
   const hasArchivedBoats = useStoreSelector(state =>
     Object.values(state.boats).some(boat => boat.archived),
   );
@@ -30,7 +33,9 @@ export const NoBoatPrompt: FC = () => {
       ) : (
         <EmptyState
           illustration={
-            <RigSketch rig={createTypicalRig('sloop')} height={220} />
+            !isCompact && (
+              <RigSketch rig={createTypicalRig('sloop')} height={220} />
+            )
           }
           title={formatText(messages.noBoatTitle)}
           text={formatText(messages.noBoatText)}

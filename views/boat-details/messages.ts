@@ -6,7 +6,7 @@ export const messages = createMessages('boatDetails', {
   boatSection: 'Boat',
   insuranceSection: 'Insurance',
   inspectorSection: 'Inspector',
-  ageLimit: 'Insurer’s age limit',
+  ageLimit: 'Insurer’s age limit in years',
   ageLimitHint:
     'In years, if your policy asks for new rigging at a set age. It changes no colour.',
   inspectorName: 'Inspector name',

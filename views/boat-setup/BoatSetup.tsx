@@ -43,10 +43,16 @@ const SetupWizard: FC<{savedRig?: Rig}> = ({savedRig}) => {
   const isReview = step === 'review';
   const isEmpty = isReview && draft.rig.components.length === 0;
   const {added, removed} = draft.changes;
+  const hasMarkedField = Object.keys(form.errors).some(
+    name => form.getFieldMeta(name).touched,
+  );
   const Step = STEP_COMPONENTS[step];
 
   const footer = (
     <>
+      {!isReview && hasMarkedField && (
+        <FieldError text={formatText(messages.checkFields)} />
+      )}
       {isEmpty && <FieldError text={formatText(messages.noComponents)} />}
       {isReview && form.touched.removalReason && form.errors.removalReason && (
         <FieldError text={formatText(messages.reasonInvalid)} />

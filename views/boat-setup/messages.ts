@@ -41,6 +41,7 @@ export const messages = createMessages('boatSetup', {
   eachStayHelp: 'Tap a stay if its material, date or diameter differs.',
 
   componentCount: '{count, plural, one {# component} other {# components}}',
+  checkFields: 'Check the marked fields.',
   noComponents: 'Keep or add at least one component.',
   variations: 'Does yours differ?',
   components: 'Components',
