@@ -1,4 +1,4 @@
-import type {FC, ReactElement} from 'react';
+import {memo, useDeferredValue, type FC, type ReactElement} from 'react';
 import {Button} from '../../components/Button';
 import {IconButton} from '../../components/icons/IconButton';
 import {PageScroll} from '../../components/layout/PageScroll';
@@ -19,16 +19,18 @@ import {useStartInspection} from './useStartInspection';
 
 const {insurance, ...guidedTemplates} = BUNDLED_TEMPLATES;
 
-export const Checklists: FC<{boatId: Id}> = ({boatId}) => {
+interface ChecklistPageProps {
+  boatId: Id;
+  openInspectionId?: Id;
+}
+
+const ChecklistPage = memo(({boatId, openInspectionId}: ChecklistPageProps) => {
   const {formatText} = useFormatter();
   const {openScreen} = useNavigation();
   const requestStart = useStartInspection(boatId);
   const insurerForms = useStoreSelector(selectInsurerForms);
   const lastCompletions = useStoreSelector(state =>
     selectLastCompletions(state, boatId),
-  );
-  const openInspectionId = useStoreSelector(
-    state => selectBoatOpenInspection(state, boatId)?.id,
   );
 
   const renderRow = (
@@ -74,4 +76,12 @@ export const Checklists: FC<{boatId: Id}> = ({boatId}) => {
       />
     </PageScroll>
   );
+});
+
+export const Checklists: FC<{boatId: Id}> = ({boatId}) => {
+  // Deferred, so that the runner renders before the page under it is rebuilt.
+  const openInspectionId = useDeferredValue(
+    useStoreSelector(state => selectBoatOpenInspection(state, boatId)?.id),
+  );
+  return <ChecklistPage boatId={boatId} openInspectionId={openInspectionId} />;
 };
