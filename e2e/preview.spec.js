@@ -23,11 +23,18 @@ test("the sample boats are kept apart from the user's", async ({page}) => {
   await expect(page.getByRole('banner')).toContainText('Petrel');
 });
 
-test('a desktop window shows the app at phone width', async ({page}) => {
-  await page.setViewportSize({width: 1280, height: 900});
-  await openApp(page);
+test.describe('in a desktop window', () => {
+  test.use({
+    viewport: {width: 1280, height: 900},
+    hasTouch: false,
+    isMobile: false,
+  });
 
-  expect((await page.getByRole('banner').boundingBox()).width).toBe(390);
+  test('the app has the width of a phone', async ({page}) => {
+    await openApp(page);
+
+    expect((await page.getByRole('banner').boundingBox()).width).toBe(390);
+  });
 });
 
 test("the PDF endpoint requires the preview's origin", async ({request}) => {
