@@ -103,19 +103,16 @@ export const buildSeries = (
   context: SeriesContext,
 ): SeriesEntry[] => linkReadings(readings, context).map(createEntry);
 
-/** The comparison that `buildSeries` gives one of `readings`, at less cost. */
-export const compareReading = (
-  readings: readonly TensionReading[],
+/** The part of a reading's entry that a completed inspection stores. */
+export const findComparison = (
+  series: readonly SeriesEntry[],
   readingId: Id,
-  context: SeriesContext,
 ): ReadingComparison | undefined => {
-  const linked = linkReadings(readings, context).find(
-    ({reading}) => reading.id === readingId,
-  );
-  if (!linked) {
+  const entry = series.find(candidate => candidate.readingId === readingId);
+  if (!entry) {
     return undefined;
   }
-  const {gaugeName, load, sincePrevious, sinceBaseline} = createEntry(linked);
+  const {gaugeName, load, sincePrevious, sinceBaseline} = entry;
   return {readingId, gaugeName, load, sincePrevious, sinceBaseline};
 };
 

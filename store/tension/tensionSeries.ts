@@ -8,7 +8,7 @@ import type {
 import {sortReadings} from '../../domain/tension/readingOrder';
 import {
   buildSeries,
-  compareReading,
+  findComparison,
   type ComponentSeries,
   type SeriesContext,
   type SeriesEntry,
@@ -78,11 +78,7 @@ export const listComparisons = (
 ): ReadingComparison[] =>
   sortReadings(readings).flatMap(
     ({id, componentId}) =>
-      compareReading(
-        selectComponentReadings(state, componentId),
-        id,
-        selectSeriesContext(state, componentId),
-      ) ?? [],
+      findComparison(selectSeries(state, componentId), id) ?? [],
   );
 
 /** What completion stores, so that later readings cannot change the report. */
