@@ -1,6 +1,7 @@
-import {useEffect, useState} from 'react';
+import {useContext, useEffect, useState} from 'react';
 import {Keyboard} from 'react-native';
-import {useIsScreenVisible} from './navigation';
+import {ScreenIdContext} from './navigation';
+import {useDevice} from './services';
 
 interface KeyboardState {
   /** Ignores a keyboard that another screen opened. */
@@ -9,23 +10,29 @@ interface KeyboardState {
 }
 
 export const useKeyboard = (): KeyboardState => {
-  const isScreenVisible = useIsScreenVisible();
+  const {navigation} = useDevice();
+  const screenId = useContext(ScreenIdContext);
   const [isKeyboardVisible, setIsKeyboardVisible] = useState(false);
 
+  // Visibility is read in the listeners, so a change of tab renders nothing.
   useEffect(() => {
+    const resetState = (): void => setIsKeyboardVisible(false);
     const subscriptions = [
       Keyboard.addListener('keyboardDidShow', () =>
-        setIsKeyboardVisible(isScreenVisible),
+        setIsKeyboardVisible(navigation.isScreenVisible(screenId)),
       ),
-      Keyboard.addListener('keyboardDidHide', () =>
-        setIsKeyboardVisible(false),
-      ),
+      Keyboard.addListener('keyboardDidHide', resetState),
     ];
+    const unsubscribeFromNavigation = navigation.addVisibilityListener(() => {
+      if (!navigation.isScreenVisible(screenId)) {
+        resetState();
+      }
+    });
     return () => {
       subscriptions.forEach(subscription => subscription.remove());
-      setIsKeyboardVisible(false);
+      unsubscribeFromNavigation();
     };
-  }, [isScreenVisible]);
+  }, [navigation, screenId]);
 
   return {
     isKeyboardVisible,
