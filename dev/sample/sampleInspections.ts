@@ -116,7 +116,10 @@ export const runSampleInspection = (
       requireSuccess(dispatch(saveItemNote({...page, note: defect.note})));
       addSamplePhoto(simulation, {boatId, ...page}, 'As found');
     } else {
-      requireSuccess(dispatch(answerItem({...page, rating: ratings.good})));
+      const isForOtherMaterial =
+        item.materials && !item.materials.includes('wire1x19');
+      const rating = isForOtherMaterial ? 'na' : ratings.good;
+      requireSuccess(dispatch(answerItem({...page, rating})));
     }
   }
 
