@@ -1,5 +1,6 @@
 import {BUNDLED_TEMPLATES} from '../../content/checklists';
 import {listApplicableComponents} from '../../domain/componentKinds';
+import {isDefect} from '../../domain/condition';
 import {RATINGS_BY_SCHEME} from '../../domain/inspections/ratings';
 import type {BundledTemplateId} from '../../domain/records/checklist';
 import type {Id} from '../../domain/records/common';
@@ -68,7 +69,7 @@ export const runSampleInspection = (
   simulation: Simulation,
   {boatId, templateId, defect}: SampleInspection,
 ): void => {
-  const {dispatch, listComponents, pickRandom} = simulation;
+  const {dispatch, getState, listComponents, pickRandom} = simulation;
   const {items, ratingScheme} = BUNDLED_TEMPLATES[templateId];
   const ratings = RATINGS_BY_SCHEME[ratingScheme];
   const inspectionId = requireSuccess(
@@ -76,7 +77,13 @@ export const runSampleInspection = (
   );
   const defective =
     defect &&
-    pickRandom(listComponents(boatId).filter(({kind}) => kind === defect.kind));
+    pickRandom(
+      listComponents(boatId).filter(
+        ({id, kind}) =>
+          kind === defect.kind &&
+          !isDefect(getState().latestRatings[id]?.rating),
+      ),
+    );
   const defectItem =
     defective &&
     items.find(item => listApplicableComponents(item, [defective]).length > 0);
