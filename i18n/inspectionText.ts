@@ -1,8 +1,5 @@
 import type {ItemCounts} from '../domain/inspections/itemCounts';
-import type {
-  ChecklistItem,
-  ChecklistTemplate,
-} from '../domain/records/checklist';
+import type {ChecklistTemplate} from '../domain/records/checklist';
 import type {ItemRating} from '../domain/records/inspection';
 import {createMessages} from './createMessages';
 import type {Formatter} from './formatter';
@@ -30,9 +27,6 @@ export const formatRating = (
     template?.insurerWording?.ratingLabels ?? {};
   return insurerLabels[rating] ?? formatText(ratingMessages[rating]);
 };
-
-export const formatItemTitle = ({number, title}: ChecklistItem): string =>
-  number ? `${number} ${title}` : title;
 
 export const formatCheckedCount = (
   {formatText}: Formatter,

@@ -1,6 +1,7 @@
 import {getRatingCondition, type Condition} from '../../domain/condition';
 import type {ItemCounts} from '../../domain/inspections/itemCounts';
 import {RATINGS_BY_SCHEME} from '../../domain/inspections/ratings';
+import {getNumberedTitle} from '../../domain/itemTitle';
 import type {ChecklistTemplate} from '../../domain/records/checklist';
 import type {Id} from '../../domain/records/common';
 import type {Component} from '../../domain/records/component';
@@ -12,7 +13,7 @@ import type {
 } from '../../domain/reports/types';
 import {formatComponentName, type NameLength} from '../../i18n/componentNames';
 import type {Formatter} from '../../i18n/formatter';
-import {formatItemTitle, formatRating} from '../../i18n/inspectionText';
+import {formatRating} from '../../i18n/inspectionText';
 import {joinDetails} from '../../i18n/joinText';
 import type {Cell, DocumentPhoto} from '../model';
 
@@ -61,8 +62,8 @@ export const formatItem = (
     return '';
   }
   return insurerWording || items.length === 1
-    ? formatItemTitle(item)
-    : formatItemTitle({...item, number: `${index + 1}.`});
+    ? getNumberedTitle(item)
+    : getNumberedTitle({...item, number: `${index + 1}.`});
 };
 
 export const createRatingCell = (

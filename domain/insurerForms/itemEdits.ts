@@ -1,4 +1,5 @@
-import type {InsurerItemDraft, InsurerItemText} from './insurerForm';
+import {getNumberedTitle} from '../itemTitle';
+import type {InsurerItemDraft} from './insurerForm';
 
 type Items = readonly InsurerItemDraft[];
 
@@ -18,9 +19,6 @@ export type ItemEdit =
         | 'joinToPrevious';
       item: InsurerItemDraft;
     };
-
-export const getNumberedTitle = ({number, title}: InsurerItemText): string =>
-  `${number} ${title}`.trim();
 
 /** At a section boundary the item changes section instead of index. */
 const moveItem = (

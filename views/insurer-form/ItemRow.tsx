@@ -8,10 +8,8 @@ import {
   isItemTooLong,
   type InsurerItemDraft,
 } from '../../domain/insurerForms/insurerForm';
-import {
-  getNumberedTitle,
-  type ItemEdit,
-} from '../../domain/insurerForms/itemEdits';
+import {type ItemEdit} from '../../domain/insurerForms/itemEdits';
+import {getNumberedTitle} from '../../domain/itemTitle';
 import {useFormatter} from '../../helpers/services';
 import {SPACING} from '../../helpers/theme';
 import {targetMessages} from '../../i18n/vocabulary';

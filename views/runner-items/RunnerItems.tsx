@@ -7,12 +7,12 @@ import {ListRow} from '../../components/ListRow';
 import {RatingBadge} from '../../components/ratings/RatingBadge';
 import {Typography} from '../../components/Typography';
 import type {ScreenParams} from '../../device/ports/screens';
+import {getNumberedTitle} from '../../domain/itemTitle';
 import type {ChecklistItem} from '../../domain/records/checklist';
 import {useNavigation} from '../../helpers/navigation';
 import {useFormatter} from '../../helpers/services';
 import {SPACING} from '../../helpers/theme';
 import {titleMessages} from '../../i18n/commonMessages';
-import {formatItemTitle} from '../../i18n/inspectionText';
 import {selectInspectionTemplate} from '../../store/inspections/checklistSnapshots';
 import {selectOpenAnswers} from '../../store/inspections/draftAnswers';
 import {useStoreDispatch, useStoreSelector} from '../../store/hooks';
@@ -61,7 +61,7 @@ export const RunnerItems: FC<ScreenParams['RunnerItems']> = ({
     const startsSection =
       item.section !== '' && item.section !== items[index - 1]?.section;
     const title = item.number
-      ? formatItemTitle(item)
+      ? getNumberedTitle(item)
       : formatText(messages.numberedTitle, {
           number: index + 1,
           title: item.title,

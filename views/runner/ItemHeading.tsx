@@ -6,10 +6,10 @@ import {Typography} from '../../components/Typography';
 import {isDefect, isRating} from '../../domain/condition';
 import type {OpenFinding} from '../../domain/inspections/findings';
 import {isForAbsentParts} from '../../domain/inspections/itemScope';
+import {getNumberedTitle} from '../../domain/itemTitle';
 import type {Component} from '../../domain/records/component';
 import type {ItemRating} from '../../domain/records/inspection';
 import {useFormatter} from '../../helpers/services';
-import {formatItemTitle} from '../../i18n/inspectionText';
 import {formatCoverage} from './coverageText';
 import type {ItemProps} from './inspectionRun';
 import {messages} from './messages';
@@ -43,7 +43,7 @@ export const ItemHeading: FC<ItemHeadingProps> = ({
         )}
         <Typography
           variant={item.title.length > LONG_TITLE_LENGTH ? 'heading' : 'title'}>
-          {formatItemTitle(item)}
+          {getNumberedTitle(item)}
         </Typography>
         {scope !== '' && !isDefect(rating) && (
           <Typography variant="secondary">{scope}</Typography>

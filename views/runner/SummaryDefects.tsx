@@ -3,6 +3,7 @@ import {PageSection} from '../../components/layout/PageSection';
 import {ListRow} from '../../components/ListRow';
 import {RatingBadge} from '../../components/ratings/RatingBadge';
 import {isDefect} from '../../domain/condition';
+import {getNumberedTitle} from '../../domain/itemTitle';
 import type {Table} from '../../domain/records/common';
 import type {
   Answer,
@@ -12,7 +13,6 @@ import type {
 import {useFormatter} from '../../helpers/services';
 import {formatComponentName} from '../../i18n/componentNames';
 import type {Formatter} from '../../i18n/formatter';
-import {formatItemTitle} from '../../i18n/inspectionText';
 import {joinText} from '../../i18n/joinText';
 import {useStoreSelector} from '../../store/hooks';
 import type {InspectionRun} from './inspectionRun';
@@ -68,7 +68,7 @@ export const SummaryDefects: FC<SummaryDefectsProps> = ({run, answers}) => {
           <ListRow
             key={`${item.id}/${defect.key}`}
             title={defect.name}
-            description={joinText([formatItemTitle(item), answer.note], ': ')}
+            description={joinText([getNumberedTitle(item), answer.note], ': ')}
             trailing={
               <RatingBadge rating={defect.rating} template={run.template} />
             }
